@@ -1,0 +1,3 @@
+// Users, organizations and signing in.
+export * from './routes';
+export * from './schemas';

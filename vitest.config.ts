@@ -1,0 +1,27 @@
+// Three suites: the default one, the one that needs outside programs, and the one on field data.
+import { defineConfig } from 'vitest/config';
+
+const suite = (name: string, include: string[], exclude: string[] = []) => ({
+  test: {
+    name,
+    include,
+    exclude: ['**/node_modules/**', ...exclude],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000, interval: 25 } },
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      suite(
+        'default',
+        ['{apps/server,packages}/**/*.test.ts'],
+        ['**/*.services.test.ts', '**/*.field.test.ts'],
+      ),
+      suite('services', ['{apps/server,packages,examples}/**/*.services.test.ts']),
+      suite('field', ['{apps/server,packages}/**/*.field.test.ts']),
+    ],
+  },
+});
