@@ -1,0 +1,43 @@
+// Notes on an event, and coaching notes on a driver.
+import { z } from 'zod';
+import { defineRoute, idParams, listOf, pageQuery, requiredText } from '../common';
+
+export const noteSchema = z.object({
+  id: z.string(),
+  eventId: z.string().nullable(),
+  driverId: z.string().nullable(),
+  authorId: z.string(),
+  authorName: z.string(),
+  text: z.string(),
+  createdAt: z.string(),
+});
+export type Note = z.infer<typeof noteSchema>;
+
+export const noteForm = z.object({ text: requiredText(2000) });
+
+const notesOf = (path: string, subject: string) => ({
+  list: defineRoute({
+    method: 'GET',
+    path,
+    summary: `List the notes on ${subject}, newest first`,
+    access: 'view',
+    params: idParams,
+    query: pageQuery,
+    response: listOf(noteSchema),
+    reads: ['notes'],
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path,
+    summary: `Add a note to ${subject}`,
+    access: 'handleEvents',
+    params: idParams,
+    body: noteForm,
+    response: noteSchema,
+    status: 201,
+    changes: ['notes'],
+  }),
+});
+
+export const eventNoteRoutes = notesOf('/events/:id/notes', 'an event');
+export const driverNoteRoutes = notesOf('/drivers/:id/notes', 'a driver');
