@@ -1,0 +1,3 @@
+// Bounded TCP and TLS listening for the device ports.
+export type { DeviceConnection, Session } from './connection';
+export { listenForDevices, type DeviceListener, type ListenerOptions } from './listener';
