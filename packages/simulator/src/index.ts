@@ -1,0 +1,4 @@
+// Simulated vehicles, the town that they drive in, and recorded tracks to replay.
+export * from './motion';
+export { type Site, TOWN_CENTRE, TOWN_NAME, townSites, townSketch } from './town';
+export * from './tracks';

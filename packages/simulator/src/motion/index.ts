@@ -1,0 +1,2 @@
+// Vehicles that work shifts on the town's streets.
+export * from './vehicle';
