@@ -1,0 +1,76 @@
+// What simulated cameras see: short loops from assets/footage, drawn by scripts/footage.
+import { existsSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Camera } from '@fleet/core/devices';
+import { KeyFrameGate, splitAccessUnits, type VideoFrame } from '@fleet/protocols/h26x';
+import {
+  BufferTarget,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
+
+/** Each second opens with a key frame. */
+export const FOOTAGE_FPS = 15;
+
+/** This module sits at one depth as source and at another in the built bundle. */
+function assetsAbove(folder: string): string {
+  const assets = join(folder, 'assets', 'footage');
+  if (existsSync(assets)) return assets;
+  if (dirname(folder) === folder) throw new Error('The folder assets/footage is missing');
+  return assetsAbove(dirname(folder));
+}
+
+export const footagePath = (camera: Camera, extension: 'h264' | 'jpg') =>
+  join(assetsAbove(dirname(fileURLToPath(import.meta.url))), `${camera}.${extension}`);
+
+/** A JPEG. */
+export const footageStill = (camera: Camera) => readFileSync(footagePath(camera, 'jpg'));
+
+const loops: Partial<Record<Camera, Buffer[]>> = {};
+
+export interface FootageSpan {
+  /** Epoch milliseconds. The same second shows the same moment on every camera. */
+  fromMs?: number;
+  /** Endless if left out. */
+  durationS?: number;
+}
+
+/** Starts with a key frame at `fromMs`. */
+export function* footageFrames(
+  camera: Camera,
+  { fromMs = 0, durationS = Infinity }: FootageSpan = {},
+): Generator<VideoFrame> {
+  const loop = (loops[camera] ??= splitAccessUnits(
+    'avc',
+    readFileSync(footagePath(camera, 'h264')),
+  ));
+  const first = Math.floor(fromMs / 1000) * FOOTAGE_FPS;
+  for (let index = 0; index < durationS * FOOTAGE_FPS; index++) {
+    const data = loop[(first + index) % loop.length];
+    if (data)
+      yield { codec: 'avc', data, timeMs: fromMs + Math.round((index * 1000) / FOOTAGE_FPS) };
+  }
+}
+
+export async function footageMp4(
+  camera: Camera,
+  span: FootageSpan & { durationS: number },
+): Promise<Buffer> {
+  const target = new BufferTarget();
+  const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target });
+  const track = new EncodedVideoPacketSource('avc');
+  output.addVideoTrack(track, { frameRate: FOOTAGE_FPS });
+  await output.start();
+  const gate = new KeyFrameGate();
+  const samples = [...footageFrames(camera, span)].flatMap((frame) => gate.accept(frame) ?? []);
+  for (const [index, { data, key, config }] of samples.entries()) {
+    const type = key ? 'key' : 'delta';
+    const packet = new EncodedPacket(data, type, index / FOOTAGE_FPS, 1 / FOOTAGE_FPS);
+    await track.add(packet, { decoderConfig: config });
+  }
+  await output.finalize();
+  return Buffer.from(target.buffer ?? new ArrayBuffer(0));
+}
