@@ -1,0 +1,62 @@
+// Reads delimited text as spreadsheets and other systems save it.
+import { isUtf8 } from 'node:buffer';
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { FileProblem } from './problems';
+
+const separators = [',', ';', '\t', '|'];
+const SAMPLE_RECORDS = 50;
+
+/** What Cyrillic, Greek, Asian or Central European text turns into when read as Western. */
+const misreadScript = /[\u0080-\uffff]{4}|\p{L}[£¥¯³¹¼¾¿]\p{L}|[£¯]\p{Ll}{2}|\ufffd/u;
+
+function decode(bytes: Buffer): string {
+  if (['fffe', 'feff'].includes(bytes.toString('hex', 0, 2))) return iconv.decode(bytes, 'utf-16');
+  if (bytes.subarray(0, 64).includes(0)) {
+    throw new FileProblem('This is not a CSV or XLSX file. Save it as one of those.');
+  }
+  if (isUtf8(bytes)) return iconv.decode(bytes, 'utf-8');
+  const western = iconv.decode(bytes, 'windows-1252');
+  if (misreadScript.test(western)) {
+    throw new FileProblem('The text encoding is unclear. Save the file as "CSV UTF-8" or XLSX.');
+  }
+  return western;
+}
+
+const split = (text: string, delimiter: string, maxRecords: number): string[][] =>
+  parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    to: maxRecords,
+  });
+
+/** The right separator gives many rows of one width; between equals, the wider rows win. */
+function fit(text: string, separator: string): number {
+  try {
+    const widths = split(text, separator, SAMPLE_RECORDS).map((record) => record.length);
+    const rowsOf = (width: number) => widths.filter((other) => other === width).length;
+    return Math.max(0, ...widths.filter((w) => w > 1).map((w) => rowsOf(w) + 1 - 1 / w));
+  } catch {
+    return -1;
+  }
+}
+
+/** Empty lines are kept, so that a record's place is its row in a spreadsheet. */
+export function readCsv(bytes: Buffer, maxRecords: number): string[][] {
+  const whole = decode(bytes);
+  // Excel takes this first line as an instruction and does not show it.
+  const [hint = '', named] = /^"?sep=(.)"?\r?\n/i.exec(whole) ?? [];
+  const text = whole.slice(hint.length);
+  const fits = separators.map((separator) => fit(text, separator));
+  try {
+    return split(text, named ?? separators[fits.indexOf(Math.max(...fits))] ?? ',', maxRecords);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new FileProblem(
+      `Row ${Number(error.records) + 1} opens a quotation mark that is never closed.`,
+    );
+  }
+}
