@@ -23,25 +23,24 @@ function decode(bytes: Buffer): string {
   return western;
 }
 
-const split = (text: string, delimiter: string, maxRecords: number): string[][] =>
-  parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    to: maxRecords,
-  });
+const lenient = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
 
 /** The right separator gives many rows of one width; between equals, the wider rows win. */
-function fit(text: string, separator: string): number {
-  try {
-    const widths = split(text, separator, SAMPLE_RECORDS).map((record) => record.length);
-    const rowsOf = (width: number) => widths.filter((other) => other === width).length;
-    return Math.max(0, ...widths.filter((w) => w > 1).map((w) => rowsOf(w) + 1 - 1 / w));
-  } catch {
-    return -1;
-  }
+function fit(text: string, delimiter: string): number {
+  const sample = parse(text, {
+    ...lenient,
+    delimiter,
+    to: SAMPLE_RECORDS,
+    skip_records_with_error: true,
+  });
+  const widths = sample.map((record) => record.length).filter((width) => width > 1);
+  const rowsOf = (width: number) => widths.filter((other) => other === width).length;
+  return Math.max(0, ...widths.map((width) => rowsOf(width) + 1 - 1 / width));
 }
 
 /** Empty lines are kept, so that a record's place is its row in a spreadsheet. */
@@ -52,7 +51,8 @@ export function readCsv(bytes: Buffer, maxRecords: number): string[][] {
   const text = whole.slice(hint.length);
   const fits = separators.map((separator) => fit(text, separator));
   try {
-    return split(text, named ?? separators[fits.indexOf(Math.max(...fits))] ?? ',', maxRecords);
+    const delimiter = named ?? separators[fits.indexOf(Math.max(...fits))];
+    return parse(text, { ...lenient, delimiter, to: maxRecords });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new FileProblem(
