@@ -29,8 +29,8 @@ export interface Row<Field> {
 export interface Layout<Kind extends ImportKind> {
   kind: Kind;
   /** The file needs one column from each of these sets. */
-  needs: ImportField<Kind>[][];
-  dates: ImportField<Kind>[];
+  needs: readonly (readonly ImportField<Kind>[])[];
+  dates: readonly ImportField<Kind>[];
 }
 
 export type Findings = Pick<ImportResult, 'errors' | 'ambiguousDate'>;

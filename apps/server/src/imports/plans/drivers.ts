@@ -1,0 +1,45 @@
+// Works out what a driver list would add and change. The license number identifies a driver.
+import { driverForm, plateKey, type DriverForm } from '@fleet/core/fleet';
+import { quoted } from '../reading/problems';
+import { passForm, readRows, repeatGuard, required, type Source } from '../reading/rows';
+import { readCode } from '../reading/values';
+import { differences, type Change } from './change';
+import { lookup, vehicleLookup, type KnownDriver, type KnownVehicle } from './lookup';
+
+const layout = {
+  kind: 'drivers',
+  needs: [['name', 'lastName'], ['licenseNo'], ['licenseExpiry']],
+  dates: ['licenseExpiry', 'consentAt'],
+} as const;
+
+export function planDrivers(
+  source: Source,
+  known: readonly KnownDriver[],
+  vehicles: readonly KnownVehicle[],
+) {
+  const byLicense = lookup('driver', known, ['licenseNo']);
+  const fleet = vehicleLookup(vehicles);
+  const refuseRepeat = repeatGuard();
+
+  return readRows(layout, source, (row): Change<DriverForm> => {
+    const licenseNo = required(row.get('licenseNo', readCode), 'license number');
+    const current = byLicense.find(licenseNo);
+    const vehicle = row.get('vehicle', fleet.read);
+    const joinedName = [row.get('firstName'), row.get('lastName')].join(' ').trim() || undefined;
+    const form = passForm('drivers', driverForm, {
+      name: required(row.get('name') ?? joinedName ?? current?.name, 'name'),
+      licenseNo: current?.licenseNo ?? licenseNo,
+      licenseExpiry: required(
+        row.date('licenseExpiry') ?? current?.licenseExpiry,
+        'license expiry',
+      ),
+      consentAt: row.date('consentAt'),
+      currentVehicleId: vehicle?.id,
+    });
+    refuseRepeat(plateKey(licenseNo), row.number, `License number ${quoted(licenseNo)}`);
+    if (vehicle) refuseRepeat(vehicle.id, row.number, `Vehicle ${quoted(vehicle.plate)}`);
+    return current
+      ? { row: row.number, id: current.id, values: differences(form, current) }
+      : { row: row.number, values: form };
+  });
+}

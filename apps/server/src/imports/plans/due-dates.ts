@@ -1,0 +1,73 @@
+// Works out whose due dates a list gives, and for what.
+import { itemChanges, titleKey } from '@fleet/core/compliance';
+import type { ImportField } from '@fleet/core/imports';
+import { quoted, RowProblem } from '../reading/problems';
+import { passForm, readRows, repeatGuard, required, type Row, type Source } from '../reading/rows';
+import { choiceReader } from '../reading/values';
+import { lookup, vehicleLookup, type KnownDriver, type KnownVehicle } from './lookup';
+
+const layout = {
+  kind: 'compliance',
+  needs: [
+    ['vehicle', 'driver', 'licenseNo', 'subjectId', 'subject'],
+    ['title', 'kind'],
+    ['dueDate'],
+  ],
+  dates: ['dueDate'],
+} as const;
+
+const kinds = choiceReader('kind', {
+  license: 'document, permit, renewal',
+  inspection: 'test, check',
+  service: 'maintenance',
+  coaching: 'training',
+});
+
+const subjectTypes = choiceReader('subject', { vehicle: 'asset', driver: 'person' });
+
+export function planDueDates(
+  source: Source,
+  known: { vehicles: readonly KnownVehicle[]; drivers: readonly KnownDriver[] },
+) {
+  const lookups = {
+    vehicle: vehicleLookup(known.vehicles),
+    driver: lookup('driver', known.drivers, ['id', 'licenseNo', 'name']),
+  };
+  const refuseRepeat = repeatGuard();
+
+  function subjectOf(row: Row<ImportField<'compliance'>>): { id: string } {
+    const named = {
+      vehicle: row.get('vehicle'),
+      driver: row.get('licenseNo') ?? row.get('driver'),
+    };
+    const type = row.get('subject', subjectTypes.find);
+    if (type) return lookups[type].read(required(row.get('subjectId') ?? named[type], type));
+
+    // A "Subject" column holds either the word vehicle or driver, or the subject itself.
+    const either = row.get('subjectId') ?? row.get('subject');
+    const [subject, other] = (['vehicle', 'driver'] as const).flatMap((kind) => {
+      const name = named[kind];
+      return (name ? lookups[kind].read(name) : either && lookups[kind].find(either)) || [];
+    });
+    if (other && subject) {
+      throw new RowProblem('The row names a vehicle and a driver. Say which in a Subject column.');
+    }
+    if (subject) return subject;
+    throw new RowProblem(
+      `No vehicle or driver matches ${quoted(required(either, 'vehicle or driver'))}.`,
+    );
+  }
+
+  return readRows(layout, source, (row) => {
+    const subjectId = subjectOf(row).id;
+    const titled = row.get('title');
+    // Without a title, a "Type" such as "Insurance" is the title.
+    const kind = row.get('kind', titled ? kinds.read : kinds.find) ?? null;
+    const title = titled ?? (kind ? undefined : required(row.get('kind'), 'title'));
+    const dueDate = required(row.date('dueDate'), 'due date');
+    passForm('compliance', itemChanges, { title });
+    const what = title ?? String(kind);
+    refuseRepeat(`${subjectId} ${titleKey(what)}`, row.number, quoted(what));
+    return { row: row.number, subjectId, kind, title: title ?? null, dueDate };
+  });
+}
