@@ -18,6 +18,7 @@ export const messageIds = {
   serverReply: 0x8001,
   timeReply: 0x8004,
   registerReply: 0x8100,
+  attributesRequest: 0x8107,
   text: 0x8300,
   mediaReply: 0x8800,
   liveStart: 0x9101,

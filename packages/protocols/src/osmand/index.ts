@@ -1,0 +1,2 @@
+// The OsmAnd / Traccar Client protocol.
+export * from './request';
