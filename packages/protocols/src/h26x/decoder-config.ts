@@ -1,4 +1,5 @@
 // Builds what an MP4 track and a player need to know from a stream's parameter sets.
+import { BitReader } from './bit-reader';
 import { BitstreamError, nalKind, type NalKind, type VideoCodec } from './nal-units';
 import {
   avcProfilesWithChroma,
@@ -15,6 +16,7 @@ export interface DecoderConfig {
   codedHeight: number;
   /** The body of the `avcC` or `hvcC` box (ISO/IEC 14496-15). */
   description: Buffer;
+  parameterSets: Buffer[];
 }
 
 const MAX_SIDE = 16_384;
@@ -78,7 +80,7 @@ export function decoderConfig(codec: VideoCodec, units: Buffer[]): DecoderConfig
   const [sps] = sets('sps');
   if (!sps || sets('pps').length === 0) return null;
   if (codec === 'hevc' && sets('vps').length === 0) return null;
-  const format = codec === 'avc' ? readAvcParameters(sps) : readHevcParameters(sps);
+  const format = (codec === 'avc' ? readAvcParameters : readHevcParameters)(new BitReader(sps));
   if ([format.width, format.height].some((side) => side < 1 || side > MAX_SIDE)) {
     throw new BitstreamError('The picture size is impossible');
   }
@@ -86,5 +88,9 @@ export function decoderConfig(codec: VideoCodec, units: Buffer[]): DecoderConfig
     ...(codec === 'avc' ? describeAvc(format, sets) : describeHevc(format, sets)),
     codedWidth: format.width,
     codedHeight: format.height,
+    parameterSets: [...sets('vps'), ...sets('sps'), ...sets('pps')],
   };
 }
+
+export const codecOfConfig = ({ codec }: DecoderConfig): VideoCodec =>
+  codec.startsWith('avc') ? 'avc' : 'hevc';

@@ -3,3 +3,4 @@ export * from './access-units';
 export * from './decoder-config';
 export * from './key-frame-gate';
 export * from './nal-units';
+export { statedFrameRate } from './sequence-parameters';

@@ -75,5 +75,15 @@ export function joinLengthPrefixed(units: Buffer[]): Buffer {
   return sample;
 }
 
+export function splitLengthPrefixed(sample: Buffer): Buffer[] {
+  const units: Buffer[] = [];
+  for (let offset = 0; offset + 4 <= sample.length;) {
+    const start = offset + 4;
+    offset = start + sample.readUInt32BE(offset);
+    units.push(sample.subarray(start, offset));
+  }
+  return units;
+}
+
 export const isKeyFrame = ({ codec, data }: Pick<VideoFrame, 'codec' | 'data'>) =>
   splitNalUnits(data).some((unit) => nalKind(codec, unit) === 'keySlice');

@@ -1,5 +1,6 @@
 // Reads picture size and format from a sequence parameter set (H.264 7.3.2.1.1, H.265 7.3.2.2).
 import { BitReader } from './bit-reader';
+import { BitstreamError, nalKind, splitNalUnits, type VideoCodec } from './nal-units';
 
 export interface SequenceParameters {
   width: number;
@@ -45,8 +46,8 @@ function skipPictureOrder(reader: BitReader): void {
   for (let left = reader.unsigned(); left > 0; left--) reader.signed();
 }
 
-export function readAvcParameters(sps: Buffer): SequenceParameters {
-  const reader = new BitReader(sps.subarray(1));
+export function readAvcParameters(reader: BitReader): SequenceParameters {
+  reader.skip(8);
   const profileAndLevel = readBytes(reader, 3);
   const format = { chromaFormat: 1, lumaBitsOver8: 0, chromaBitsOver8: 0 };
   reader.unsigned(); // id
@@ -75,9 +76,41 @@ export function readAvcParameters(sps: Buffer): SequenceParameters {
   };
 }
 
-export function readHevcParameters(sps: Buffer): SequenceParameters {
-  const reader = new BitReader(sps.subarray(2));
-  reader.skip(4);
+/** Reads on from where `readAvcParameters` stopped, through the usability information (E.1.1). */
+function readAvcFrameRate(reader: BitReader): number | null {
+  if (!reader.flag()) return null;
+  if (reader.flag() && reader.bits(8) === 255) reader.skip(32); // pixel shape
+  if (reader.flag()) reader.skip(1); // overscan
+  if (reader.flag()) {
+    reader.skip(4); // signal type
+    if (reader.flag()) reader.skip(24);
+  }
+  if (reader.flag()) {
+    reader.unsigned(); // chroma siting
+    reader.unsigned();
+  }
+  if (!reader.flag()) return null;
+  const ticksPerField = reader.bits(32);
+  const ticksPerSecond = reader.bits(32);
+  return ticksPerField > 0 && ticksPerSecond > 0 ? ticksPerSecond / (2 * ticksPerField) : null;
+}
+
+/** What an H.264 stream says of its own speed. Often wrong: prefer any timestamps to it. */
+export function statedFrameRate(codec: VideoCodec, annexB: Buffer): number | null {
+  const sps = splitNalUnits(annexB).find((unit) => nalKind(codec, unit) === 'sps');
+  if (codec !== 'avc' || !sps) return null;
+  const reader = new BitReader(sps);
+  try {
+    readAvcParameters(reader);
+    return readAvcFrameRate(reader);
+  } catch (error) {
+    if (error instanceof BitstreamError) return null;
+    throw error;
+  }
+}
+
+export function readHevcParameters(reader: BitReader): SequenceParameters {
+  reader.skip(20);
   const subLayers = reader.bits(3);
   reader.skip(1);
   const profileAndLevel = readBytes(reader, 12);
