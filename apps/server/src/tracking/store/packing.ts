@@ -1,0 +1,162 @@
+// Packs reports into bytes and back, without loss: a column per field, each as small differences.
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import type { PositionReport } from '@fleet/core/devices';
+
+export interface StoredReport extends PositionReport {
+  /** The number of the device's own track. */
+  device: number;
+}
+
+/** Steps per degree, and per km/h or degree of heading. Reports are rounded to these on arrival. */
+export const COORDINATE_STEPS = 1e7;
+export const MOTION_STEPS = 100;
+
+const PLAIN = 0;
+const DEFLATED = 1;
+const DEFLATE_FROM = 32;
+
+const FIX = 1;
+const SPEED = 2;
+const HEADING = 4;
+const IGNITION = 8;
+const IGNITION_ON = 16;
+const FLAG_VALUES = 32;
+const COLUMNS = 6;
+const LONGEST_NUMBER = 8;
+
+const flagsOf = (report: StoredReport) =>
+  (report.lat === null ? 0 : FIX) +
+  (report.speedKmh === null ? 0 : SPEED) +
+  (report.heading === null ? 0 : HEADING) +
+  (report.ignition === null ? 0 : IGNITION) +
+  (report.ignition ? IGNITION_ON : 0);
+
+/** Time first, and then an order in which only true repeats tie. */
+export const compareReports = (a: StoredReport, b: StoredReport) =>
+  a.ts - b.ts ||
+  // Within one second, a switch to off is taken to come last.
+  Number(a.ignition === false) - Number(b.ignition === false) ||
+  flagsOf(a) - flagsOf(b) ||
+  (a.lat ?? 0) - (b.lat ?? 0) ||
+  (a.lon ?? 0) - (b.lon ?? 0) ||
+  (a.speedKmh ?? 0) - (b.speedKmh ?? 0) ||
+  (a.heading ?? 0) - (b.heading ?? 0);
+
+const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
+
+/** Numbers go seven bits to a byte. Times need more than 32 bits, hence no bit shifts. */
+class Bytes {
+  at = 0;
+  constructor(readonly buffer: Buffer) {}
+
+  write(signed: number) {
+    let rest = signed < 0 ? -2 * signed - 1 : 2 * signed;
+    for (; rest >= 128; rest = Math.floor(rest / 128)) this.buffer[this.at++] = (rest & 127) | 128;
+    this.buffer[this.at++] = rest;
+  }
+
+  read(): number {
+    let value = 0;
+    for (let weight = 1; ; weight *= 128) {
+      const byte = this.buffer[this.at++];
+      if (byte === undefined) throw new Error('A block of positions is cut short');
+      value += (byte & 127) * weight;
+      if (byte < 128) return value & 1 ? -(value + 1) / 2 : value / 2;
+    }
+  }
+
+  /** `smooth` columns, which change at a steady rate, store the change of the change. */
+  writeColumn(values: number[], smooth: boolean) {
+    const first = values[0] ?? 0;
+    this.write(first);
+    if (values.length < 2) return;
+    let unit = 0;
+    for (let row = 1; row < values.length && unit !== 1; row++) {
+      unit = gcd(Math.abs((values[row] ?? 0) - first), unit);
+    }
+    this.write(unit);
+    for (let row = 1, expected = 0; unit > 0 && row < values.length; row++) {
+      const change = ((values[row] ?? 0) - (values[row - 1] ?? 0)) / unit;
+      this.write(change - expected);
+      if (smooth) expected = change;
+    }
+  }
+
+  readColumn(count: number, smooth: boolean): number[] {
+    let value = this.read();
+    const values = [value];
+    const unit = count < 2 ? 0 : this.read();
+    for (let row = 1, change = 0; row < count; row++) {
+      if (unit > 0) change = this.read() + (smooth ? change : 0);
+      values.push((value += change * unit));
+    }
+    return values;
+  }
+}
+
+/** A missing value repeats the one before, which costs next to nothing. */
+function steps(reports: readonly StoredReport[], field: keyof PositionReport, perUnit: number) {
+  let last = 0;
+  return reports.map((report) => {
+    const value = report[field];
+    return typeof value === 'number' ? (last = Math.round(value * perUnit)) : last;
+  });
+}
+
+export function packReports(reports: readonly StoredReport[]): Buffer {
+  const bytes = new Bytes(Buffer.allocUnsafe((reports.length + 2) * COLUMNS * LONGEST_NUMBER));
+  bytes.buffer[bytes.at++] = PLAIN;
+  bytes.write(reports.length);
+  bytes.writeColumn(
+    reports.map((report) => report.device * FLAG_VALUES + flagsOf(report)),
+    false,
+  );
+  bytes.writeColumn(steps(reports, 'ts', 1), false);
+  bytes.writeColumn(steps(reports, 'lat', COORDINATE_STEPS), true);
+  bytes.writeColumn(steps(reports, 'lon', COORDINATE_STEPS), true);
+  bytes.writeColumn(steps(reports, 'speedKmh', MOTION_STEPS), false);
+  bytes.writeColumn(steps(reports, 'heading', MOTION_STEPS), false);
+  return bytes.buffer.subarray(0, bytes.at);
+}
+
+/** For blocks that are kept. */
+export function packTightly(reports: readonly StoredReport[]): Buffer {
+  const plain = packReports(reports);
+  if (reports.length < DEFLATE_FROM) return plain;
+  return Buffer.concat([Buffer.of(DEFLATED), deflateRawSync(plain.subarray(1))]);
+}
+
+function readBlock(bytes: Bytes, into: StoredReport[]) {
+  const count = bytes.read();
+  const marks = bytes.readColumn(count, false);
+  const times = bytes.readColumn(count, false);
+  const lats = bytes.readColumn(count, true);
+  const lons = bytes.readColumn(count, true);
+  const speeds = bytes.readColumn(count, false);
+  const headings = bytes.readColumn(count, false);
+  for (let row = 0; row < count; row++) {
+    const mark = marks[row] ?? 0;
+    into.push({
+      ts: times[row] ?? 0,
+      lat: mark & FIX ? (lats[row] ?? 0) / COORDINATE_STEPS : null,
+      lon: mark & FIX ? (lons[row] ?? 0) / COORDINATE_STEPS : null,
+      speedKmh: mark & SPEED ? (speeds[row] ?? 0) / MOTION_STEPS : null,
+      heading: mark & HEADING ? (headings[row] ?? 0) / MOTION_STEPS : null,
+      ignition: mark & IGNITION ? (mark & IGNITION_ON) > 0 : null,
+      device: Math.floor(mark / FLAG_VALUES),
+    });
+  }
+}
+
+/** Reads one tight block, or any number of plain ones laid end to end. */
+export function unpackReports(data: Uint8Array, into: StoredReport[] = []): StoredReport[] {
+  const bytes = new Bytes(Buffer.from(data.buffer, data.byteOffset, data.length));
+  while (bytes.at < data.length) {
+    if (data[bytes.at++] === DEFLATED) {
+      readBlock(new Bytes(inflateRawSync(data.subarray(bytes.at))), into);
+      break;
+    }
+    readBlock(bytes, into);
+  }
+  return into;
+}
