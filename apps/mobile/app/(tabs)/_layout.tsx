@@ -1,0 +1,2 @@
+// The five tabs.
+export { TabNavigator as default } from '@/components/shell/TabNavigator';

@@ -1,0 +1,2 @@
+// The Cameras tab's stack.
+export { TabStack as default } from '@/components/shell/TabStack';

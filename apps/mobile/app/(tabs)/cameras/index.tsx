@@ -1,0 +1,6 @@
+// The Cameras tab.
+import { Screen } from '@/components/ui';
+
+export default function CamerasTab() {
+  return <Screen title="Cameras" />;
+}

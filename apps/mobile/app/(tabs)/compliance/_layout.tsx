@@ -1,0 +1,2 @@
+// The Compliance tab's stack.
+export { TabStack as default } from '@/components/shell/TabStack';

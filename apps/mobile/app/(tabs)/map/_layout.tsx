@@ -1,0 +1,2 @@
+// The Map tab's stack.
+export { TabStack as default } from '@/components/shell/TabStack';

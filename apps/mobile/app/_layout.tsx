@@ -1,0 +1,2 @@
+// The root layout.
+export { AppRoot as default } from '@/components/shell/AppRoot';

@@ -1,0 +1,33 @@
+// Text in the type scale.
+import { Text as NativeText, type TextProps } from 'react-native';
+import { colors, typeScale, type ColorName, type TextVariant } from '@/constants';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  center?: boolean;
+  /** Marks the text as a heading of this level, for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  heading,
+  style,
+  ...props
+}: Props) {
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[
+        typeScale[variant],
+        { color: colors[color], flexShrink: 1 },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+// The base of everything tappable: it shows a press or a hover, and gives a light haptic.
+import { router, type Href } from 'expo-router';
+import {
+  Pressable,
+  type PressableProps,
+  type PressableStateCallbackType,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { colors, opacity, type ColorName } from '@/constants';
+import { haptics } from '@/lib/haptics';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
+  /** A screen to open. */
+  href?: Href;
+  style?: StyleProp<ViewStyle>;
+  pressedColor?: ColorName;
+}
+
+export function Touchable({
+  onPress,
+  href,
+  style,
+  pressedColor = 'pressed',
+  ...props
+}: TouchableProps) {
+  const press = () => {
+    haptics.tap();
+    onPress?.();
+    if (href) router.navigate(href);
+  };
+  // In a browser, Enter presses only what is a button or has an address.
+  return (
+    <Pressable
+      role="button"
+      onPress={press}
+      style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [
+        style,
+        (pressed || hovered) && { backgroundColor: colors[pressedColor] },
+        pressed && { opacity: opacity.pressed },
+        props.disabled && { opacity: opacity.disabled },
+      ]}
+      {...props}
+    />
+  );
+}

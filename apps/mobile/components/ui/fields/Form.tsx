@@ -1,0 +1,97 @@
+// A form as a screen or a sheet: it shows a failed save, and asks before dropping what was typed.
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { submitWith } from '@/lib/form';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { confirm } from '../confirm';
+import { Screen, type ScreenProps } from '../Screen';
+import { Sheet } from '../Sheet';
+import { Column } from '../Stacks';
+
+interface FormProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Throws to keep the form open and show why. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  submitLabel?: string;
+}
+
+export function SubmitButton<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel = 'Save',
+}: FormProps<Input, Output>) {
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      {errors.root?.message && <Banner tone="critical" text={errors.root.message} />}
+      <Button label={submitLabel} busy={isSubmitting} onPress={submitWith(form, onSubmit)} />
+    </>
+  );
+}
+
+const mayDiscard = () =>
+  confirm({
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    action: 'Discard',
+    destructive: true,
+  });
+
+function useIsUnsaved<Input extends FieldValues, Output>({
+  control,
+}: UseFormReturn<Input, unknown, Output>) {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  return isDirty && !isSubmitting && !isSubmitSuccessful;
+}
+
+/** The fields stand in one card; `after` goes below it. */
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  children,
+  after,
+  ...screen
+}: FormProps<Input, Output> & ScreenProps & { after?: ReactNode }) {
+  const navigation = useNavigation();
+  usePreventRemove(useIsUnsaved(form), ({ data }) => {
+    void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
+  });
+  return (
+    <Screen width="form" footer={<SubmitButton {...{ form, onSubmit, submitLabel }} />} {...screen}>
+      <Card>
+        <Column gap="lg">{children}</Column>
+      </Card>
+      {after}
+    </Screen>
+  );
+}
+
+/** Closes itself once `onSubmit` has succeeded. */
+export function FormSheet<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  title,
+  onClose,
+  children,
+}: FormProps<Input, Output> & { title: string; onClose: () => void; children: ReactNode }) {
+  const isUnsaved = useIsUnsaved(form);
+  const close = async () => {
+    if (!isUnsaved || (await mayDiscard())) onClose();
+  };
+  const save = (values: Output) => onSubmit(values).then(onClose);
+  return (
+    <Sheet
+      title={title}
+      onClose={() => void close()}
+      footer={<SubmitButton {...{ form, submitLabel }} onSubmit={save} />}
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+// The query cache, how often it is renewed, and what a change makes stale.
+import { MINUTE, SECOND, type Resource, type RouteDefinition } from '@fleet/core/common';
+import { QueryClient } from '@tanstack/react-query';
+import { useSession } from '../session';
+
+/** Polling is the safety net; the live connection usually brings a change sooner. */
+export const pollMs = {
+  positions: 5 * SECOND,
+  /** Something that the user is waiting for, such as a clip or a device's first report. */
+  waiting: 3 * SECOND,
+  alerts: 10 * SECOND,
+  lists: 30 * SECOND,
+  slow: 2 * MINUTE,
+} as const;
+
+export type Pace = keyof typeof pollMs;
+
+// The HTTP client retries, and a request made offline should fail at once, not wait.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const queryKeyOf = (route: RouteDefinition, input?: unknown) => [route.path, input ?? {}];
+
+/** Refetches every query on screen whose route reads one of `resources`. */
+export const invalidate = (resources: readonly Resource[] = []) =>
+  queryClient.invalidateQueries({
+    predicate: ({ meta }) =>
+      (meta?.reads as Resource[] | undefined)?.some((read) => resources.includes(read)) ?? false,
+  });
+
+useSession.subscribe((session, before) => {
+  if (session.account?.id !== before.account?.id) queryClient.clear();
+});

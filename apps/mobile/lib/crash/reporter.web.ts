@@ -1,0 +1,2 @@
+// The web console sends no crash reports.
+export const loadReporter = () => null;

@@ -1,0 +1,2 @@
+// The web console does not vibrate.
+export const haptics = { tap() {}, shift() {} };

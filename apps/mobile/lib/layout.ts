@@ -1,0 +1,5 @@
+// Which layout the window has room for.
+import { useWindowDimensions } from 'react-native';
+import { size } from '@/constants';
+
+export const useIsDesk = () => useWindowDimensions().width >= size.desk;

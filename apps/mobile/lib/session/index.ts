@@ -1,0 +1,3 @@
+// The session and the signed-in member.
+export * from './member';
+export * from './store';
