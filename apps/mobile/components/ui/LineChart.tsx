@@ -84,7 +84,7 @@ export function LineChart(props: Props) {
     >
       {width > 0 && points.length > 0 && (
         <View aria-hidden style={{ position: 'absolute' }}>
-          <KitChart
+          <KitChart<Drawn>
             {...drawing}
             {...{ width, height, theme, crosshair }}
             legend={false}
