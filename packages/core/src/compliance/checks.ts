@@ -33,6 +33,7 @@ export const CONSENT_TITLE = 'Monitoring consent';
 
 export interface AssessedItem extends ItemDates {
   id: string;
+  key: string;
   requirementId: string | null;
   title: string;
   kind: ItemKind;
@@ -49,7 +50,7 @@ export interface SubjectFile {
 }
 
 export interface Check {
-  /** Unique within the subject: the requirement's id, a one-off item's id, or `consent`. */
+  /** Unique within the subject: the requirement's id, a one-off item's key, or `consent`. */
   key: string;
   requirementId: string | null;
   itemId: string | null;
@@ -84,7 +85,7 @@ export function checkRequirement(requirement: Requirement, file: SubjectFile): C
 }
 
 const checkOneOff = (item: AssessedItem): Check => ({
-  key: item.id,
+  key: item.key,
   requirementId: null,
   title: item.title,
   kind: item.kind,
@@ -124,3 +125,9 @@ export const makesUnfit = (status: CheckStatus, blocksDriving: boolean) =>
 
 export const describeLapse = (title: string, status: CheckStatus) =>
   `${title} ${checkStatusLabels[status].toLowerCase()}`;
+
+/** The app's screen for one check, as notices and mail link to it. */
+export const checkLink = ({ subjectId, key }: { subjectId: string; key: string }) =>
+  key === CONSENT_KEY
+    ? (`/drivers/${subjectId}/consent` as const)
+    : (`/compliance/${subjectId}/${key}` as const);

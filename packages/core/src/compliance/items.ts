@@ -121,6 +121,7 @@ export const complianceRoutes = {
     filter: pageQuery.extend({
       subject: subjectTypeSchema.optional(),
       subjectId: idSchema.optional(),
+      key: idSchema.optional(),
       kind: itemKindSchema.optional(),
       state: z.enum(itemStates).optional(),
     }),
