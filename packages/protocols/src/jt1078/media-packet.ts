@@ -12,7 +12,7 @@ export const videoPayloadCodes = { avc: 98, hevc: 99 } as const;
 export const SIM_OFFSET = 8;
 
 export interface MediaSource {
-  /** The device's JT/T 808 phone number, with its leading zeros. */
+  /** The device's JT/T 808 phone field in hex, with its leading zeros. */
   sim: string;
   channel: number;
 }
@@ -47,6 +47,5 @@ export function possibleSources(firstBytes: Buffer): (MediaSource & { simWidth: 
   if (!firstBytes.subarray(0, PACKET_MARKER.length).equals(PACKET_MARKER)) return [];
   return simWidths
     .filter((width) => firstBytes.readUInt8(SIM_OFFSET + width + 1) >> 4 <= dataTypes.passThrough)
-    .map((simWidth) => ({ ...readSource(firstBytes, simWidth), simWidth }))
-    .filter(({ sim }) => /^\d+$/.test(sim));
+    .map((simWidth) => ({ ...readSource(firstBytes, simWidth), simWidth }));
 }

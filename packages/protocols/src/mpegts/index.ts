@@ -1,2 +1,3 @@
-// Takes the video out of a live MPEG transport stream (ISO/IEC 13818-1), and leaves the rest.
-export { TransportStreamError, TransportStreamReader } from './reader';
+// Live video in an MPEG transport stream (ISO/IEC 13818-1). Audio and other streams are skipped.
+export * from './reader';
+export * from './writer';

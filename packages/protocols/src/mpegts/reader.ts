@@ -1,12 +1,9 @@
 // Cuts a transport stream into timed video frames, however its bytes are split on the way.
 import { MAX_FRAME_BYTES, type VideoCodec, type VideoFrame } from '../h26x';
+import { PACKET_BYTES, SYNC_BYTE, TICKS_PER_MS } from './layout';
 import { readProgramPid, readVideoStream } from './tables';
 
 export class TransportStreamError extends Error {}
-
-const PACKET_BYTES = 188;
-const SYNC_BYTE = 0x47;
-const TICKS_PER_MS = 90;
 
 /** 33 bits, cut into three by marker bits. */
 const readTimeMs = (bytes: Buffer, at: number) =>

@@ -1,7 +1,11 @@
 // The two tables that lead to a transport stream's video: programs, and one program's streams.
 import type { VideoCodec } from '../h26x';
+import { streamTypes } from './layout';
 
-const codecsByStreamType: Record<number, VideoCodec> = { 0x1b: 'avc', 0x24: 'hevc' };
+const codecsByStreamType: Record<number, VideoCodec> = {
+  [streamTypes.avc]: 'avc',
+  [streamTypes.hevc]: 'hevc',
+};
 
 const readPid = (bytes: Buffer, at: number) => bytes.readUInt16BE(at) & 0x1fff;
 const readLength = (bytes: Buffer, at: number) => bytes.readUInt16BE(at) & 0x0fff;

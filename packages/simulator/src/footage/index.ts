@@ -1,6 +1,7 @@
 // What simulated cameras see: short loops from assets/footage, drawn by scripts/footage.
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import type { Camera } from '@fleet/core/devices';
 import { KeyFrameGate, splitAccessUnits, type VideoFrame } from '@fleet/protocols/h26x';
@@ -52,6 +53,21 @@ export function* footageFrames(
     const data = loop[(first + index) % loop.length];
     if (data)
       yield { codec: 'avc', data, timeMs: fromMs + Math.round((index * 1000) / FOOTAGE_FPS) };
+  }
+}
+
+/** Yields each frame when it is due, at `speed` times real time. */
+export async function* paced<Frame extends Pick<VideoFrame, 'timeMs' | 'decodeMs'>>(
+  frames: Iterable<Frame>,
+  speed = 1,
+): AsyncGenerator<Frame> {
+  let offset: number | undefined;
+  for (const frame of frames) {
+    const dueMs = (frame.decodeMs ?? frame.timeMs) / speed;
+    offset ??= performance.now() - dueMs;
+    const earlyMs = dueMs + offset - performance.now();
+    if (earlyMs > 1) await sleep(earlyMs);
+    yield frame;
   }
 }
 
