@@ -7,3 +7,4 @@ export * from './periods';
 export * from './route';
 export type { Segment } from './segments';
 export type { PeriodAt, Tally } from './tally';
+export * from './visits';

@@ -1,0 +1,2 @@
+// Reports.
+export { ReportsScreen as default } from '@/components/reports/ReportsScreen';
