@@ -1,0 +1,74 @@
+// One pin on the phone's map.
+import { type Point, wrapLon } from '@fleet/core/tracking';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type LatLng, Marker } from 'react-native-maps';
+import { SvgXml } from 'react-native-svg';
+import { Text } from '@/components/ui';
+import { radius, size, space, typeScale } from '@/constants';
+import { mapColors, mapMs, mapSize } from '@/constants/map';
+import { createGlider } from './glide';
+import { pinArt } from './pinArt';
+import { type MapPin, pinLayer } from './scene';
+
+export const toLatLng = ({ lat, lon }: Point): LatLng => ({
+  latitude: lat,
+  longitude: wrapLon(lon),
+});
+
+export const fromLatLng = ({ latitude, longitude }: LatLng) => ({ lat: latitude, lon: longitude });
+
+const CAPTION_HEIGHT = typeScale.pill.lineHeight;
+
+// The library's own marker animation is missing for Google Maps on iOS, so the coordinate moves.
+function GlidingMarker({ pin, ...props }: { pin: MapPin } & Partial<Marker['props']>) {
+  const { lat, lon, glides } = pin;
+  const [shown, setShown] = useState<Point>({ lat, lon });
+  const [glider] = useState(() => createGlider(shown, setShown));
+  useEffect(() => glider.moveTo({ lat, lon }, glides), [glider, lat, lon, glides]);
+  useEffect(() => glider.stop, [glider]);
+  return <Marker {...props} coordinate={toLatLng(shown)} />;
+}
+
+export function NativePin({ pin }: { pin: MapPin }) {
+  const { caption, onDrag } = pin;
+  const art = pinArt(pin);
+  // Google Maps shows a picture of the view. Taking one is slow, so it is done only on a change.
+  const [pictured, setPictured] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setPictured(art + caption), mapMs.snapshot);
+    return () => clearTimeout(timer);
+  }, [art, caption]);
+  const height = size.touch + (caption ? CAPTION_HEIGHT : 0);
+  return (
+    <GlidingMarker
+      pin={pin}
+      identifier={pin.id}
+      accessibilityLabel={pin.label}
+      anchor={{ x: 0.5, y: size.touch / 2 / height }}
+      zIndex={pinLayer(pin)}
+      tracksViewChanges={pictured !== art + caption}
+      draggable={Boolean(onDrag)}
+      onDragEnd={(event) => onDrag?.(fromLatLng(event.nativeEvent.coordinate))}
+      onPress={pin.onPress}
+    >
+      <View collapsable={false} style={[styles.pin, { height }]}>
+        <SvgXml xml={art} />
+        {caption && (
+          <Text variant="pill" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
+            {caption}
+          </Text>
+        )}
+      </View>
+    </GlidingMarker>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { alignItems: 'center', maxWidth: mapSize.caption },
+  caption: {
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.badge,
+    backgroundColor: mapColors.halo,
+  },
+});

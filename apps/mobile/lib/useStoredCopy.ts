@@ -1,0 +1,35 @@
+// Keeps a copy of fetched data on the device, to stand in for it when the app opens offline.
+import { SECOND } from '@fleet/core/common';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useRef, useState } from 'react';
+import { cacheKey, useSession } from './session';
+
+/** Writing blocks a browser, so a copy is renewed less often the longer it is. */
+const REST_MS_PER_CHARACTER = 0.02;
+
+export function useStoredCopy<Data>(name: string, fresh: Data | undefined): Data | undefined {
+  const [stored, setStored] = useState<Data>();
+  const restUntil = useRef(0);
+  const isMissing = fresh === undefined;
+
+  useEffect(() => {
+    if (!isMissing) return;
+    // A copy that cannot be read or written only means that there is nothing to show offline.
+    AsyncStorage.getItem(cacheKey(name))
+      .then((text) => text && setStored(JSON.parse(text) as Data))
+      .catch(() => {});
+  }, [name, isMissing]);
+
+  useEffect(() => {
+    if (fresh === undefined) return;
+    const timer = setTimeout(() => {
+      if (!useSession.getState().token) return;
+      const text = JSON.stringify(fresh);
+      restUntil.current = Date.now() + Math.max(SECOND, text.length * REST_MS_PER_CHARACTER);
+      AsyncStorage.setItem(cacheKey(name), text).catch(() => {});
+    }, restUntil.current - Date.now());
+    return () => clearTimeout(timer);
+  }, [name, fresh]);
+
+  return fresh ?? stored;
+}
