@@ -2,7 +2,7 @@
 import { type Point, wrapLon } from '@fleet/core/tracking';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type LatLng, Marker } from 'react-native-maps';
+import { type LatLng, type MapMarkerProps, Marker } from 'react-native-maps';
 import { SvgXml } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { radius, size, space, typeScale } from '@/constants';
@@ -21,7 +21,7 @@ export const fromLatLng = ({ latitude, longitude }: LatLng) => ({ lat: latitude,
 const CAPTION_HEIGHT = typeScale.pill.lineHeight;
 
 // The library's own marker animation is missing for Google Maps on iOS, so the coordinate moves.
-function GlidingMarker({ pin, ...props }: { pin: MapPin } & Partial<Marker['props']>) {
+function GlidingMarker({ pin, ...props }: { pin: MapPin } & Omit<MapMarkerProps, 'coordinate'>) {
   const { lat, lon, glides } = pin;
   const [shown, setShown] = useState<Point>({ lat, lon });
   const [glider] = useState(() => createGlider(shown, setShown));

@@ -1,14 +1,12 @@
 // Draws a PMTiles file: pictures as they are, and vector tiles in Protomaps' dark style.
 import type { BaseMap } from '@fleet/core/basemap';
-import * as L from 'leaflet';
+import type * as L from 'leaflet';
 import { leafletRasterLayer, PMTiles } from 'pmtiles';
 import { leafletLayer } from 'protomaps-leaflet';
 import { mapZoom } from '@/constants/map';
 import { asHtml } from './styles';
 
 export async function pmtilesLayer(file: Extract<BaseMap, { kind: 'pmtiles' }>) {
-  // Both libraries look for Leaflet on the window.
-  Object.assign(window, { L });
   const archive = new PMTiles(file.url);
   const { attribution } = ((await archive.getMetadata()) ?? {}) as { attribution?: string };
   const credit = new DOMParser().parseFromString(attribution ?? '', 'text/html').body.textContent;
