@@ -19,6 +19,10 @@ export type DeviceProtocol = z.infer<typeof deviceProtocolSchema>;
 export const alarmDialects = ['jiangsu', 'guangdong', 'sichuan', 'hunan'] as const;
 export type AlarmDialect = (typeof alarmDialects)[number];
 
+/** OsmAnd senders disagree on the unit of speed. */
+export const speedUnits = ['knots', 'mps', 'kmh'] as const;
+export type SpeedUnit = (typeof speedUnits)[number];
+
 /** JT/T 808 pads serials with zeros to 12 or 20 digits, so leading zeros tell nothing apart. */
 export const serialKey = (serial: string) => serial.replace(/^0+(?=\d+$)/, '').toUpperCase();
 
@@ -42,6 +46,7 @@ export const deviceSchema = z.object({
   channels: channelsSchema,
   utcOffsetMin: z.number(),
   dialect: z.enum(alarmDialects).nullable(),
+  speedUnit: z.enum(speedUnits).nullable(),
   alarmCodes: alarmCodesSchema,
   firmware: z.string(),
   /** Any message, heartbeats included. */
@@ -66,6 +71,8 @@ export const deviceForm = z.object({
   utcOffsetMin: z.int().min(-720).max(840).optional(),
   /** Null reads the variant from each message. */
   dialect: z.enum(alarmDialects).nullish(),
+  /** Null takes the unit that is usual for each form of the OsmAnd protocol. */
+  speedUnit: z.enum(speedUnits).nullish(),
   firmware: z.string().trim().max(100).optional(),
 });
 export type DeviceForm = z.output<typeof deviceForm>;

@@ -1,0 +1,21 @@
+// `fleet serve`: runs the server until it is told to stop.
+import { readConfig, type Platform } from '@fleet/server/platform';
+import { assemble } from './assemble';
+
+/** Repeats are ignored: under npm, one Ctrl-C arrives twice. */
+export function stopOnSignal({ lifecycle }: Platform): void {
+  const signals = ['SIGINT', 'SIGTERM'] as const;
+  function stop() {
+    for (const signal of signals) process.off(signal, stop).on(signal, () => {});
+    void lifecycle.stop().then(() => process.exit(0));
+  }
+  for (const signal of signals) process.on(signal, stop);
+}
+
+export async function serve(): Promise<void> {
+  const { platform, accounts } = await assemble(readConfig(process.env));
+  stopOnSignal(platform);
+  console.log(`Fleet is running at ${platform.publicUrl()}`);
+  const setupUrl = await accounts.setupUrl();
+  if (setupUrl) console.log(`Create the first account at ${setupUrl}`);
+}

@@ -1,0 +1,163 @@
+// Adding, changing and reading drivers, and their consent to monitoring.
+import { randomUUID } from 'node:crypto';
+import type { DriverForm } from '@fleet/core/fleet';
+import {
+  conflict,
+  excluded,
+  found,
+  invalid,
+  isAnyOf,
+  type Db,
+  type Platform,
+} from '@fleet/server/platform';
+import { sql } from 'kysely';
+import { assignedAt, vehicleLabelSql } from '../expressions';
+import type { Assignments } from './assignments';
+
+/** A whole form adds a driver; an id with some fields changes one. */
+export type DriverSave = (DriverForm & { id?: undefined }) | (Partial<DriverForm> & { id: string });
+
+/** The drivers who had a consent in force on a day. */
+const consentedOn = (db: Db, day: string) =>
+  db
+    .selectFrom('drivers')
+    .where((is) =>
+      is.or([
+        is('consentAt', '<=', day),
+        is.exists(
+          is
+            .selectFrom('pastConsents')
+            .whereRef('driverId', '=', 'drivers.id')
+            .where('grantedOn', '<=', day)
+            .where('withdrawnOn', '>', day)
+            .select('pastConsents.id'),
+        ),
+      ]),
+    );
+
+export function createDrivers({ database, clock, effects }: Platform, assignments: Assignments) {
+  /** Drivers in the API's shape, archived ones included. */
+  const select = (db: Db) =>
+    db
+      .selectFrom('drivers')
+      .leftJoin('assignments', (join) =>
+        join.onRef('assignments.driverId', '=', 'drivers.id').on(assignedAt(clock.iso())),
+      )
+      .leftJoin('vehicles', 'vehicles.id', 'assignments.vehicleId')
+      .selectAll('drivers')
+      .select([
+        sql<number>`score`.as('score30d'),
+        'vehicles.id as currentVehicleId',
+        vehicleLabelSql<string | null>().as('vehicleLabel'),
+      ]);
+  const get = async (orgId: number, id: string) =>
+    found(
+      await select(database.forOrg(orgId)).where('drivers.id', '=', id).executeTakeFirst(),
+      'Driver',
+    );
+
+  /** Up to 1,000 at a time; gives their ids in order. */
+  async function save(orgId: number, saves: DriverSave[]): Promise<string[]> {
+    if (saves.length === 0) return [];
+    const db = database.forOrg(orgId);
+    return database.transaction(async () => {
+      const stored = await select(db)
+        .where(
+          isAnyOf(
+            'drivers.id',
+            saves.flatMap(({ id }) => id ?? []),
+          ),
+        )
+        .where('drivers.archivedAt', 'is', null)
+        .forNoKeyUpdate('drivers')
+        .execute();
+      const before = new Map(stored.map((row) => [row.id, row]));
+      const rows = saves.map((form) => {
+        const base =
+          form.id === undefined
+            ? { ...form, id: randomUUID() }
+            : found(before.get(form.id), 'Driver');
+        const { name = base.name, licenseNo = base.licenseNo } = form;
+        const { licenseExpiry = base.licenseExpiry, consentAt = base.consentAt } = form;
+        return { id: base.id, name, licenseNo, licenseExpiry, consentAt, createdAt: clock.iso() };
+      });
+      await db
+        .insertInto('drivers')
+        .values(rows)
+        .onConflict((same) =>
+          same
+            .columns(['orgId', 'id'])
+            .doUpdateSet(excluded('name', 'licenseNo', 'licenseExpiry', 'consentAt')),
+        )
+        .execute();
+
+      const ids = rows.map(({ id }) => id);
+      for (const [index, driverId] of ids.entries()) {
+        const vehicleId = saves[index]?.currentVehicleId;
+        if (
+          vehicleId === undefined ||
+          vehicleId === (before.get(driverId)?.currentVehicleId ?? null)
+        )
+          continue;
+        if (vehicleId) await assignments.add(orgId, { driverId, vehicleId, from: clock.iso() });
+        else await assignments.endNow(orgId, 'driverId', driverId);
+      }
+      await effects.emit('driverSaved', { orgId, ids });
+      return ids;
+    });
+  }
+
+  return {
+    select,
+    /** A 404 unless they are this organization's. Archived ones are found. */
+    get,
+    save,
+
+    archive: (orgId: number, id: string) =>
+      database.transaction(async () => {
+        await assignments.endNow(orgId, 'driverId', id);
+        await database
+          .forOrg(orgId)
+          .updateTable('drivers')
+          .set({ archivedAt: sql`coalesce(archived_at, ${clock.iso()})` })
+          .where('id', '=', id)
+          .execute();
+        await effects.emit('driverSaved', { orgId, ids: [id] });
+      }),
+
+    /** `day` is in the organization's zone. */
+    async hasConsent(orgId: number, id: string, day: string) {
+      return Boolean(
+        await consentedOn(database.forOrg(orgId), day)
+          .select('id')
+          .where('id', '=', id)
+          .executeTakeFirst(),
+      );
+    },
+
+    /** The consent stops holding on that day; the days before stay covered. */
+    withdrawConsent: (orgId: number, driverId: string, withdrawnOn: string) =>
+      database.transaction(async () => {
+        const { consentAt: grantedOn } = await get(orgId, driverId);
+        if (!grantedOn) throw conflict('This driver has no consent to withdraw');
+        if (withdrawnOn < grantedOn)
+          throw invalid({ withdrawnOn: `The consent was given later, on ${grantedOn}` });
+        await database
+          .forOrg(orgId)
+          .insertInto('pastConsents')
+          .values({ driverId, grantedOn, withdrawnOn })
+          .execute();
+        await save(orgId, [{ id: driverId, consentAt: null }]);
+      }),
+
+    async setScores(orgId: number, scores: { driverId: string; score: number }[]) {
+      await database.query(
+        `update drivers set score = fresh.score
+         from json_to_recordset($2) as fresh ("driverId" uuid, score float8)
+         where org_id = $1 and id = "driverId" and drivers.score <> fresh.score`,
+        [orgId, JSON.stringify(scores)],
+      );
+    },
+  };
+}
+export type Drivers = ReturnType<typeof createDrivers>;

@@ -1,0 +1,67 @@
+// The vehicle routes.
+import { plateKey, vehicleRoutes } from '@fleet/core/fleet';
+import { containsText, paginate, type Platform } from '@fleet/server/platform';
+import type { Devices } from '../devices/devices';
+import type { Assignments } from '../drivers/assignments';
+import { requireListed } from '../expressions';
+import type { Vehicles } from './vehicles';
+
+export function serveVehicles(
+  { http }: Platform,
+  {
+    vehicles,
+    devices,
+    assignments,
+  }: { vehicles: Vehicles; devices: Devices; assignments: Assignments },
+): void {
+  http.route(vehicleRoutes.list, ({ db, query }) => {
+    const { search, type, group, status, archived } = query;
+    let listed = vehicles.select(db).where('vehicles.archivedAt', archived ? 'is not' : 'is', null);
+    if (type) listed = listed.where('type', '=', type);
+    if (group) listed = listed.where('group', '=', group);
+    if (status) listed = listed.where('status', '=', status);
+    if (search) {
+      listed = listed.where(({ or }) =>
+        or([
+          containsText(['vehicles.name', 'plate', 'drivers.name'], search),
+          containsText(['plateKey'], plateKey(search) || search),
+        ]),
+      );
+    }
+    return paginate(listed, query, { plateKey: 'plateKey', 'vehicles.id': 'id' });
+  });
+
+  http.route(vehicleRoutes.groups, async ({ db }) => ({
+    items: await db
+      .selectFrom('vehicles')
+      .select(({ ref, fn }) => [
+        ref('group').$notNull().as('name'),
+        fn.countAll<number>().as('vehicles'),
+      ])
+      .where('group', 'is not', null)
+      .where('archivedAt', 'is', null)
+      .groupBy('group')
+      .orderBy('group')
+      .execute(),
+  }));
+
+  http.route(vehicleRoutes.read, ({ org, params }) => vehicles.get(org.id, params.id));
+
+  http.route(vehicleRoutes.create, async ({ org, body }) => {
+    const [id = ''] = await vehicles.save(org.id, [body]);
+    return vehicles.get(org.id, id);
+  });
+
+  http.route(vehicleRoutes.update, async ({ org, params: { id }, body }) => {
+    await vehicles.save(org.id, [{ ...body, id }]);
+    return vehicles.get(org.id, id);
+  });
+
+  http.route(vehicleRoutes.remove, async ({ db, org, params: { id } }) => {
+    await requireListed(db, 'vehicles', id);
+    const { deviceId } = await vehicles.get(org.id, id);
+    if (deviceId) await devices.change(org.id, deviceId, { vehicleId: null });
+    await assignments.endNow(org.id, 'vehicleId', id);
+    await vehicles.archive(org.id, id);
+  });
+}

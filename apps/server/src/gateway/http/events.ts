@@ -1,0 +1,4 @@
+// Entry point.
+import type { GatewayFeatures } from '../features';
+
+export function serveEventIngest(_features: GatewayFeatures): void {}

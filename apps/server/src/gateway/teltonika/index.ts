@@ -1,0 +1,4 @@
+// Entry point.
+import type { GatewayFeatures } from '../features';
+
+export function serveTeltonika(_features: GatewayFeatures): void {}

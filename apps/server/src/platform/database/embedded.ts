@@ -1,0 +1,82 @@
+// The embedded database, dressed as a socket so that the PostgreSQL driver can use it.
+import { once } from 'node:events';
+import { Duplex } from 'node:stream';
+import { Worker } from 'node:worker_threads';
+import type { Logger } from 'pino';
+import { createPool } from './pool';
+
+/** First bytes of the messages that expect an answer: start-up, Query and Sync. */
+const REQUEST_ENDS = new Set([0x00, 0x51, 0x53]);
+
+function startWorker(folder: string | undefined): Worker {
+  const options = { workerData: { folder }, execArgv: [] };
+  if (!import.meta.url.endsWith('.ts')) {
+    return new Worker(new URL('./embedded-worker.js', import.meta.url), options);
+  }
+  // Run from source, as the tests do, the worker needs a TypeScript loader of its own.
+  const source = JSON.stringify(new URL('./embedded-worker.ts', import.meta.url).href);
+  const load = `const { createRequire } = require('node:module');
+    createRequire(${source})('tsx/esm/api').tsImport(${source}, ${source});`;
+  return new Worker(load, { ...options, eval: true });
+}
+
+class WorkerSocket extends Duplex {
+  private request: Buffer[] = [];
+  private readonly receive = (answer: Uint8Array) =>
+    this.push(Buffer.from(answer.buffer, answer.byteOffset, answer.byteLength));
+
+  constructor(private readonly worker: Worker) {
+    super();
+    worker.on('message', this.receive);
+  }
+
+  setNoDelay() {}
+  ref() {}
+  unref() {}
+  connect() {
+    setImmediate(() => this.emit('connect'));
+  }
+
+  override _read() {}
+  override _write(message: Buffer, _encoding: string, done: () => void) {
+    this.request.push(message);
+    if (REQUEST_ENDS.has(message.readUInt8(0))) {
+      // A copy of its own, since a pooled Buffer would take its whole pool along.
+      const bytes = new Uint8Array(Buffer.concat(this.request.splice(0)));
+      this.worker.postMessage(bytes, [bytes.buffer]);
+    }
+    done();
+  }
+  override _final() {
+    this.destroy();
+  }
+  override _destroy(error: Error | null, done: (error: Error | null) => void) {
+    this.worker.off('message', this.receive);
+    done(error);
+  }
+}
+
+/** Without a folder the data lives in memory. */
+export async function openEmbedded(folder: string | undefined, log: Logger) {
+  const worker = startWorker(folder);
+  await once(worker, 'message');
+  const pool = createPool(
+    {
+      user: 'postgres',
+      database: 'postgres',
+      ssl: false,
+      max: 1,
+      idleTimeoutMillis: 0,
+      stream: () => new WorkerSocket(worker),
+    },
+    log,
+  );
+  return {
+    pool,
+    async close() {
+      await pool.end();
+      worker.postMessage('close');
+      await once(worker, 'exit');
+    },
+  };
+}

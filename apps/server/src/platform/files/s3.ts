@@ -1,0 +1,88 @@
+// The file store on any S3-compatible service.
+import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { AwsClient } from 'aws4fetch';
+import { XMLParser } from 'fast-xml-parser';
+import { z } from 'zod';
+import { ApiError, notFound } from '../errors';
+import { checkedKey, type FileStore } from './file-store';
+
+const listing = z.object({
+  ListBucketResult: z.object({
+    Contents: z.array(z.object({ Key: z.string(), Size: z.coerce.number() })).default([]),
+    NextContinuationToken: z.string().optional(),
+  }),
+});
+const xml = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' });
+
+interface S3Settings {
+  /** The bucket's address, in path or virtual-host style. */
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export function s3Store({ url, ...credentials }: S3Settings, scratchDir: string): FileStore {
+  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+
+  async function request(path: string, init: RequestInit = {}): Promise<Response> {
+    const response = await client
+      .fetch(`${url}/${path}`, { ...init, redirect: 'error' })
+      .catch((cause: unknown) => new Error('No answer', { cause }));
+    if (response instanceof Response) {
+      if (response.ok || (response.status === 404 && init.method !== 'PUT')) return response;
+    }
+    const failure = new ApiError(
+      503,
+      'unavailable',
+      'The file store cannot be used. Try again shortly.',
+    );
+    failure.cause =
+      response instanceof Response
+        ? new Error(`${response.status} ${await response.text()}`)
+        : response;
+    throw failure;
+  }
+
+  return {
+    async put(key, content) {
+      // S3 wants the length first, so the content waits on disk and not in memory.
+      const draft = join(scratchDir, randomUUID());
+      try {
+        await writeFile(draft, content);
+        const body = await openAsBlob(draft);
+        await (await request(checkedKey(key), { method: 'PUT', body })).body?.cancel();
+        return { size: body.size };
+      } finally {
+        await rm(draft, { force: true });
+      }
+    },
+    async get(key, range) {
+      const headers = range && { range: `bytes=${range.start}-${range.end}` };
+      const { ok, body } = await request(checkedKey(key), { headers });
+      if (!ok || !body) throw notFound('File');
+      return Readable.fromWeb(body);
+    },
+    async size(key) {
+      const { ok, headers } = await request(checkedKey(key), { method: 'HEAD' });
+      return ok ? Number(headers.get('content-length')) : undefined;
+    },
+    async remove(key) {
+      await (await request(checkedKey(key), { method: 'DELETE' })).body?.cancel();
+    },
+    async *list(folder) {
+      const query = new URLSearchParams({ 'list-type': '2', prefix: folder });
+      for (;;) {
+        const response = await request(`?${query}`);
+        const page = listing.parse(xml.parse(await response.text())).ListBucketResult;
+        yield* page.Contents.map(({ Key, Size }) => ({ key: Key, size: Size }));
+        if (!page.NextContinuationToken) return;
+        query.set('continuation-token', page.NextContinuationToken);
+      }
+    },
+  };
+}
