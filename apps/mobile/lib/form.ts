@@ -40,3 +40,16 @@ export function submitWith<Input extends FieldValues, Output>(
   });
   return () => void submit();
 }
+
+/** Only what the user edited, so that a save never undoes a change made meanwhile elsewhere. */
+export function editedOf<Input extends FieldValues, Output extends FieldValues>(
+  form: UseFormReturn<Input, unknown, Output>,
+  values: Output,
+) {
+  const before: FieldValues = form.formState.defaultValues ?? {};
+  const now: FieldValues = form.getValues();
+  const isEdited = (name: string) => JSON.stringify(now[name]) !== JSON.stringify(before[name]);
+  return Object.fromEntries(
+    Object.entries(values).filter(([name]) => isEdited(name)),
+  ) as Partial<Output>;
+}

@@ -4,13 +4,13 @@ import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { AppState, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 import { colors } from '@/constants';
 import { queryClient } from '@/lib/api';
 import { watchNetwork } from '@/lib/online';
 import { MemberContext, restoreSession, useSession, type Member } from '@/lib/session';
 import { DeskHeader } from './DeskHeader';
+import { GestureRoot } from './GestureRoot';
 import { SessionGate } from './SessionGate';
 import { SessionSync } from './SessionSync';
 
@@ -43,7 +43,7 @@ export function AppRoot() {
   if (!restored) return null;
   const member = account?.org ? (account as Member) : null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={theme}>
           <MemberContext value={member}>
@@ -65,7 +65,7 @@ export function AppRoot() {
           </MemberContext>
         </ThemeProvider>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

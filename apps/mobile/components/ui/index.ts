@@ -26,3 +26,4 @@ export * from './StatStrip';
 export * from './Text';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './TitleAction';

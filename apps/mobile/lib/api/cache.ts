@@ -1,6 +1,6 @@
 // The query cache, how often it is renewed, and what a change makes stale.
 import { MINUTE, SECOND, type Resource, type RouteDefinition } from '@fleet/core/common';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { useSession } from '../session';
 
 /** Polling is the safety net; the live connection usually brings a change sooner. */
@@ -25,12 +25,26 @@ export const queryClient = new QueryClient({
 
 export const queryKeyOf = (route: RouteDefinition, input?: unknown) => [route.path, input ?? {}];
 
+const awaitingTurn = new WeakSet<Query>();
+
+// A fetch under way may predate the change, but cancelling it would starve a query whose
+// resource changes faster than it answers. So it finishes, and one more follows.
+async function renew(query: Query) {
+  if (awaitingTurn.has(query)) return;
+  if (query.state.fetchStatus === 'fetching') {
+    awaitingTurn.add(query);
+    await query.promise?.catch(() => {});
+    awaitingTurn.delete(query);
+  }
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+}
+
 /** Refetches every query on screen whose route reads one of `resources`. */
-export const invalidate = (resources: readonly Resource[] = []) =>
-  queryClient.invalidateQueries({
-    predicate: ({ meta }) =>
-      (meta?.reads as Resource[] | undefined)?.some((read) => resources.includes(read)) ?? false,
-  });
+export async function invalidate(resources: readonly Resource[] = []) {
+  const isTouched = ({ meta }: Query) =>
+    resources.some((resource) => (meta?.reads as Resource[] | undefined)?.includes(resource));
+  await Promise.all(queryClient.getQueryCache().getAll().filter(isTouched).map(renew));
+}
 
 useSession.subscribe((session, before) => {
   if (session.account?.id !== before.account?.id) queryClient.clear();

@@ -1,3 +1,4 @@
 // The session and the signed-in member.
+export * from './heldLink';
 export * from './member';
 export * from './store';

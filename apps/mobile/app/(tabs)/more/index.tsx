@@ -1,6 +1,2 @@
 // The More tab.
-import { Screen } from '@/components/ui';
-
-export default function MoreTab() {
-  return <Screen title="More" />;
-}
+export { MoreMenu as default } from '@/components/settings/MoreMenu';

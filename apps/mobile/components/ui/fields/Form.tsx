@@ -71,20 +71,26 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
 }
 
-/** Closes itself once `onSubmit` has succeeded. */
+/** Closes itself once `onSubmit` has succeeded, unless it `staysOpen`. */
 export function FormSheet<Input extends FieldValues, Output>({
   form,
   onSubmit,
   submitLabel,
   title,
   onClose,
+  staysOpen,
   children,
-}: FormProps<Input, Output> & { title: string; onClose: () => void; children: ReactNode }) {
+}: FormProps<Input, Output> & {
+  title: string;
+  onClose: () => void;
+  staysOpen?: boolean;
+  children: ReactNode;
+}) {
   const isUnsaved = useIsUnsaved(form);
   const close = async () => {
     if (!isUnsaved || (await mayDiscard())) onClose();
   };
-  const save = (values: Output) => onSubmit(values).then(onClose);
+  const save = (values: Output) => onSubmit(values).then(() => staysOpen || onClose());
   return (
     <Sheet
       title={title}

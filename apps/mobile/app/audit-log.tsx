@@ -1,0 +1,2 @@
+// The audit log.
+export { AuditLogScreen as default } from '@/components/admin/AuditLogScreen';

@@ -1,0 +1,2 @@
+// Create Organization.
+export { CreateOrgScreen as default } from '@/components/auth/CreateOrgScreen';

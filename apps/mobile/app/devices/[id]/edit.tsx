@@ -1,0 +1,2 @@
+// Edit a device.
+export { EditDeviceScreen as default } from '@/components/devices/DeviceFormScreen';

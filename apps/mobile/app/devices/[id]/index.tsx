@@ -1,0 +1,2 @@
+// One device.
+export { DeviceScreen as default } from '@/components/devices/DeviceScreen';

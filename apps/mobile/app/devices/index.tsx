@@ -1,0 +1,2 @@
+// Devices.
+export { DevicesScreen as default } from '@/components/devices/DevicesScreen';

@@ -1,0 +1,2 @@
+// Add a device.
+export { DeviceFormScreen as default } from '@/components/devices/DeviceFormScreen';

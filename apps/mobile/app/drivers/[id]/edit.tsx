@@ -1,0 +1,2 @@
+// Edit a driver.
+export { EditDriverScreen as default } from '@/components/fleet/DriverFormScreen';

@@ -1,0 +1,2 @@
+// Add a driver.
+export { DriverFormScreen as default } from '@/components/fleet/DriverFormScreen';

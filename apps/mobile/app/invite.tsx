@@ -1,0 +1,2 @@
+// Accept an invite.
+export { InviteScreen as default } from '@/components/auth/LinkScreens';

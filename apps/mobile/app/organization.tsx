@@ -1,0 +1,2 @@
+// The organization.
+export { OrganizationScreen as default } from '@/components/admin/OrganizationScreen';

@@ -1,0 +1,2 @@
+// Reset a password.
+export { ResetScreen as default } from '@/components/auth/LinkScreens';

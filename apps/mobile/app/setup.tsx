@@ -1,0 +1,2 @@
+// Create an account.
+export { SetupScreen as default } from '@/components/auth/LinkScreens';

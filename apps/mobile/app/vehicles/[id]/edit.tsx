@@ -1,0 +1,2 @@
+// Edit a vehicle.
+export { EditVehicleScreen as default } from '@/components/fleet/VehicleFormScreen';

@@ -1,0 +1,2 @@
+// Vehicles.
+export { VehiclesScreen as default } from '@/components/fleet/VehiclesScreen';

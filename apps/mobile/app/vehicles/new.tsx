@@ -1,0 +1,2 @@
+// Add a vehicle.
+export { VehicleFormScreen as default } from '@/components/fleet/VehicleFormScreen';

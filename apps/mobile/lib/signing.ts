@@ -1,0 +1,18 @@
+// Signing in and out.
+import { authRoutes, meRoutes } from '@fleet/core/accounts';
+import type { Href } from 'expo-router';
+import { callApi } from './api';
+import { restartAt } from './navigation';
+import { endSession, saveSession, takeHeldLink } from './session';
+
+export async function enterWith(token: string, destination?: Href) {
+  const account = await callApi(meRoutes.read, {}, { token });
+  await saveSession(token, account);
+  restartAt(account.org ? (destination ?? takeHeldLink()) : '/create-org');
+}
+
+/** This device forgets the session at once, even when the server cannot be told. */
+export async function signOut() {
+  callApi(authRoutes.logout).catch(() => {});
+  await endSession();
+}
