@@ -1,6 +1,7 @@
 // The words that screens, notices and exports use for events.
 import type { Severity } from '../common';
 import type { EventType } from '../devices';
+import type { EventStep } from './events';
 import type { EventState } from './workflow';
 
 export const eventTypeLabels: Record<EventType, string> = {
@@ -27,3 +28,16 @@ export const severityLabels: Record<Severity, string> = {
   warning: 'Warning',
   info: 'Info',
 };
+
+/** One line of an event's history, without the text of a note. */
+export function describeStep({ action, userName, text }: EventStep): string {
+  const deeds = {
+    ack: 'acknowledged it',
+    assign: `assigned it to ${text}`,
+    close: 'closed it',
+    falsePositive: 'marked it a false positive',
+    reopen: 'reopened it',
+    note: 'added a note',
+  };
+  return `${userName} ${deeds[action]}`;
+}

@@ -32,7 +32,8 @@ const notesOf = (path: string, subject: string) => ({
     summary: `Add a note to ${subject}`,
     access: 'handleEvents',
     params: idParams,
-    body: noteForm,
+    // With an id of the sender's choosing, a note is stored once however late it is repeated.
+    body: noteForm.extend({ id: z.uuid().optional() }),
     response: noteSchema,
     status: 201,
     changes: ['notes'],

@@ -1,6 +1,2 @@
 // The Alerts tab.
-import { Screen } from '@/components/ui';
-
-export default function AlertsTab() {
-  return <Screen title="Alerts" />;
-}
+export { InboxScreen as default } from '@/components/alerts/InboxScreen';

@@ -1,0 +1,2 @@
+// Compliance and device notices.
+export { NoticesScreen as default } from '@/components/alerts/NoticesScreen';
