@@ -1,0 +1,2 @@
+// Alert rules.
+export { RulesScreen as default } from '@/components/alerts/RulesScreen';

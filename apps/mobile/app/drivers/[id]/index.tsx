@@ -1,0 +1,2 @@
+// Driver Detail.
+export { DriverScreen as default } from '@/components/drivers/DriverScreen';

@@ -1,0 +1,2 @@
+// Drivers and their scores.
+export { DriversScreen as default } from '@/components/drivers/DriversScreen';

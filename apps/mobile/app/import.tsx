@@ -1,0 +1,2 @@
+// Import from a spreadsheet.
+export { ImportScreen as default } from '@/components/imports/ImportScreen';

@@ -1,0 +1,96 @@
+// Driver Detail: how they drive, and the record behind it.
+import type { Driver } from '@fleet/core/fleet';
+import { useLocalSearchParams } from 'expo-router';
+import {
+  Banner,
+  Card,
+  Column,
+  Fact,
+  Grid,
+  IconButton,
+  ListRow,
+  QueryState,
+  Screen,
+} from '@/components/ui';
+import { formatDay, useFormat } from '@/lib/format';
+import { useDriver } from '@/lib/hooks/drivers';
+import { useScorecard } from '@/lib/hooks/scores';
+import { useCan } from '@/lib/session';
+import { CoachingNotes, InsightCard } from './Coaching';
+import { EventCounts, ScoreFigures, ScoreHistory } from './ScoreCards';
+
+function Record({ driver }: { driver: Driver }) {
+  return (
+    <Card title="Details" icon="id-card-outline">
+      <Fact label="License number">{driver.licenseNo}</Fact>
+      <Fact label="License expiry">{formatDay(driver.licenseExpiry)}</Fact>
+      <Fact label="Vehicle">{driver.vehicleLabel ?? 'None'}</Fact>
+    </Card>
+  );
+}
+
+function Consent({ driver: { id, consentAt } }: { driver: Driver }) {
+  return (
+    <Card flush>
+      <ListRow
+        icon={consentAt ? 'eye-outline' : 'eye-off-outline'}
+        color={consentAt ? 'good' : 'warning'}
+        title={consentAt ? 'Monitoring consent' : 'No monitoring consent'}
+        subtitle={
+          consentAt
+            ? `Given on ${formatDay(consentAt)}`
+            : 'Fatigue, distraction and seat belt events are not linked to this driver.'
+        }
+        href={`/drivers/${id}/consent`}
+      />
+    </Card>
+  );
+}
+
+export function DriverScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const format = useFormat();
+  const query = useDriver(id);
+  const scorecard = useScorecard(id);
+  const card = scorecard.data;
+  const mayEdit = useCan('manageDrivers') && query.data;
+  return (
+    <Screen
+      title={query.data?.name ?? 'Driver'}
+      backTo="/drivers"
+      dataFrom={query.dataUpdatedAt}
+      actions={
+        mayEdit && (
+          <IconButton icon="create-outline" label="Edit driver" href={`/drivers/${id}/edit`} />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {(driver) => (
+          <>
+            {driver.archivedAt && (
+              <Banner icon="archive" text={`Archived on ${format.date(driver.archivedAt)}.`} />
+            )}
+            <QueryState query={scorecard}>{(loaded) => <ScoreFigures card={loaded} />}</QueryState>
+            <Grid>
+              <Column>
+                {card && (
+                  <>
+                    <InsightCard card={card} />
+                    <ScoreHistory card={card} />
+                    <EventCounts card={card} />
+                  </>
+                )}
+                <CoachingNotes driverId={id} />
+              </Column>
+              <Column>
+                <Record driver={driver} />
+                <Consent driver={driver} />
+              </Column>
+            </Grid>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
