@@ -1,8 +1,11 @@
 // The embedded database, dressed as a socket so that the PostgreSQL driver can use it.
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { Duplex } from 'node:stream';
+import { pathToFileURL } from 'node:url';
 import { Worker } from 'node:worker_threads';
 import type { Logger } from 'pino';
+import { packageRoot } from '../package-root';
 import { createPool } from './pool';
 
 /** First bytes of the messages that expect an answer: start-up, Query and Sync. */
@@ -15,8 +18,8 @@ function startWorker(folder: string | undefined): Worker {
   }
   // Run from source, as the tests do, the worker needs a TypeScript loader of its own.
   const source = JSON.stringify(new URL('./embedded-worker.ts', import.meta.url).href);
-  const load = `const { createRequire } = require('node:module');
-    createRequire(${source})('tsx/esm/api').tsImport(${source}, ${source});`;
+  const loader = join(packageRoot, 'node_modules/tsx/dist/esm/api/index.mjs');
+  const load = `import(${JSON.stringify(pathToFileURL(loader))}).then((tsx) => tsx.tsImport(${source}, ${source}))`;
   return new Worker(load, { ...options, eval: true });
 }
 
