@@ -1,6 +1,2 @@
 // The Compliance tab.
-import { Screen } from '@/components/ui';
-
-export default function ComplianceTab() {
-  return <Screen title="Compliance" />;
-}
+export { ComplianceScreen as default } from '@/components/compliance/overview/ComplianceScreen';

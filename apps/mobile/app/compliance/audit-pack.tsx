@@ -1,0 +1,2 @@
+// Export an audit pack.
+export { AuditPackScreen as default } from '@/components/compliance/AuditPackScreen';

@@ -1,0 +1,2 @@
+// Add a compliance item.
+export { NewItemScreen as default } from '@/components/compliance/check/NewItemScreen';

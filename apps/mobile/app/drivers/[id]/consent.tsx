@@ -1,0 +1,2 @@
+// A driver's monitoring consent.
+export { ConsentScreen as default } from '@/components/compliance/ConsentScreen';

@@ -1,0 +1,2 @@
+// Edit a requirement.
+export { EditRequirementScreen as default } from '@/components/compliance/requirements/RequirementScreen';

@@ -1,0 +1,2 @@
+// Compliance requirements.
+export { RequirementsScreen as default } from '@/components/compliance/requirements/RequirementsScreen';

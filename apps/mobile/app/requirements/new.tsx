@@ -1,0 +1,2 @@
+// Add a requirement.
+export { NewRequirementScreen as default } from '@/components/compliance/requirements/RequirementScreen';

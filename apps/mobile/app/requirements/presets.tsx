@@ -1,0 +1,2 @@
+// Preset requirements.
+export { PresetsScreen as default } from '@/components/compliance/requirements/PresetsScreen';

@@ -1,0 +1,70 @@
+// The actions for the ticked lines, below the worklist.
+import type { BulkResult } from '@fleet/core/compliance';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, cardSurface, IconButton, Row, Text, useScreenInsets } from '@/components/ui';
+import { colors, shadows, space } from '@/constants';
+import { useCan } from '@/lib/session';
+import { bulkLabels, BulkSheet, SkippedSheet, type BulkAction } from './BulkSheet';
+import type { Selection } from './useSelection';
+
+export function BulkBar({ selection }: { selection: Selection }) {
+  const [opened, setOpened] = useState<{ action: BulkAction; checks: Selection['checks'] }>();
+  const [result, setResult] = useState<BulkResult>();
+  const { bottom } = useScreenInsets();
+  const { checks, clear } = selection;
+  const mayExempt = useCan('manageRules');
+  const actions = (Object.keys(bulkLabels) as BulkAction[]).filter(
+    (action) => mayExempt || action !== 'exempt',
+  );
+  return (
+    <>
+      {checks.length > 0 && (
+        <Row
+          wrap
+          gap="xxs"
+          justify="space-between"
+          style={[cardSurface, styles.bar, { marginBottom: space.gap + bottom }]}
+        >
+          <Row gap="xxs">
+            <IconButton icon="close" color="muted" label="Clear selection" onPress={clear} />
+            <Text variant="strong" role="status">
+              {checks.length} selected
+            </Text>
+          </Row>
+          <Row wrap gap="xs" style={styles.actions}>
+            {actions.map((action) => (
+              <Button
+                key={action}
+                kind={action === 'complete' ? 'primary' : 'plain'}
+                label={bulkLabels[action]}
+                onPress={() => setOpened({ action, checks })}
+              />
+            ))}
+          </Row>
+        </Row>
+      )}
+      {opened && (
+        <BulkSheet
+          {...opened}
+          onClose={() => setOpened(undefined)}
+          onDone={(outcome) => {
+            clear();
+            if (outcome.skipped.length > 0) setResult(outcome);
+          }}
+        />
+      )}
+      {result && !opened && <SkippedSheet result={result} onClose={() => setResult(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    marginHorizontal: space.lg,
+    padding: space.xs,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+  actions: { flexShrink: 1 },
+});

@@ -1,0 +1,135 @@
+// Writing or editing a requirement, with a preview of what it changes.
+import {
+  requirementDefaults,
+  requirementRoutes,
+  type Requirement,
+  type RequirementRule,
+} from '@fleet/core/compliance';
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import {
+  Button,
+  confirm,
+  FormScreen,
+  NumberField,
+  QueryState,
+  Screen,
+  SegmentedField,
+  Separator,
+  SwitchField,
+  Text,
+  TextField,
+} from '@/components/ui';
+import { useApiMutation, useApiQuery } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { goBack } from '@/lib/navigation';
+import { useOrg } from '@/lib/session';
+import { toast } from '@/lib/toast';
+import { kindOptions } from '../check/ItemFields';
+import { subjectOptions } from '../wording';
+import { draftOf, ruleDraft, ruleOf, type RuleDraft } from './draft';
+import { PreviewCard } from './PreviewCard';
+import { RecurrenceFields, ScopeFields } from './RuleFields';
+
+const blank: RequirementRule = {
+  ...requirementDefaults,
+  title: '',
+  subject: 'vehicle',
+  kind: 'inspection',
+  renewal: 'completion',
+  every: { count: 12, unit: 'month' },
+};
+
+const leave = () => goBack('/requirements');
+
+function RemoveButton({ rule }: { rule: Requirement }) {
+  const remove = useApiMutation(requirementRoutes.remove);
+  async function press() {
+    const isSure = await confirm({
+      title: `Remove ${rule.title}?`,
+      message:
+        'Its items leave the worklist and send no more reminders. Records and documents stay.',
+      action: 'Remove',
+      destructive: true,
+    });
+    if (isSure) remove.mutate({ params: { id: rule.id } }, { onSuccess: leave });
+  }
+  return <Button kind="danger" label="Remove requirement" onPress={() => void press()} />;
+}
+
+function RequirementForm({ existing }: { existing?: Requirement }) {
+  const { unit } = useOrg();
+  const before = existing ?? blank;
+  const create = useApiMutation(requirementRoutes.create);
+  const update = useApiMutation(requirementRoutes.update);
+  const form = useZodForm(ruleDraft, draftOf(before, unit));
+  const draft = ruleDraft.safeParse(useWatch({ control: form.control })).data;
+  const showsPreview = form.formState.isDirty && draft;
+
+  async function save(values: RuleDraft) {
+    const body = ruleOf(values, before, unit);
+    if (existing) await update.mutateAsync({ params: { id: existing.id }, body });
+    else await create.mutateAsync({ body });
+    toast(`${body.title} saved`);
+    leave();
+  }
+
+  return (
+    <FormScreen
+      title={existing ? 'Edit requirement' : 'Add requirement'}
+      backTo="/requirements"
+      needs="manageRules"
+      form={form}
+      onSubmit={save}
+      after={
+        <>
+          {showsPreview && <PreviewCard id={existing?.id} rule={ruleOf(draft, before, unit)} />}
+          {existing && !existing.builtIn && <RemoveButton rule={existing} />}
+        </>
+      }
+    >
+      <TextField form={form} name="title" label="Title" />
+      {existing?.builtIn ? (
+        <Text color="muted">Applies to every driver, and follows their licence expiry.</Text>
+      ) : (
+        <>
+          <SegmentedField form={form} name="kind" label="Kind" options={kindOptions} />
+          {!existing && (
+            <SegmentedField
+              form={form}
+              name="subject"
+              label="Applies to"
+              options={subjectOptions}
+            />
+          )}
+          <ScopeFields form={form} />
+          <Separator />
+          <RecurrenceFields form={form} />
+        </>
+      )}
+      <Separator />
+      <NumberField form={form} name="warnDays" label="First reminder" unit="days before" />
+      <SwitchField form={form} name="needsDocument" label="A document is required" />
+      <SwitchField form={form} name="blocksDriving" label="Unfit to drive if overdue or failed" />
+      <TextField
+        form={form}
+        name="reference"
+        label="Basis"
+        hint="The regulation or policy behind it"
+      />
+    </FormScreen>
+  );
+}
+
+export const NewRequirementScreen = () => <RequirementForm />;
+
+export function EditRequirementScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const rule = useApiQuery(requirementRoutes.read, { params: { id } }, { poll: false });
+  if (rule.data && rule.isFetchedAfterMount) return <RequirementForm existing={rule.data} />;
+  return (
+    <Screen title="Edit requirement" width="form" backTo="/requirements">
+      <QueryState query={{ ...rule, data: undefined }}>{() => null}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+// The organization's requirements, for vehicles and for drivers.
+import {
+  Button,
+  EmptyState,
+  Grid,
+  IconButton,
+  QueryState,
+  RowGroup,
+  Screen,
+} from '@/components/ui';
+import { subjectIcons } from '@/constants/compliance';
+import { useRequirements } from '@/lib/hooks/compliance';
+import { useCan } from '@/lib/session';
+import { subjectOptions } from '../wording';
+import { RequirementRow } from './RequirementRow';
+
+export function RequirementsScreen() {
+  const requirements = useRequirements();
+  const mayEdit = useCan('manageRules');
+  return (
+    <Screen
+      title="Requirements"
+      backTo="/compliance"
+      dataFrom={requirements.dataUpdatedAt}
+      actions={
+        mayEdit && (
+          <>
+            <Button kind="plain" label="Presets" href="/requirements/presets" />
+            <IconButton icon="add" label="Add requirement" href="/requirements/new" />
+          </>
+        )
+      }
+    >
+      <QueryState query={requirements}>
+        {({ items }) => (
+          <Grid>
+            {subjectOptions.map(({ value: subject, label }) => {
+              const rules = items.filter((rule) => rule.subject === subject);
+              return (
+                <RowGroup key={subject} title={label}>
+                  {rules.map((rule) => (
+                    <RequirementRow
+                      key={rule.id}
+                      rule={rule}
+                      href={mayEdit ? `/requirements/${rule.id}` : undefined}
+                    />
+                  ))}
+                  {rules.length === 0 && (
+                    <EmptyState
+                      icon={subjectIcons[subject]}
+                      title={`Nothing required of ${subject}s yet`}
+                      text={
+                        mayEdit
+                          ? 'Start from a preset, or write your own.'
+                          : 'An admin sets the requirements.'
+                      }
+                      action={
+                        mayEdit && <Button label="Choose a preset" href="/requirements/presets" />
+                      }
+                    />
+                  )}
+                </RowGroup>
+              );
+            })}
+          </Grid>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
