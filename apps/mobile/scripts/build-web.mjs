@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import process from 'node:process';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { trimIconFont } from './trim-icon-font.mjs';
 
 const app = join(import.meta.dirname, '..');
 const exported = join(app, 'dist/web');
@@ -26,6 +27,8 @@ execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-d
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
+
+await trimIconFont(exported);
 
 const files = (await readdir(exported, { recursive: true })).map((file) => join(exported, file));
 await Promise.all(files.filter((file) => /\.(js|css|json|ttf|svg)$/.test(file)).map(compress));

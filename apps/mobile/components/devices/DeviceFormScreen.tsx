@@ -43,6 +43,12 @@ const dialectOptions = alarmDialects.map((value) => ({
   label: value.replace(/^./, (first) => first.toUpperCase()),
 }));
 
+const speedUnitOptions = [
+  { value: 'knots', label: 'Knots' },
+  { value: 'mps', label: 'Metres per second' },
+  { value: 'kmh', label: 'Kilometres per hour' },
+];
+
 /** Every half hour from UTC−12 to UTC+14, and the two zones on a quarter. */
 const offsetOptions = [...Array.from({ length: 53 }, (_, step) => step * 30 - 720), 345, 765]
   .sort((a, b) => a - b)
@@ -140,6 +146,16 @@ export function DeviceFormScreen({ device }: { device?: Device }) {
           label="Cameras"
           options={cameraOptions}
           hint="Choose the ones that it has."
+        />
+      )}
+      {protocol === 'osmand' && (
+        <SelectField
+          form={form}
+          name="speedUnit"
+          label="Speed unit"
+          options={speedUnitOptions}
+          noneLabel="Usual for its app"
+          hint="Choose one only if its speeds look wrong."
         />
       )}
       {protocol === 'jt808' && (

@@ -7,6 +7,8 @@ import {
   type AssignmentForm,
 } from '@fleet/core/fleet';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { UnfitFlag } from '@/components/compliance/UnfitFlag';
 import { Banner, Button, confirm, DateField, FormSheet } from '@/components/ui';
 import { messageOf, useApiMutation } from '@/lib/api';
 import { serverNow } from '@/lib/clock';
@@ -27,6 +29,7 @@ export function AssignmentSheet({ subject, assignment, onClose }: Props) {
     assignmentForm,
     assignment ?? { driverId: '', vehicleId: '', ...subject, from },
   );
+  const chosen = useWatch({ control: form.control, name: ['driverId', 'vehicleId'] });
   const create = useApiMutation(assignmentRoutes.create);
   const update = useApiMutation(assignmentRoutes.update);
   const remove = useApiMutation(assignmentRoutes.remove);
@@ -61,6 +64,9 @@ export function AssignmentSheet({ subject, assignment, onClose }: Props) {
       ) : (
         <PickerField of="driver" form={form} name="driverId" label="Driver" />
       )}
+      {chosen.map((id, index) => (
+        <UnfitFlag key={index} subjectId={id} />
+      ))}
       <DateField form={form} name="from" label="From" mode="instant" />
       <DateField
         form={form}

@@ -1,5 +1,6 @@
 // The user's own settings: account, notifications and signing out.
 import { useState } from 'react';
+import { NotificationSettings } from '@/components/push/NotificationSettings';
 import { Button, ListRow, RowGroup, Screen } from '@/components/ui';
 import { roleWords } from '@/lib/roles';
 import { useMe, useSession } from '@/lib/session';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
   const close = () => setChanging(undefined);
   return (
     <Screen title="Settings" width="form" backTo="/more">
+      <NotificationSettings />
       <RowGroup title="Account" footer={`Signed in to ${server} as ${me.email}`}>
         <ListRow
           icon="person-outline"

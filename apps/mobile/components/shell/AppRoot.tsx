@@ -4,6 +4,7 @@ import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { AppState, StyleSheet } from 'react-native';
+import { PushBridge } from '@/components/push/PushBridge';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 import { colors } from '@/constants';
 import { queryClient } from '@/lib/api';
@@ -60,6 +61,7 @@ export function AppRoot() {
                 <SessionGate route={route.name}>{children}</SessionGate>
               )}
             />
+            {member && <PushBridge />}
             <ToastHost />
             <ConfirmHost />
           </MemberContext>

@@ -23,9 +23,7 @@ export function TabNavigator() {
         >
           <NativeTabs.Trigger.Icon sf={sf} />
           <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
-          <NativeTabs.Trigger.Badge hidden={!counts[name]}>
-            {counts[name] ? String(counts[name]) : undefined}
-          </NativeTabs.Trigger.Badge>
+          <NativeTabs.Trigger.Badge hidden={!counts[name]}>{counts[name]}</NativeTabs.Trigger.Badge>
         </NativeTabs.Trigger>
       ))}
     </NativeTabs>

@@ -1,4 +1,6 @@
 // The five tabs.
+import { useOpenAlertCount } from '@/lib/hooks/events';
+
 export const tabs = [
   {
     name: 'map',
@@ -39,6 +41,7 @@ export const tabs = [
 
 export type Tab = (typeof tabs)[number];
 
-export function useTabCounts(): Partial<Record<Tab['name'], number>> {
-  return {};
+export function useTabCounts(): Partial<Record<Tab['name'], string>> {
+  const open = useOpenAlertCount();
+  return open === 0 ? {} : { alerts: open > 99 ? '99+' : String(open) };
 }

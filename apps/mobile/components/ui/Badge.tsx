@@ -24,12 +24,18 @@ export function Badge({ label, color, icon }: Omit<StatusLook, 'icon'> & Partial
   );
 }
 
-export function CountBubble({ count, fill = 'pressed' }: { count: number; fill?: ColorName }) {
+export function CountBubble({
+  count,
+  fill = 'pressed',
+}: {
+  count: number | string;
+  fill?: ColorName;
+}) {
   const isDark = fill === 'pressed' || fill === 'onFill';
   return (
     <View style={[styles.bubble, { backgroundColor: colors[fill] }]}>
       <Text variant="pill" color={isDark ? 'text' : 'onFill'}>
-        {formatNumber(count)}
+        {typeof count === 'number' ? formatNumber(count) : count}
       </Text>
     </View>
   );

@@ -1,0 +1,20 @@
+// Browser tests: the built web console in Chromium, against the real server.
+import { defineConfig } from '@playwright/test';
+import { launchOptions, viewports } from './e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: viewports.desk,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
