@@ -1,6 +1,2 @@
 // The Map tab.
-import { Screen } from '@/components/ui';
-
-export default function MapTab() {
-  return <Screen title="Map" />;
-}
+export { LiveMapScreen as default } from '@/components/map/live/LiveMapScreen';

@@ -1,0 +1,60 @@
+// The live map's camera: it opens on the whole fleet, shows what a filter finds, and follows one vehicle.
+import { useCallback, useState } from 'react';
+import { mapZoom } from '@/constants/map';
+import type { CameraMove } from '../surface/scene';
+import { fitFleet } from '../viewParam';
+import type { LocatedVehicle } from './clusters';
+
+export function useFleetCamera(
+  vehicles: readonly LocatedVehicle[],
+  selected: LocatedVehicle | undefined,
+  /** Changes when the user asks for other vehicles. */
+  question: string,
+) {
+  const [camera, setCamera] = useState<CameraMove>();
+  const [isFollowing, setFollowing] = useState(true);
+  const fitted = () => fitFleet(vehicles.map(({ position }) => position));
+
+  // A fleet of one is followed without being chosen.
+  const subject = (selected ?? (vehicles.length === 1 ? vehicles[0] : undefined))?.position;
+  const now = {
+    question: vehicles.length > 0 ? question : undefined,
+    selectedId: selected?.vehicle.id,
+    subjectId: subject?.vehicleId,
+    place: `${subject?.lat},${subject?.lon}`,
+  };
+  const [seen, setSeen] = useState<Partial<typeof now>>({ place: now.place });
+  const close = subject && { centre: subject, zoom: mapZoom.vehicle };
+  const changed = (key: keyof typeof now) => now[key] !== seen[key];
+
+  if (changed('question') || changed('selectedId') || changed('subjectId') || changed('place')) {
+    setSeen(now);
+    if (selected && changed('selectedId')) {
+      setFollowing(true);
+      setCamera(close);
+    } else if (changed('question') && !selected) {
+      setFollowing(true);
+      setCamera(fitted());
+    } else if (subject && isFollowing && !changed('subjectId') && changed('place')) {
+      setCamera({ centre: subject, glides: true });
+    }
+  }
+
+  return {
+    camera,
+    isFollowing,
+    letGo: useCallback(() => setFollowing(false), []),
+    follow() {
+      setFollowing(true);
+      setCamera(close);
+    },
+    fitAll() {
+      setFollowing(vehicles.length === 1);
+      setCamera(fitted());
+    },
+    move: useCallback((move?: CameraMove) => {
+      if (move && 'fit' in move) setFollowing(false);
+      setCamera(move);
+    }, []),
+  };
+}

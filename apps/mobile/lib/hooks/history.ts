@@ -1,0 +1,47 @@
+// Queries for a vehicle's trips, routes, use and downtime.
+import { downtimeRoutes } from '@fleet/core/fleet';
+import { historyRoutes, type LatestPosition } from '@fleet/core/tracking';
+import { useQuery } from '@tanstack/react-query';
+import { callApi, pollMs, queryKeyOf, useApiQuery, usePagedQuery } from '../api';
+
+const TRAIL_MINUTES = 15;
+
+export const useTrips = (id: string) =>
+  useApiQuery(historyRoutes.trips, { params: { id }, query: { limit: 1000 } });
+
+export const useVehicleSummary = (id: string, days: number) =>
+  useApiQuery(historyRoutes.summary, { params: { id }, query: { days } }, { keepPrevious: true });
+
+export const useDrivingDays = (id: string, from: string, to: string) =>
+  useApiQuery(historyRoutes.drivingDays, { params: { id }, query: { from, to } }, { poll: 'slow' });
+
+export const useDowntime = (vehicleId: string) =>
+  usePagedQuery(downtimeRoutes.list, { query: { vehicleId, limit: 5 } });
+
+/** A day is large, so it is polled, and not fetched again whenever any vehicle moves. */
+export function useDayHistory(id: string, day: string, isToday: boolean) {
+  const input = { params: { id }, query: { day } };
+  return useQuery({
+    queryKey: queryKeyOf(historyRoutes.day, input),
+    queryFn: ({ signal }) => callApi(historyRoutes.day, input, { signal }),
+    meta: { reads: ['places', 'assignments'] },
+    refetchInterval: isToday ? pollMs.alerts : pollMs.slow,
+  });
+}
+
+/** The way that led to a position, fetched anew with each fix of that vehicle. */
+export function useTrail(position?: LatestPosition) {
+  const id = position?.vehicleId ?? '';
+  const input = { params: { id }, query: { minutes: TRAIL_MINUTES } };
+  return useQuery({
+    queryKey: ['trail', id, position?.ts],
+    queryFn: async () => {
+      const { route } = await callApi(historyRoutes.trail, input);
+      // The marker is still on its way to the newest fix, and the line must not run ahead of it.
+      return route.filter(({ ts }) => ts < Date.parse(position?.ts ?? ''));
+    },
+    enabled: Boolean(position?.ts),
+    placeholderData: (before, query) => (query?.queryKey[1] === id ? before : undefined),
+    gcTime: 0,
+  }).data;
+}
