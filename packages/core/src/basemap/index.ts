@@ -7,7 +7,6 @@ export const GOOGLE_LOGO_URL =
   'https://maps.gstatic.com/mapfiles/api-3/images/google_white5_hdpi.png';
 export const MAX_MAP_FILE_BYTES = 4 * 2 ** 30;
 
-/** The host must be plain, because it is written into the page's content policy. */
 const webAddress = requiredText(1000).regex(
   /^https?:\/\/(\{s\}\.)?[a-z\d]([a-z\d.-]*[a-z\d])?(:\d{1,5})?(\/\S*)?$/i,
   { error: 'Use an address that starts with https:// or http://', abort: true },
@@ -119,6 +118,14 @@ export const baseMapRoutes = {
     path: '/base-map/file',
     summary: 'Upload a PMTiles file and use it as the base map',
     upload: { maxBytes: MAX_MAP_FILE_BYTES },
+  }),
+  file: defineRoute({
+    method: 'GET',
+    path: '/base-map/tiles.pmtiles',
+    summary: 'Read the PMTiles file by its signed address, with Range',
+    access: 'public',
+    query: z.object({ token: z.string().max(500) }),
+    download: 'application/vnd.pmtiles',
   }),
   sketch: defineRoute({
     ...reading,

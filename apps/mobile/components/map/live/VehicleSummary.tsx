@@ -1,5 +1,6 @@
 // What the marker sheet says about a vehicle, and where it leads.
 import { vehicleLabel, vehicleStatusLabels } from '@fleet/core/fleet';
+import { OpenAlerts } from '@/components/alerts/OpenAlerts';
 import { UnfitFlag } from '@/components/compliance/UnfitFlag';
 import { Badge, Button, Column, Fact, IconButton, Row, Text } from '@/components/ui';
 import { vehicleStateLooks, vehicleTypeLooks } from '@/constants';
@@ -21,7 +22,11 @@ export function VehicleSummary({ vehicle, position, isFollowing, onFollow, onClo
   const format = useFormat();
   const online = useOnline();
   const hasPosition = position.state !== 'none';
-  const about = [vehicle.name && vehicle.plate, vehicleTypeLooks[vehicle.type].label, vehicle.group];
+  const about = [
+    vehicle.name && vehicle.plate,
+    vehicleTypeLooks[vehicle.type].label,
+    vehicle.group,
+  ];
   return (
     <Column role="region" aria-label={vehicleLabel(vehicle)}>
       <Row gap="xxs" align="flex-start">
@@ -62,9 +67,15 @@ export function VehicleSummary({ vehicle, position, isFollowing, onFollow, onClo
         </Text>
       )}
       <Fact label="Driver">{vehicle.driverName ?? 'None assigned'}</Fact>
+      <UnfitFlag vehicleId={vehicle.id} />
       <Row wrap>
         <Button label="Details" href={`/vehicles/${vehicle.id}`} style={grow} />
-        <Button kind="secondary" label="History" href={`/vehicles/${vehicle.id}/history`} style={grow} />
+        <Button
+          kind="secondary"
+          label="History"
+          href={`/vehicles/${vehicle.id}/history`}
+          style={grow}
+        />
         <Button
           kind="secondary"
           label="Live Video"
@@ -73,7 +84,7 @@ export function VehicleSummary({ vehicle, position, isFollowing, onFollow, onClo
           style={grow}
         />
       </Row>
-      <UnfitFlag vehicleId={vehicle.id} />
+      <OpenAlerts vehicleId={vehicle.id} />
     </Column>
   );
 }

@@ -1,0 +1,3 @@
+// Running simulated vehicles against a server.
+export * from './enrolment';
+export * from './reporting';
