@@ -1,13 +1,15 @@
 // Driver Detail: how they drive, and the record behind it.
 import type { Driver } from '@fleet/core/fleet';
 import { useLocalSearchParams } from 'expo-router';
+import { ComplianceCard } from '@/components/compliance/ComplianceCard';
+import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
 import {
   Banner,
   Card,
   Column,
   Fact,
   Grid,
-  IconButton,
+  TitleAction,
   ListRow,
   QueryState,
   Screen,
@@ -61,7 +63,7 @@ export function DriverScreen() {
       dataFrom={query.dataUpdatedAt}
       actions={
         mayEdit && (
-          <IconButton icon="create-outline" label="Edit driver" href={`/drivers/${id}/edit`} />
+          <TitleAction kind="secondary" icon="create-outline" label="Edit driver" href={`/drivers/${id}/edit`} />
         )
       }
     >
@@ -86,6 +88,8 @@ export function DriverScreen() {
               <Column>
                 <Record driver={driver} />
                 <Consent driver={driver} />
+<ComplianceCard subjectId={id} />
+<AssignmentsCard driverId={id} />
               </Column>
             </Grid>
           </>

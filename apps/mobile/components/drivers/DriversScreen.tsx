@@ -4,7 +4,7 @@ import { useState } from 'react';
 import {
   Button,
   Column,
-  IconButton,
+  TitleAction,
   ListRow,
   PagedList,
   Row,
@@ -72,7 +72,7 @@ export function DriversScreen() {
       backTo="/more"
       dataFrom={drivers.dataUpdatedAt}
       actions={
-        mayAdd && !isEmpty && <IconButton icon="add" label="Add driver" href="/drivers/new" />
+        mayAdd && !isEmpty && <TitleAction icon="add" label="Add driver" href="/drivers/new" />
       }
     >
       <PagedList

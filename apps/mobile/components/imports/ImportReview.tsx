@@ -31,7 +31,7 @@ interface Props {
 }
 
 export function ImportReview({ frame, kind, file, layout, onChooseFile, onRestart }: Props) {
-  const [columns, setColumns] = useState<Partial<FileLayout['columns']>>(layout.columns);
+  const [columns, setColumns] = useState(layout.columns);
   const [answer, setAnswer] = useState<{ example: string; order: DateOrder }>();
   const { preview, run, progress } = useImport({ kind, file, columns, dateOrder: answer?.order });
   const { label, href } = kindLooks[kind];

@@ -44,7 +44,7 @@ export function useImport({ kind, file, columns, dateOrder }: ImportChoices) {
   });
   const { data: progress } = useQuery({
     queryKey: [importRoutes.progress.path, runId],
-    queryFn: ({ signal }) => callApi(importRoutes.progress, { params: { id: runId } }, { signal }),
+    queryFn: ({ signal }) => callApi(importRoutes.progress, { query: { runId } }, { signal }),
     enabled: run.isPending,
     refetchInterval: SECOND / 3,
   });

@@ -4,7 +4,7 @@ import { eventNoteRoutes, eventRoutes } from '@fleet/core/safety';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { callApi, invalidate, messageOf, statusOf } from '../api';
+import { ApiError, callApi, invalidate, messageOf, statusOf } from '../api';
 import { serverNow } from '../clock';
 import { isOnline } from '../online';
 import { useSession } from '../session';
@@ -64,10 +64,9 @@ async function settle(action: QueuedAction): Promise<boolean> {
   try {
     await send(action);
   } catch (error) {
-    const status = statusOf(error) ?? 0;
     // Someone else has already moved the event on, which is all that an acknowledgement wants.
-    if (action.kind === 'ack' && status === 409) return true;
-    if (![403, 404, 422].includes(status)) return false;
+    if (error instanceof ApiError && error.code === 'conflict') return true;
+    if (![403, 404, 422].includes(statusOf(error) ?? 0)) return false;
     const what = action.kind === 'ack' ? 'An acknowledgement' : 'A note';
     toastError(new Error(`${what} was not saved. ${messageOf(error)}`));
   }

@@ -1,6 +1,6 @@
 // Importing vehicles, drivers and due dates from a spreadsheet.
 import { z } from 'zod';
-import { defineRoute, flagSchema, idParams, type Permission, type Resource } from '../common';
+import { defineRoute, flagSchema, type Permission, type Resource } from '../common';
 
 export const importKinds = ['vehicles', 'drivers', 'compliance'] as const;
 export type ImportKind = (typeof importKinds)[number];
@@ -91,7 +91,7 @@ export type ImportResult = z.infer<typeof importResultSchema>;
 export const fileLayoutSchema = z.object({
   rows: z.number(),
   headers: z.array(z.object({ name: z.string(), example: z.string() })),
-  columns: z.record(z.string(), z.number()),
+  columns: z.record(z.string(), z.number().optional()),
 });
 export type FileLayout = z.infer<typeof fileLayoutSchema>;
 
@@ -125,10 +125,10 @@ export const importRoutes = {
   }),
   progress: defineRoute({
     method: 'GET',
-    path: '/imports/runs/:id',
+    path: '/imports/progress',
     summary: 'How far a running import has come',
     access: 'view',
-    params: idParams,
+    query: z.object({ runId: z.uuid() }),
     response: z.object({ done: z.number(), total: z.number() }),
   }),
   template: defineRoute({

@@ -1,11 +1,7 @@
 // What one row does to the record that it names.
-export interface Change<Form> {
-  row: number;
-  /** Absent for a new record. */
-  id?: string;
-  /** The whole form for a new record, and the fields that differ for an existing one. */
-  values: Partial<Form>;
-}
+
+/** A whole form adds a record; an id with the fields that differ changes one. */
+export type Change<Form> = (Form & { id?: undefined }) | (Partial<Form> & { id: string });
 
 /** A blank cell leaves its field as it is. */
 export const differences = <Form extends object>(given: Form, current: object): Partial<Form> => {

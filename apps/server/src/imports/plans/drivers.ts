@@ -21,7 +21,7 @@ export function planDrivers(
   const fleet = vehicleLookup(vehicles);
   const refuseRepeat = repeatGuard();
 
-  return readRows(layout, source, (row): Change<DriverForm> => {
+  return readRows(layout, source, (row): { row: number; change: Change<DriverForm> } => {
     const licenseNo = required(row.get('licenseNo', readCode), 'license number');
     const current = byLicense.find(licenseNo);
     const vehicle = row.get('vehicle', fleet.read);
@@ -39,7 +39,7 @@ export function planDrivers(
     refuseRepeat(plateKey(licenseNo), row.number, `License number ${quoted(licenseNo)}`);
     if (vehicle) refuseRepeat(vehicle.id, row.number, `Vehicle ${quoted(vehicle.plate)}`);
     return current
-      ? { row: row.number, id: current.id, values: differences(form, current) }
-      : { row: row.number, values: form };
+      ? { row: row.number, change: { ...differences(form, current), id: current.id } }
+      : { row: row.number, change: form };
   });
 }

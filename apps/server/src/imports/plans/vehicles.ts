@@ -37,7 +37,7 @@ export function planVehicles(source: Source, known: readonly KnownVehicle[], uni
     unitNamedIn(source.table.headers[source.columns.odometer ?? -1] ?? '') ?? unit;
 
   const layout = { kind: 'vehicles', needs: [['plate']], dates: [] } as const;
-  return readRows(layout, source, (row): Change<VehicleForm> => {
+  return readRows(layout, source, (row): { row: number; change: Change<VehicleForm> } => {
     const plate = required(row.get('plate', readCode), 'plate');
     const current = byPlate.find(plate);
     const form = passForm('vehicles', vehicleForm, {
@@ -49,10 +49,10 @@ export function planVehicles(source: Source, known: readonly KnownVehicle[], uni
       odometerKm: row.get('odometer', (text) => readDistance(text, odometerUnit)),
     });
     refuseRepeat(plateKey(plate), row.number, `Plate ${quoted(plate)}`);
-    if (!current) return { row: row.number, values: form };
+    if (!current) return { row: row.number, change: form };
 
     // An old list must not turn back an odometer that has run on since.
     if ((form.odometerKm ?? 0) < current.odometerKm + 1) delete form.odometerKm;
-    return { row: row.number, id: current.id, values: differences(form, current) };
+    return { row: row.number, change: { ...differences(form, current), id: current.id } };
   });
 }

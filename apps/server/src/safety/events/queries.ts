@@ -23,8 +23,8 @@ const matching = (db: Db, { from, to, ...equal }: EventFilter) =>
     ]),
   );
 
-const choices = (name: string, chosen: string | undefined, all: readonly string[]) =>
-  sql`unnest(${chosen ? [chosen] : all}::text[])`.as(name);
+const choices = (chosen: string | undefined, all: readonly string[]) =>
+  sql<object>`unnest(${chosen ? [chosen] : all}::text[])`;
 
 /**
  * The newest page of each combination of state, type and severity. Every one is a short walk
@@ -41,9 +41,9 @@ function newestOfEachKind(db: Db, { limit, cursor }: PageQuery, filter: EventFil
   if (cursor) newest = newest.where(sql<boolean>`(ts, id) < (${sql.join(decodeCursor(cursor, 2))})`);
   return db
     .selectFrom([
-      choices('eachState', state, eventStates),
-      choices('eachType', type, eventTypes),
-      choices('eachSeverity', severity, severities),
+      choices(state, eventStates).as('eachState'),
+      choices(type, eventTypes).as('eachType'),
+      choices(severity, severities).as('eachSeverity'),
     ])
     .crossJoinLateral(newest.as('safetyEvents'))
     .select(['safetyEvents.ts', 'safetyEvents.id']);
