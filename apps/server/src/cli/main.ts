@@ -1,14 +1,33 @@
 #!/usr/bin/env node
 // The `fleet` command.
 import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { OperatorError } from '@fleet/server/platform';
 import { Command } from 'commander';
+import { runMaintenance } from './maintenance';
+import { restore } from './restore';
 import { serve } from './serve';
 
 if (existsSync('.env')) process.loadEnvFile();
 
-const program = new Command('fleet').description('A self-hosted fleet telematics platform');
+const program = new Command('fleet')
+  .description(
+    'A self-hosted fleet telematics platform. Settings come from the environment or .env.',
+  )
+  .showHelpAfterError();
 program.command('serve').description('run the server').action(serve);
+program
+  .command('backup <file>')
+  .description('write the database and files to one file, while the server runs or not')
+  .action((file: string) => runMaintenance('backup', resolve(file)));
+program
+  .command('restore <file>')
+  .description('fill an empty data folder or database from a backup')
+  .action(restore);
+program
+  .command('reset-password <email>')
+  .description('print a one-use link that sets a new password')
+  .action((email: string) => runMaintenance('resetPassword', email));
 
 try {
   await program.parseAsync();

@@ -1,6 +1,7 @@
 // `fleet serve`: runs the server until it is told to stop.
 import { readConfig, type Platform } from '@fleet/server/platform';
 import { assemble } from './assemble';
+import { acceptMaintenance } from './maintenance';
 
 /** Repeats are ignored: under npm, one Ctrl-C arrives twice. */
 export function stopOnSignal({ lifecycle }: Platform): void {
@@ -13,7 +14,9 @@ export function stopOnSignal({ lifecycle }: Platform): void {
 }
 
 export async function serve(): Promise<void> {
-  const { platform, accounts } = await assemble(readConfig(process.env));
+  const features = await assemble(readConfig(process.env));
+  const { platform, accounts } = features;
+  acceptMaintenance(features);
   stopOnSignal(platform);
   console.log(`Fleet is running at ${platform.publicUrl()}`);
   const setupUrl = await accounts.setupUrl();

@@ -1,9 +1,7 @@
 // Puts together what every feature stands on.
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { hostname } from 'node:os';
-import { join } from 'node:path';
 import { SECOND, type Resource } from '@fleet/core/common';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
@@ -14,10 +12,7 @@ import type { Config } from './config';
 import { migrate, type Migrations } from './database/migrate';
 import { keepEmbeddedTidy } from './database/upkeep';
 import { createEffects } from './effects';
-import { OperatorError } from './errors';
-import { diskStore } from './files/disk';
-import { s3Store } from './files/s3';
-import { makeScratchDir } from './files/scratch';
+import { withBackupHold } from './files/backup-hold';
 import { explainListenFailure } from './http/failures';
 import { createIdempotency } from './http/idempotency';
 import { createRouter } from './http/router';
@@ -26,7 +21,7 @@ import { serveWebApp } from './http/web-app';
 import { createJobs } from './jobs';
 import type { Lifecycle } from './lifecycle';
 import { createMail } from './mail';
-import { openDatabase } from './open-database';
+import { openStorage } from './open-storage';
 import { createSigner } from './signer';
 
 interface PlatformParts {
@@ -44,29 +39,17 @@ export async function createPlatform(parts: PlatformParts) {
   const serverId = randomUUID();
   const certificate = config.tls && watchCertificate(config.tls, lifecycle, log);
 
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 }).catch((error: Error) => {
-    throw new OperatorError(`FLEET_DATA_DIR cannot be used: ${error.message}`);
-  });
-  const { database, connection, controlSocket } = await openDatabase(
-    config,
-    lifecycle,
-    log,
-    parts.inMemory,
-  );
+  const storage = await openStorage(config, lifecycle, log, parts.inMemory);
+  const { database, connection, controlSocket, scratchDir } = storage;
   await migrate(database, migrations);
   const db = database.unscoped;
-
-  const scratchDir = await makeScratchDir(config.dataDir, database.engine === 'embedded');
-  lifecycle.onStop(() => rm(scratchDir, { recursive: true, force: true }));
-  const files = config.s3
-    ? s3Store(config.s3, scratchDir)
-    : diskStore(join(config.dataDir, 'files'), scratchDir);
 
   const bus = await createBus({ database, lifecycle, log, serverId, connection });
   const jobs = createJobs({ database, clock, lifecycle, log, serverId });
   if (database.engine === 'embedded') {
     jobs.every('database-upkeep', 5 * SECOND, () => keepEmbeddedTidy(database));
   }
+  const { files, holdFiles } = withBackupHold(storage.files, database, jobs);
   const signer = await createSigner(db, clock);
 
   const { app, close } = await createHttpServer(config, log, certificate);
@@ -97,6 +80,8 @@ export async function createPlatform(parts: PlatformParts) {
     /** This process's temporary files; emptied when it stops. */
     scratchDir,
     files,
+    holdFiles,
+    readSnapshot: storage.readSnapshot,
     bus,
     jobs,
     signer,

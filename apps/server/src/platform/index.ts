@@ -5,7 +5,7 @@ export { isLoopback, readConfig, settingsSchema, type Config, type Environment }
 export { createPlatform, type Platform } from './create-platform';
 export type { Database, Db } from './database/database';
 export { containsText, excluded, isAnyOf } from './database/expressions';
-export { refuseNewerData, type Migrations } from './database/migrate';
+export { migrate, refuseNewerData, type Migrations } from './database/migrate';
 export { decodeCursor, encodeCursor, paginate } from './database/paging';
 export { createPdf } from './documents/pdf';
 export { spreadsheetDownload, toCsv, type SheetRow } from './documents/spreadsheet';
@@ -18,6 +18,7 @@ export { explainListenFailure, toApiError } from './http/failures';
 export { rangedContent } from './http/send-file';
 export { createLifecycle } from './lifecycle';
 export { createLog } from './log';
+export { openStorage } from './open-storage';
 export { packageRoot } from './package-root';
 export type { DeviceCaller, Effects, Tables, Topics } from './registry';
 export { platformMigrations } from './schema';

@@ -27,6 +27,7 @@ export function createJobs({ database, clock, lifecycle, log, serverId }: JobPar
   const running = new Map<string, Promise<void>>();
   const woken = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
+  let failing = false;
   let sweeping: Promise<void> | undefined;
 
   const register = (names: string[]) =>
@@ -91,7 +92,13 @@ export function createJobs({ database, clock, lifecycle, log, serverId }: JobPar
   function sweep() {
     if (!timer || lifecycle.stopping.aborted) return;
     sweeping ??= runDue()
-      .catch((error: unknown) => log.warn({ err: error }, 'Could not look for due jobs'))
+      .then(
+        () => void (failing = false),
+        (error: unknown) => {
+          if (!failing) log.warn({ err: error }, 'Background jobs wait for the database');
+          failing = true;
+        },
+      )
       .finally(() => {
         sweeping = undefined;
         if ([...woken].some((name) => !running.has(name))) setTimeout(sweep, 20).unref();

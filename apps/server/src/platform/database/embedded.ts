@@ -5,6 +5,7 @@ import { Duplex } from 'node:stream';
 import { pathToFileURL } from 'node:url';
 import { Worker } from 'node:worker_threads';
 import type { Logger } from 'pino';
+import { ApiError } from '../errors';
 import { packageRoot } from '../package-root';
 import { createPool } from './pool';
 
@@ -25,19 +26,26 @@ function startWorker(folder: string | undefined): Worker {
 
 class WorkerSocket extends Duplex {
   private request: Buffer[] = [];
+  private worker?: Worker;
   private readonly receive = (answer: Uint8Array) =>
     this.push(Buffer.from(answer.buffer, answer.byteOffset, answer.byteLength));
+  private readonly hangUp = () => this.destroy();
 
-  constructor(private readonly worker: Worker) {
+  constructor(private readonly runningWorker: () => Promise<Worker>) {
     super();
-    worker.on('message', this.receive);
   }
 
   setNoDelay() {}
   ref() {}
   unref() {}
   connect() {
-    setImmediate(() => this.emit('connect'));
+    this.runningWorker().then(
+      (worker) => {
+        this.worker = worker.on('message', this.receive).on('exit', this.hangUp);
+        this.emit('connect');
+      },
+      (error: Error) => this.destroy(error),
+    );
   }
 
   override _read() {}
@@ -46,7 +54,7 @@ class WorkerSocket extends Duplex {
     if (REQUEST_ENDS.has(message.readUInt8(0))) {
       // A copy of its own, since a pooled Buffer would take its whole pool along.
       const bytes = new Uint8Array(Buffer.concat(this.request.splice(0)));
-      this.worker.postMessage(bytes, [bytes.buffer]);
+      this.worker?.postMessage(bytes, [bytes.buffer]);
     }
     done();
   }
@@ -54,15 +62,30 @@ class WorkerSocket extends Duplex {
     this.destroy();
   }
   override _destroy(error: Error | null, done: (error: Error | null) => void) {
-    this.worker.off('message', this.receive);
+    this.worker?.off('message', this.receive).off('exit', this.hangUp);
     done(error);
   }
 }
 
 /** Without a folder the data lives in memory. */
 export async function openEmbedded(folder: string | undefined, log: Logger) {
-  const worker = startWorker(folder);
-  await once(worker, 'message');
+  let running: Promise<Worker> | undefined;
+
+  /** After a crash, the next query starts the engine again, which recovers from its log. */
+  const runningWorker = () =>
+    (running ??= new Promise((resolve, reject) => {
+      const worker = startWorker(folder);
+      worker.once('message', () => resolve(worker));
+      worker.on('error', (error) => log.error({ err: error }, 'The embedded database failed'));
+      worker.once('exit', () => {
+        running = undefined;
+        reject(
+          new ApiError(503, 'unavailable', 'The embedded database cannot start. Is its disk full?'),
+        );
+      });
+    }));
+
+  await runningWorker();
   const pool = createPool(
     {
       user: 'postgres',
@@ -70,7 +93,7 @@ export async function openEmbedded(folder: string | undefined, log: Logger) {
       ssl: false,
       max: 1,
       idleTimeoutMillis: 0,
-      stream: () => new WorkerSocket(worker),
+      stream: () => new WorkerSocket(runningWorker),
     },
     log,
   );
@@ -78,6 +101,8 @@ export async function openEmbedded(folder: string | undefined, log: Logger) {
     pool,
     async close() {
       await pool.end();
+      const worker = await running;
+      if (!worker) return;
       worker.postMessage('close');
       await once(worker, 'exit');
     },

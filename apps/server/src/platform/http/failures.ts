@@ -26,6 +26,8 @@ const byCode: Record<string, () => ApiError> = {
   '22007': outOfRange,
   '22008': outOfRange,
   '53100': diskFull,
+  // The embedded database turns read-only shortly before its disk fills.
+  '25006': diskFull,
   ENOSPC: diskFull,
   EDQUOT: diskFull,
   '53300': unavailable,
