@@ -1,6 +1,6 @@
 // One clock for a replay. It follows the first camera, and steers the others to keep in step.
 import { SECOND } from '@fleet/core/common';
-import type { TimeSpan } from '@fleet/core/video';
+import type { Span } from '@fleet/core/fleet';
 import type { VideoPlayer } from 'expo-video';
 
 export type Steerable = Pick<
@@ -9,7 +9,7 @@ export type Steerable = Pick<
 >;
 
 /** A camera's clip on the replay's timeline. */
-export interface Lane extends TimeSpan {
+export interface Lane extends Span {
   player: Steerable;
   frameMs: number;
 }
@@ -36,14 +36,13 @@ export class Replay {
   private state: ReplayState;
   private readonly lanes = new Set<Lane>();
   private readonly listeners = new Set<() => void>();
-  /** Cameras that are expected and have no player yet. The clock waits for them. */
-  private awaited = 0;
+  private expected = 0;
   private steered = false;
 
   /** `bounds` is what can be scrubbed; playing runs over `footage`, the part that has video. */
   constructor(
-    private bounds: TimeSpan,
-    private footage: TimeSpan | null,
+    private bounds: Span,
+    private footage: Span | null,
     startAt: number,
   ) {
     this.state = { at: startAt, playing: false, speed: 1 };
@@ -57,18 +56,18 @@ export class Replay {
   };
 
   /** New footage plays by itself, until the viewer has taken the controls. */
-  load(bounds: TimeSpan, footage: TimeSpan | null): void {
+  load(bounds: Span, footage: Span | null): void {
     this.bounds = bounds;
     this.footage = footage;
     if (!footage || this.steered || this.state.playing) return;
     this.moveTo(footage.from);
-    this.update({ playing: true });
+    this.play();
   }
 
-  /** Holds the clock until the returned function is called. */
+  /** The clock waits for a camera that has no player yet, until the returned function is called. */
   expectLane(): () => void {
-    this.awaited++;
-    return () => void this.awaited--;
+    this.expected++;
+    return () => void this.expected--;
   }
 
   attach(lane: Lane): () => void {
@@ -82,7 +81,7 @@ export class Replay {
     this.steered = true;
     const { from, to } = this.footage ?? this.bounds;
     if (this.state.at >= to) this.moveTo(from);
-    this.update({ playing: true });
+    this.play();
   }
 
   seek(at: number): void {
@@ -113,7 +112,7 @@ export class Replay {
     if (!playing) return;
     const running = [...this.lanes].filter((lane) => this.runs(lane));
     const waiting =
-      this.awaited > 0 || running.some((lane) => lane.player.status !== 'readyToPlay');
+      this.expected > 0 || running.some((lane) => lane.player.status !== 'readyToPlay');
     for (const lane of this.lanes) {
       // Some browsers load nothing until asked to play, so a camera that is not ready is asked.
       const plays = running.includes(lane) && !(waiting && lane.player.status === 'readyToPlay');
@@ -146,7 +145,12 @@ export class Replay {
     return player.status !== 'error' && at >= from && Math.max(at, shownBy(lane)) < end;
   }
 
-  private halt(): void {
+  private play(): void {
+    this.update({ playing: true });
+    this.tick(0);
+  }
+
+  halt(): void {
     for (const { player } of this.lanes) player.pause();
     this.update({ playing: false });
   }

@@ -1,10 +1,61 @@
-// The video feature.
-import type { Migrations, Platform } from '@fleet/server/platform';
+// Recorded video: asking for clips, receiving and serving them, and the privacy rules around them.
+import type { Accounts } from '@fleet/server/accounts';
+import type { Fleet } from '@fleet/server/fleet';
+import type { Platform } from '@fleet/server/platform';
+import { createAttribution } from './clips/attribution';
+import { createCatalog } from './clips/catalog';
+import { createHolds } from './clips/holds';
+import { createLinks } from './clips/links';
+import { createRetention } from './clips/retention';
+import { serveClips } from './clips/routes';
+import { createBlocks } from './privacy/blocks';
+import { serveCameraBlocks } from './privacy/routes';
+import { createViewLog } from './privacy/view-log';
+import { createDispatcher } from './requests/dispatcher';
+import { createRequests } from './requests/requests';
+import { createIntake } from './uploads/intake';
+import { createParts } from './uploads/parts';
+import { createReceiver } from './uploads/receiver';
+import { createShelf } from './uploads/shelf';
+import { createVault } from './vault';
 
-// Name the migration '0006_video'.
-export const videoMigrations: Migrations = {};
+export type { StoredClip } from './clips/catalog';
+export { requireOriginals } from './clips/routes';
+export { videoMigrations, type ClipRow } from './schema';
+export type { PartialFile } from './uploads/intake';
 
-export function createVideo(_deps: { platform: Platform }) {
-  return {};
+export function createVideo(lower: { platform: Platform; accounts: Accounts; fleet: Fleet }) {
+  const { platform } = lower;
+  const vault = createVault(platform);
+  const blocks = createBlocks(platform);
+  const viewLog = createViewLog(platform);
+  const catalog = createCatalog(platform, blocks);
+  const holds = createHolds(platform);
+  const parts = createParts(platform, vault);
+  const base = { ...lower, vault, blocks, viewLog, catalog, holds, parts };
+  const dispatcher = createDispatcher(base);
+  const requests = createRequests({ ...base, dispatcher });
+  const receiver = createReceiver({ ...base, dispatcher, shelf: createShelf(platform, vault) });
+
+  serveClips({ ...base, requests, links: createLinks(platform, blocks, viewLog) });
+  serveCameraBlocks(base);
+
+  return {
+    clips: {
+      requestForEvent: requests.forEvent,
+      requestExtra: requests.extra,
+      deviceAt: requests.deviceAt,
+      ofEvent: catalog.ofEvent,
+      ofEvents: catalog.ofEvents,
+      latestPosters: catalog.latestPosters,
+      saveFrames: receiver.saveFrames,
+      ...createAttribution(platform),
+    },
+    intake: createIntake({ ...base, receiver, dispatcher }),
+    privacy: blocks,
+    viewLog,
+    holds,
+    retention: createRetention(base),
+  };
 }
 export type Video = ReturnType<typeof createVideo>;

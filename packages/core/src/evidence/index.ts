@@ -1,3 +1,4 @@
 // Incidents as evidence: an event together with its footage, track and history.
+export * from './readings';
 export * from './routes';
 export * from './track';

@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { defineRoute, flagSchema, idParams } from '../common';
 import { cameraSchema } from '../devices';
-import { safetyEventSchema } from '../safety';
-import { blockReasons, clipSchema } from '../video';
+import { safetyEventSchema, type SafetyEvent } from '../safety';
+import { blockReasons, clipSchema, fileStem } from '../video';
 import { trackPointSchema } from './track';
 
 export const evidenceSchema = z.object({
@@ -17,6 +17,9 @@ export const evidenceSchema = z.object({
   track: z.array(trackPointSchema),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
+
+export const evidenceFileName = (event: SafetyEvent) =>
+  `${fileStem(event.vehicleLabel, event.ts, event.type)}.zip`;
 
 const eventAction = (name: string, summary: string) =>
   defineRoute({

@@ -15,7 +15,9 @@ const at = (moment: number) => ({ from: moment, to: moment });
 
 test('a vehicle that never had a driver is not blocked, nor is footage from before its first', () => {
   expect(cameraBlockDuring(history([]), at(5))).toBeNull();
-  expect(cameraBlockDuring(history([{ driverId: 'no', from: 10, to: null }]), at(9))).toBeNull();
+  expect(
+    cameraBlockDuring(history([{ driverId: 'no', from: 10, to: Infinity }]), at(9)),
+  ).toBeNull();
 });
 
 test('the block outlasts its driver until a consenting one is assigned', () => {
@@ -43,7 +45,7 @@ test('a clearing lifts the block from its own time on, and never for an assigned
 });
 
 test('a later consent does not open earlier footage', () => {
-  const past = history([{ driverId: 'from50', from: 0, to: null }]);
+  const past = history([{ driverId: 'from50', from: 0, to: Infinity }]);
   expect(cameraBlockDuring(past, { from: 45, to: 55 })).toBe('no_consent');
   expect(cameraBlockDuring(past, { from: 50, to: 55 })).toBeNull();
 });

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { defineRoute, idParams, instantSchema, requiredText } from '../common';
 import type { Camera } from '../devices';
+import type { Span } from '../fleet';
 
 export const isInward = (camera: Camera) => camera !== 'road';
 
@@ -17,26 +18,19 @@ export const blockExplanations: Record<BlockReason, string> = {
     'monitoring. The block lasts until a consenting driver is assigned or an admin clears it.',
 };
 
-/** Epoch milliseconds. Footage of one instant, such as a live view, has `from` equal to `to`. */
-export interface TimeSpan {
-  from: number;
-  to: number;
-}
-
 export interface DriverHistory {
-  /** Oldest first and never overlapping. `to` is exclusive, and null while the driver stays. */
-  assignments: { driverId: string; from: number; to: number | null }[];
+  /** Oldest first and never overlapping. `to` is exclusive, and Infinity while the driver stays. */
+  assignments: { driverId: string; from: number; to: number }[];
   hasConsent(driverId: string, at: number): boolean;
   /** When an admin cleared a block. */
   clearings: number[];
 }
 
 /** Why inward footage of a span is blocked, or null. One blocked moment blocks all of it. */
-export function cameraBlockDuring(history: DriverHistory, footage: TimeSpan): BlockReason | null {
+export function cameraBlockDuring(history: DriverHistory, footage: Span): BlockReason | null {
   let reason: BlockReason | null = null;
-  for (const [index, { driverId, from, to }] of history.assignments.entries()) {
+  for (const [index, { driverId, from, to: end }] of history.assignments.entries()) {
     if (from > footage.to) break;
-    const end = to ?? Infinity;
     if (end > footage.from) {
       // Consent changes by the day and footage is shorter than one, so its two ends decide.
       const ends = [Math.max(from, footage.from), Math.min(end - 1, footage.to)];

@@ -35,7 +35,7 @@ const clipFilter = z.object({
 export type ClipFilter = z.output<typeof clipFilter>;
 
 const reads = ['clips', 'cameras'] as const;
-const signed = z.object({ token: z.string().max(2000) });
+const signed = z.object({ token: z.string().max(2000).default('') });
 
 const clipAction = (name: string, summary: string) =>
   defineRoute({
@@ -112,18 +112,20 @@ export const clipRoutes = {
   }),
   media: defineRoute({
     method: 'GET',
-    path: '/clip-media/:token/clip.mp4',
+    path: '/clip-media/:id/clip.mp4',
     summary: 'Play a clip from its signed address, with Range',
     access: 'public',
-    params: signed,
+    params: idParams,
+    query: signed,
     download: 'video/mp4',
   }),
   poster: defineRoute({
     method: 'GET',
-    path: '/clip-media/:token/poster.mp4',
+    path: '/clip-media/:id/poster.mp4',
     summary: "A road clip's first frame, from its signed address",
     access: 'public',
-    params: signed,
+    params: idParams,
+    query: signed,
     download: 'video/mp4',
   }),
   upload: defineRoute({

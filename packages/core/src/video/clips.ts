@@ -63,6 +63,8 @@ export const clipSchema = z.object({
     .object({
       bytes: z.number(),
       sha256: z.string(),
+      /** Its file extension: `mp4`, `h264` or `h265`. */
+      container: z.string(),
       codec: z.string(),
       width: z.number(),
       height: z.number(),
@@ -81,6 +83,22 @@ export const clipSpan = (clip: Pick<Clip, 'startTs' | 'durationS'>) => {
   const from = Date.parse(clip.startTs);
   return { from, to: from + Math.round(clip.durationS * SECOND) };
 };
+
+/** `Truck-12_20270308T161500Z_road`: safe on any file system, and sorted by vehicle and time. */
+export const fileStem = (vehicleLabel: string, ts: string, subject: string) =>
+  [
+    vehicleLabel
+      .match(/[\p{L}\p{N}]+/gu)
+      ?.join('-')
+      .slice(0, 40) ?? 'vehicle',
+    ts.replace(/[-:]|\.\d+/g, ''),
+    subject,
+  ].join('_');
+
+export function clipFileName(clip: Clip, original: boolean): string {
+  const stem = fileStem(clip.vehicleLabel, clip.startTs, clip.camera);
+  return original ? `${stem}_original.${clip.file?.container}` : `${stem}.mp4`;
+}
 
 export const footageRequestForm = z
   .object({

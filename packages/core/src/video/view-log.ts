@@ -22,7 +22,6 @@ export const viewLogEntrySchema = z.object({
   at: z.string(),
   action: z.enum(viewActions),
   userId: z.string(),
-  /** As they were at the time, so that an entry outlives its user. */
   userName: z.string(),
   userEmail: z.string(),
   vehicleId: z.string(),

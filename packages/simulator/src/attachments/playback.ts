@@ -1,9 +1,9 @@
 // Plays recorded frames to the server as JT/T 1078 packets.
 import type { Socket } from 'node:net';
 import { pipeline } from 'node:stream/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { VideoFrame } from '@fleet/protocols/h26x';
 import { MediaPacketWriter, type MediaSource } from '@fleet/protocols/jt1078';
+import { paced } from '../footage';
 
 /** `speed` is a multiple of real time. */
 export async function playBack(
@@ -13,15 +13,8 @@ export async function playBack(
   speed: number,
 ): Promise<void> {
   const writer = new MediaPacketWriter(source);
-  const began = performance.now();
   async function* packets() {
-    let firstMs: number | undefined;
-    for (const frame of frames) {
-      firstMs ??= frame.timeMs;
-      const earlyMs = began + (frame.timeMs - firstMs) / speed - performance.now();
-      if (earlyMs > 100) await sleep(earlyMs);
-      yield writer.write(frame);
-    }
+    for await (const frame of paced(frames, speed)) yield writer.write(frame);
   }
   await pipeline(packets, socket.resume());
 }

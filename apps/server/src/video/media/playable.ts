@@ -15,6 +15,8 @@ export interface Playable {
   /** An MP4 of the first frame alone. */
   posterPath: string;
   durationS: number;
+  /** The received file's extension. */
+  container: string;
   codec: string;
   width: number;
   height: number;
@@ -59,7 +61,7 @@ async function describeTrack(input: Input) {
   return { track, codec, config, packetCount, averagePacketRate, durationS, lengthBytes };
 }
 
-async function fromMp4(path: string, folder: string): Promise<Playable> {
+async function fromMp4(path: string, folder: string): Promise<Omit<Playable, 'container'>> {
   const boxes = await topLevelBoxes(path);
   // Reads made ahead of need can fail too; the read that needs those bytes then reports it.
   const source = new FilePathSource(path, { handleUnhandledError: () => {} });
@@ -123,7 +125,11 @@ async function headOf(path: string): Promise<Buffer> {
 }
 
 /** The container is told from the bytes. New files go in `folder`. Throws NotVideoError. */
-export async function makePlayable(path: string, folder: string, askedDurationS: number) {
+export async function makePlayable(
+  path: string,
+  folder: string,
+  askedDurationS: number,
+): Promise<Playable> {
   const head = await headOf(path);
   try {
     if (head.toString('latin1', 4, 8) === 'ftyp') {

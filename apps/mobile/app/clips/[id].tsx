@@ -1,0 +1,2 @@
+// A clip.
+export { ClipScreen as default } from '@/components/clips/ClipScreen';

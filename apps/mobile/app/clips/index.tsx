@@ -1,0 +1,2 @@
+// The clip library.
+export { ClipLibraryScreen as default } from '@/components/clips/ClipLibraryScreen';

@@ -1,0 +1,2 @@
+// A request for footage.
+export { FootageRequestScreen as default } from '@/components/clips/FootageRequestScreen';

@@ -1,0 +1,2 @@
+// Incident Detail.
+export { IncidentScreen as default } from '@/components/incidents/IncidentScreen';

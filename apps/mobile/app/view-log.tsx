@@ -1,0 +1,2 @@
+// The view log.
+export { ViewLogScreen as default } from '@/components/clips/ViewLogScreen';

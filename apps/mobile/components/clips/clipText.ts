@@ -1,0 +1,25 @@
+// The words that screens use for a clip.
+import { SECOND } from '@fleet/core/common';
+import { cameraLabels } from '@fleet/core/devices';
+import { eventTypeLabels } from '@fleet/core/safety';
+import { clipKindLabels, type Clip } from '@fleet/core/video';
+import { formatDuration } from '@/lib/format';
+
+export const titleOf = (clip: Clip) =>
+  clip.eventType ? eventTypeLabels[clip.eventType] : clipKindLabels[clip.kind];
+
+export const cameraAndLength = (clip: Clip) =>
+  `${cameraLabels[clip.camera]} · ${formatDuration(clip.durationS * SECOND)}`;
+
+/** Where a clip that has not arrived stands. */
+export function progressOf(clip: Clip): string {
+  if (clip.status === 'failed') return 'It did not arrive within 24 hours. You can ask again.';
+  const percent = `${Math.floor(clip.progress * 100)}%`;
+  if (clip.waitingForVehicle) {
+    return clip.progress > 0
+      ? `${percent} has arrived. Waiting for the vehicle to come online.`
+      : 'Waiting for the vehicle to come online.';
+  }
+  if (clip.status === 'uploading') return `Uploading, ${percent}`;
+  return clip.problem ? `${clip.problem}. Waiting for another try.` : 'The vehicle has been asked.';
+}

@@ -1,0 +1,58 @@
+// Video, speed and map on one clock, with a screen's own cards around them.
+import type { Camera } from '@fleet/core/devices';
+import type { TrackPoint } from '@fleet/core/evidence';
+import type { Span } from '@fleet/core/fleet';
+import type { Clip } from '@fleet/core/video';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Column, Row } from '@/components/ui';
+import { size } from '@/constants';
+import { bestPerCamera, footageSpan, spanAround } from '@/lib/replay/footage';
+import { useReplay } from '@/lib/replay/useReplay';
+import { PlayerCard } from './PlayerCard';
+import { SpeedCard } from './SpeedCard';
+import { TrackMap, type EventPin } from './TrackMap';
+
+interface Props {
+  clips: readonly Clip[];
+  track: readonly TrackPoint[];
+  /** The least that the timeline covers. */
+  span: Span;
+  featured: Camera;
+  markAt?: number;
+  pin?: EventPin;
+  empty: ReactNode;
+  /** Right under the player. */
+  notice?: ReactNode;
+  /** At a desk, beside the player and under the map. */
+  aside: ReactNode;
+  below: ReactNode;
+}
+
+export function ReplayLayout(props: Props) {
+  const { track, span, featured, markAt, pin, empty } = props;
+  const clips = bestPerCamera(props.clips);
+  const footage = footageSpan(clips);
+  const bounds = spanAround(footage ? [span, footage] : [span]);
+  const replay = useReplay(bounds, footage, markAt ?? span.from);
+  const isWide = useWindowDimensions().width >= size.wideDesk;
+  const side = (
+    <>
+      <TrackMap {...{ replay, track, pin }} />
+      {props.aside}
+    </>
+  );
+  // The player keeps its place in the tree at any width, so turning a tablet does not reload it.
+  return (
+    <Row gap="gap" align="flex-start">
+      <Column grow>
+        <PlayerCard {...{ replay, clips, bounds, markAt, featured, empty }} />
+        {props.notice}
+        <SpeedCard {...{ replay, track, bounds, markAt }} />
+        {!isWide && side}
+        {props.below}
+      </Column>
+      {isWide && <Column style={{ width: size.cardColumn }}>{side}</Column>}
+    </Row>
+  );
+}

@@ -1,0 +1,121 @@
+// The black stage: one camera large, and the others beside or below it.
+import { cameraLabels, type Camera } from '@fleet/core/devices';
+import { clipStatusLabels, type Clip } from '@fleet/core/video';
+import { useState } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { ProgressBar, Text, Touchable } from '@/components/ui';
+import { colors, radius, size, space } from '@/constants';
+import { clipStatusLooks, replaySize } from '@/constants/clips';
+import type { Replay } from '@/lib/replay/replay';
+import { progressOf } from '../clips/clipText';
+import { ClipPicture } from './ClipPicture';
+import { PaneNotice } from './PaneNotice';
+
+/** Each pane's left, top, width and height in percent, and the stage's height in pictures. */
+type Layout = { panes: number[][]; height: number };
+
+const third = 100 / 3;
+const alone = { panes: [[0, 0, 100, 100]], height: 1 };
+// prettier-ignore
+const layouts: Record<'wide' | 'narrow', Layout[]> = {
+  wide: [
+    alone,
+    { panes: [[0, 0, 50, 100], [50, 0, 50, 100]], height: 1 / 2 },
+    { panes: [[0, 0, 2 * third, 100], [2 * third, 0, third, 50], [2 * third, 50, third, 50]], height: 2 / 3 },
+  ],
+  narrow: [
+    alone,
+    { panes: [[0, 0, 100, 50], [0, 50, 100, 50]], height: 2 },
+    { panes: [[0, 0, 100, 2 * third], [0, 2 * third, 50, third], [50, 2 * third, 50, third]], height: 3 / 2 },
+  ],
+};
+
+const boxOf = ([left = 0, top = 0, width = 0, height = 0]: number[]): ViewStyle => ({
+  left: `${left}%`,
+  top: `${top}%`,
+  width: `${width}%`,
+  height: `${height}%`,
+});
+
+function Awaited({ clip, small }: { clip: Clip; small: boolean }) {
+  const { icon, color } = clipStatusLooks[clip.status];
+  return (
+    <PaneNotice
+      {...{ icon, color, small }}
+      title={clipStatusLabels[clip.status]}
+      text={progressOf(clip)}
+    >
+      {clip.status === 'uploading' && (
+        <ProgressBar fraction={clip.progress} label={`${cameraLabels[clip.camera]} upload`} />
+      )}
+    </PaneNotice>
+  );
+}
+
+interface Props {
+  clips: readonly Clip[];
+  replay: Replay;
+  main: Camera | undefined;
+  onEnlarge: (camera: Camera) => void;
+}
+
+export function Stage({ clips, replay, main, onEnlarge }: Props) {
+  const [width, setWidth] = useState(0);
+  const { panes, height } =
+    layouts[width > size.dialog ? 'wide' : 'narrow'][clips.length - 1] ?? alone;
+  const order = [...clips].sort((a, b) => Number(b.camera === main) - Number(a.camera === main));
+  return (
+    <View
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.stage, { aspectRatio: replaySize.pictureRatio / height }]}
+    >
+      {/* Panes move by style alone: one that changed place in the tree would reload its video. */}
+      {clips.map((clip) => {
+        const box = panes[order.indexOf(clip)] ?? [];
+        const isLesser = (box[2] ?? 0) < (panes[0]?.[2] ?? 0);
+        const small = isLesser || (width * (box[2] ?? 0)) / 100 < replaySize.smallPicture;
+        const name = cameraLabels[clip.camera];
+        return (
+          <View key={clip.id} testID={`pane-${clip.camera}`} style={[styles.pane, boxOf(box)]}>
+            {clip.status === 'ready' ? (
+              <ClipPicture {...{ clip, replay, small }} label={`${name} camera`} />
+            ) : (
+              <Awaited {...{ clip, small }} />
+            )}
+            <Text variant="pill" style={styles.name}>
+              {name}
+            </Text>
+            {isLesser && (
+              <Touchable
+                aria-label={`Enlarge the ${name.toLowerCase()} camera`}
+                pressedColor="separator"
+                onPress={() => onEnlarge(clip.camera)}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { width: '100%', backgroundColor: colors.stage },
+  pane: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderWidth: size.hairline,
+    borderColor: colors.stage,
+  },
+  name: {
+    position: 'absolute',
+    top: space.xs,
+    left: space.xs,
+    overflow: 'hidden',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: radius.badge,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,69 @@
+// Queries for clips, an incident's evidence, the camera block and the view log.
+import { toIso, type RouteInput } from '@fleet/core/common';
+import { evidenceRoutes, joinTrack, MAX_TRACK_GAP } from '@fleet/core/evidence';
+import type { Span } from '@fleet/core/fleet';
+import { positionRoutes } from '@fleet/core/tracking';
+import {
+  cameraBlockRoutes,
+  CLIP_LINK_LIFETIME,
+  clipRoutes,
+  viewLogRoutes,
+  type ClipFilter,
+} from '@fleet/core/video';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { callApi, queryKeyOf, statusOf, useApiQuery, usePagedQuery } from '../api';
+
+export const useClipLibrary = (filter: ClipFilter) =>
+  usePagedQuery(clipRoutes.list, { query: { ...filter, limit: 30 } });
+
+export const useClipWithSiblings = (id: string) =>
+  useApiQuery(clipRoutes.siblings, { params: { id } }, { poll: 'alerts' });
+
+export const useEvidence = (id: string) =>
+  useApiQuery(evidenceRoutes.read, { params: { id } }, { poll: 'alerts' });
+
+export const useCameraBlock = (id?: string | null, query: { from?: string; to?: string } = {}) =>
+  useApiQuery(
+    cameraBlockRoutes.read,
+    { params: { id: id ?? '' }, query },
+    { enabled: Boolean(id) },
+  );
+
+export const useViewLog = (query: RouteInput<typeof viewLogRoutes.list>['query']) =>
+  usePagedQuery(viewLogRoutes.list, { query });
+
+export function useTrack(vehicleId: string, span: Span) {
+  const [from, to] = [toIso(span.from - MAX_TRACK_GAP), toIso(span.to + MAX_TRACK_GAP)];
+  const { data } = useApiQuery(positionRoutes.list, {
+    params: { id: vehicleId },
+    query: { from, to, limit: 1000 },
+  });
+  return useMemo(
+    () => joinTrack(data?.items.map((fix) => ({ ...fix, ts: Date.parse(fix.ts) })) ?? []),
+    [data],
+  );
+}
+
+/** The address is kept alive rather than replaced, so the player never has to reload. */
+export function useClipLink(id: string) {
+  const input = { params: { id } };
+  const link = useQuery({
+    queryKey: queryKeyOf(clipRoutes.read, input),
+    queryFn: ({ signal }) => callApi(clipRoutes.read, input, { signal }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const { refetch } = link;
+  const linkId = link.data?.linkId;
+  useEffect(() => {
+    if (!linkId) return;
+    const renew = () =>
+      callApi(clipRoutes.renewLink, { params: { id: linkId } }).catch((error: unknown) => {
+        if (statusOf(error) === 404) void refetch();
+      });
+    const timer = setInterval(renew, CLIP_LINK_LIFETIME / 4);
+    return () => clearInterval(timer);
+  }, [linkId, refetch]);
+  return link;
+}
