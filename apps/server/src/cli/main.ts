@@ -7,6 +7,7 @@ import { Command } from 'commander';
 import { runMaintenance } from './maintenance';
 import { restore } from './restore';
 import { serve } from './serve';
+import { simulateCommand } from './simulate';
 
 if (existsSync('.env')) process.loadEnvFile();
 
@@ -16,6 +17,7 @@ const program = new Command('fleet')
   )
   .showHelpAfterError();
 program.command('serve').description('run the server').action(serve);
+program.addCommand(simulateCommand());
 program
   .command('backup <file>')
   .description('write the database and files to one file, while the server runs or not')

@@ -56,7 +56,7 @@ export async function createHttpServer(config: Config, log: Logger, certificate?
     bodyLimit: MAX_JSON_BYTES,
     connectionTimeout: IDLE_MS,
     trustProxy: config.behindProxy ? (_address, hop) => hop === 0 : false,
-    routerOptions: { maxParamLength: 1000 },
+    routerOptions: { maxParamLength: 1000, ignoreTrailingSlash: true },
     frameworkErrors: answerFailure,
     // Handlers use only what HTTP/1.1 and HTTP/2 requests have in common.
     ...((certificate && {
