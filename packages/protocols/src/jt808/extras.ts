@@ -4,9 +4,9 @@ import { u8, withLength } from './fields';
 
 export interface Extras {
   safetyItems: SafetyItem[];
-  /** Channels with a fault, bit 0 being channel 1. Null if the report does not say. */
-  signalLost: number | null;
-  lensBlocked: number | null;
+  /** Channels with a fault, bit 0 being channel 1. */
+  signalLost: number;
+  lensBlocked: number;
   /** Harsh braking, told in a vendor's private extra. */
   vendorHarshBrake: boolean;
   /** The zone that Jimi dashcams name in their reports. */
@@ -14,7 +14,6 @@ export interface Extras {
 }
 
 export const extraIds = {
-  videoAlarms: 0x14,
   signalLost: 0x15,
   lensBlocked: 0x16,
   trackerAlarms: 0x57,
@@ -34,8 +33,8 @@ function zoneOffsetMin(text: string): number | null {
 export function decodeExtras(list: Buffer, utcOffsetMin: number): Extras {
   const extras: Extras = {
     safetyItems: [],
-    signalLost: null,
-    lensBlocked: null,
+    signalLost: 0,
+    lensBlocked: 0,
     vendorHarshBrake: false,
     announcedUtcOffsetMin: null,
   };
@@ -46,11 +45,6 @@ export function decodeExtras(list: Buffer, utcOffsetMin: number): Extras {
     next = at + length;
     if (next > list.length) break;
     switch (id) {
-      case extraIds.videoAlarms:
-        // Many recorders leave out the per-channel extras while this summary shows no fault.
-        if (length === 4 && !(list[at + 3]! & 1)) extras.signalLost ??= 0;
-        if (length === 4 && !(list[at + 3]! & 2)) extras.lensBlocked ??= 0;
-        break;
       case extraIds.signalLost:
         if (length === 4) extras.signalLost = list.readUInt32BE(at);
         break;

@@ -1,0 +1,51 @@
+// Ties each connected device to its one connection, and keeps that in step with an admin's changes.
+import type { KnownDevice } from '@fleet/server/fleet';
+import { LRUCache } from 'lru-cache';
+import type { GatewayFeatures } from '../features';
+import type { DeviceConnection } from '../tcp';
+import { Onsets } from './onsets';
+
+export interface Attachment {
+  /** The device as it is set up now. Undefined once removed or reset; its connection then closes. */
+  current: Promise<KnownDevice | undefined>;
+  /** Outlives the connection, since an alarm can too. */
+  onsets: Onsets;
+  detach(): void;
+}
+
+export function createAttachments({ platform, fleet }: GatewayFeatures) {
+  const attached = new Map<string, { connection: DeviceConnection; refresh(): void }>();
+  const onsetsByDevice = new LRUCache<string, Onsets>({ max: 100_000 });
+  platform.bus.subscribe('deviceChanged', ({ deviceId }) => attached.get(deviceId)?.refresh());
+  platform.bus.onResync(() => attached.forEach(({ refresh }) => refresh()));
+
+  return function attach(device: KnownDevice, connection: DeviceConnection): Attachment {
+    const { id, serial, protocol, keyHash } = device;
+    async function reload() {
+      // If the database is away, the device comes back later like any other.
+      const now = await fleet.devices.byId(id).catch(() => undefined);
+      if (now?.serial === serial && now.protocol === protocol && now.keyHash.equals(keyHash)) return now;
+      connection.close();
+      return undefined;
+    }
+
+    connection.identified();
+    // A device that connects anew has lost its old connection, whether or not we have noticed.
+    attached.get(id)?.connection.close();
+    attached.set(id, { connection, refresh: () => void (attachment.current = reload()) });
+    const disconnected = fleet.devices.connected(device);
+    const onsets = onsetsByDevice.get(id) ?? new Onsets();
+    onsetsByDevice.set(id, onsets);
+
+    const attachment: Attachment = {
+      current: reload(),
+      onsets,
+      detach() {
+        if (attached.get(id)?.connection !== connection) return;
+        attached.delete(id);
+        disconnected();
+      },
+    };
+    return attachment;
+  };
+}

@@ -1,0 +1,63 @@
+// What the socket protocols share: finding a device, and storing what it reports.
+import { MINUTE } from '@fleet/core/common';
+import type { DeviceProtocol } from '@fleet/core/fleet';
+import type { KnownDevice } from '@fleet/server/fleet';
+import type { GatewayFeatures } from '../features';
+import { createAttachments } from './attachments';
+import { Gate } from './gate';
+import type { Readings } from './readings';
+
+/** Thousands of reports a second, far above what any tracker sends. */
+export const trackerLimits = { bytesPerSecond: 512 * 1024 };
+
+/** A session stores what it has read once it holds this many positions. */
+export const positionsPerStore = 100;
+
+const backlogPositionsUnderWay = 5_000;
+const introductionsUnderWay = 4;
+const liveWithinMs = 2 * MINUTE;
+
+const protocolNames = { jt808: 'JT/T 808', teltonika: 'Teltonika' } satisfies Partial<Record<DeviceProtocol, string>>;
+
+export function createIntake(features: GatewayFeatures, protocol: keyof typeof protocolNames) {
+  const { platform, fleet, tracking, safety, streaming } = features;
+  // When a whole fleet reconnects, neither its sign-ins nor its backlogs may hold up the live map.
+  const introductions = new Gate(introductionsUnderWay);
+  const backlogs = new Gate(backlogPositionsUnderWay);
+
+  async function write(device: KnownDevice, { positions, alarms, unknownCodes, cameras }: Readings) {
+    await tracking.ingest(device, positions);
+    for (const alarm of alarms) await safety.record(device, alarm);
+    for (const code of unknownCodes) fleet.devices.noteUnknownCode(device, code);
+    if (cameras) await streaming.cameras.report(device, cameras);
+  }
+
+  return {
+    introductions,
+    attach: createAttachments(features),
+
+    /**
+     * The first of these serials that is set up for this protocol. A serial is no secret, so it
+     * must not open a device that was set up to use a key.
+     */
+    async find(serials: string[]): Promise<KnownDevice | undefined> {
+      for (const serial of serials) {
+        const device = await introductions.pass(() => fleet.devices.bySerial(serial));
+        if (device?.protocol === protocol) return device;
+        if (!device) continue;
+        const name = protocolNames[protocol];
+        fleet.devices.noteTrouble(device, `It connected over ${name}. To accept it, set its protocol to ${name}.`);
+      }
+      return undefined;
+    },
+
+    /** Resolves once everything is on disk, and may then be acknowledged. */
+    store(device: KnownDevice, readings: Readings): Promise<void> | void {
+      const { positions } = readings;
+      if (positions.length === 0) return fleet.devices.seen(device);
+      const isLive = positions.length === 1 || Math.abs(platform.clock.now() - positions[0]!.ts) < liveWithinMs;
+      return isLive ? write(device, readings) : backlogs.pass(() => write(device, readings), positions.length);
+    },
+  };
+}
+export type Intake = ReturnType<typeof createIntake>;

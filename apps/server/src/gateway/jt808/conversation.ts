@@ -1,0 +1,134 @@
+// What an authenticated JT/T 808 device says, and how each message is answered.
+import { MINUTE } from '@fleet/core/common';
+import * as jt808 from '@fleet/protocols/jt808';
+import type { KnownDevice } from '@fleet/server/fleet';
+import { positionsPerStore } from '../intake/intake';
+import { noReadings } from '../intake/readings';
+import { Courier, type Line } from './courier';
+import type { Jt808Gateway } from './gateway';
+import { PositionReader } from './readings';
+import type { SignedIn } from './sign-in';
+
+const { messageIds, replyResults } = jt808;
+
+/** By then a device has sent its backlog and is at leisure to say what firmware it runs. */
+const askFirmwareAfterMs = MINUTE;
+
+export class Conversation {
+  readonly terminal: jt808.Terminal;
+  readonly #gateway: Jt808Gateway;
+  readonly #outbox: Line['outbox'];
+  readonly #code: string;
+  readonly #courier: Courier;
+  readonly #positions: PositionReader;
+  #joiner: jt808.PartJoiner | undefined;
+  #readings = noReadings();
+  #askFirmwareAt: number;
+
+  constructor(gateway: Jt808Gateway, { device, code, ...line }: SignedIn & Line) {
+    this.terminal = line.terminal;
+    this.#gateway = gateway;
+    this.#outbox = line.outbox;
+    this.#code = code;
+    this.#courier = new Courier(gateway, device, line);
+    this.#positions = new PositionReader(line.attachment.onsets);
+    // The 2019 edition tells it when authenticating.
+    const hasToAsk = line.terminal.version === null && !device.firmware;
+    this.#askFirmwareAt = hasToAsk ? gateway.platform.clock.now() + askFirmwareAfterMs : Infinity;
+  }
+
+  get isFull() {
+    return this.#readings.positions.length >= positionsPerStore;
+  }
+
+  /** Queues the frame's answer. Positions and alarms wait for `settle`. */
+  hear(frame: jt808.Frame, device: KnownDevice): Promise<unknown> | void {
+    if (!frame.part) return this.#act(frame, device);
+    const joined = (this.#joiner ??= new jt808.PartJoiner()).add(frame, this.#gateway.platform.clock.now());
+    if (!joined) return this.#outbox.reply(frame, replyResults.malformed);
+    if (joined.complete) return this.#act({ ...frame, body: joined.body }, device);
+    this.#outbox.reply(frame);
+    if (frame.messageId !== messageIds.mediaUpload || frame.part.number !== frame.part.count) return;
+    const upload = jt808.decodeMediaUpload(joined.firstPart() ?? Buffer.of());
+    if (upload) this.#outbox.send(frame, messageIds.mediaReply, jt808.encodeMediaReply(upload.mediaId, joined.missing()));
+  }
+
+  /** Stores what was heard, then lets its answers go. */
+  async settle(device: KnownDevice) {
+    const { intake, platform, fleet } = this.#gateway;
+    const readings = this.#readings;
+    this.#readings = noReadings();
+    if (readings.trouble) fleet.devices.noteTrouble(device, readings.trouble);
+    await intake.store(device, readings);
+    this.#courier.heardAt = platform.clock.now();
+    if (this.#courier.heardAt >= this.#askFirmwareAt) {
+      this.#askFirmwareAt = Infinity;
+      this.#outbox.send(this.terminal, messageIds.attributesRequest, Buffer.of());
+    }
+    this.#outbox.flush();
+  }
+
+  end() {
+    return this.#courier.stop();
+  }
+
+  #act(frame: jt808.Frame, device: KnownDevice): Promise<unknown> | void {
+    const { platform, fleet } = this.#gateway;
+    const { body } = frame;
+    const outbox = this.#outbox;
+    const read = (position: jt808.Position | null) => {
+      if (position) this.#positions.read(position, device, platform.clock.now(), this.#readings);
+      return position ? replyResults.ok : replyResults.malformed;
+    };
+
+    switch (frame.messageId) {
+      case messageIds.position:
+        return outbox.reply(frame, read(jt808.decodePosition(body, device.utcOffsetMin)));
+      case messageIds.batch:
+        // An undated report says nothing of the present when it comes from a backlog.
+        for (const position of jt808.decodeBatch(body, device.utcOffsetMin)) if (position.ts !== null) read(position);
+        return outbox.reply(frame);
+      case messageIds.positionAnswer:
+        return void read(jt808.decodePosition(body.subarray(2), device.utcOffsetMin));
+      case messageIds.register: {
+        const accepted = jt808.encodeRegisterReply(frame.sequence, jt808.registerResults.accepted, this.#code);
+        return void outbox.send(frame, messageIds.registerReply, accepted);
+      }
+      case messageIds.authenticate: {
+        const isGenuine = jt808.decodeAuthentication(frame).code === this.#code;
+        return outbox.reply(frame, isGenuine ? replyResults.ok : replyResults.failed);
+      }
+      case messageIds.timeRequest:
+        return void outbox.send(frame, messageIds.timeReply, jt808.writeTime(platform.clock.now(), 0));
+      case messageIds.deviceReply: {
+        const reply = jt808.decodeReply(body);
+        return reply ? this.#courier.answered(device, reply.sequence, reply.result === replyResults.ok) : undefined;
+      }
+      case messageIds.recordingList: {
+        outbox.reply(frame);
+        const list = jt808.decodeRecordingList(body, device.utcOffsetMin);
+        return list ? this.#courier.answered(device, list.sequence, list.recordings.length > 0) : undefined;
+      }
+      case messageIds.attributes:
+        outbox.reply(frame);
+        return fleet.devices.noteFirmware(device, jt808.decodeFirmware(frame) ?? '');
+      case messageIds.mediaUpload:
+        return this.#takeMedia(frame, device);
+      case messageIds.parameters:
+      case messageIds.videoAttributes:
+        return frame.part && outbox.reply(frame);
+      default:
+        return outbox.reply(frame);
+    }
+  }
+
+  async #takeMedia(frame: jt808.Frame, device: KnownDevice) {
+    const upload = jt808.decodeMediaUpload(frame.body);
+    if (!upload) return this.#outbox.reply(frame, replyResults.malformed);
+    // Pictures from the inward cameras are not kept: nobody asked for them, or checked consent.
+    const isOfRoad = upload.channel === device.channels.road || upload.channel === jt808.safetySources.adas;
+    if (upload.jpeg && isOfRoad) await this.#gateway.streaming.cameras.saveStill(device, upload.jpeg);
+    if (frame.part) this.#outbox.reply(frame);
+    this.#outbox.send(frame, messageIds.mediaReply, jt808.encodeMediaReply(upload.mediaId));
+  }
+}
