@@ -1,5 +1,6 @@
 // What an authenticated JT/T 808 device says, and how each message is answered.
 import { MINUTE } from '@fleet/core/common';
+import { attachmentMessageIds, decodeFileNotice, encodeFileEndReply } from '@fleet/protocols/attachments';
 import * as jt808 from '@fleet/protocols/jt808';
 import type { KnownDevice } from '@fleet/server/fleet';
 import { positionsPerStore } from '../intake/intake';
@@ -110,10 +111,15 @@ export class Conversation {
         return list ? this.#courier.answered(device, list.sequence, list.recordings.length > 0) : undefined;
       }
       case messageIds.attributes:
-        outbox.reply(frame);
         return fleet.devices.noteFirmware(device, jt808.decodeFirmware(frame) ?? '');
       case messageIds.mediaUpload:
         return this.#takeMedia(frame, device);
+      case attachmentMessageIds.fileEnd: {
+        // Alarm files are taken on their own port. This lets a device that tries here move on.
+        const file = decodeFileNotice(body);
+        if (!file) return outbox.reply(frame, replyResults.malformed);
+        return void outbox.send(frame, attachmentMessageIds.fileEndReply, encodeFileEndReply(file, []));
+      }
       case messageIds.parameters:
       case messageIds.videoAttributes:
         return frame.part && outbox.reply(frame);

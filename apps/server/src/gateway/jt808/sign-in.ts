@@ -27,7 +27,7 @@ export async function signIn(
       void outbox.send(frame, messageIds.registerReply, jt808.encodeRegisterReply(frame.sequence, result, code));
     if (!device) return answer(registerResults.unknownTerminal);
     // Sixteen characters: the longest code that devices can keep is not known.
-    const code = randomBytes(12).toString('base64url');
+    const code = randomBytes(8).toString('hex');
     if (await intake.introductions.pass(() => devices.register(device, code))) {
       return answer(registerResults.accepted, code);
     }
