@@ -1,8 +1,11 @@
 // What tests and benchmarks use to run the real server.
 export * from './api-client';
+export * from './balancer';
+export * from './cable';
 export * from './certificates';
 export * from './live-connection';
 export * from './mailbox';
+export * from './object-store';
 export * from './organizations';
 export * from './ports';
 export * from './postgres';

@@ -1,5 +1,5 @@
 // Starts and stops the outside programs that service tests and benchmarks use.
-import type { ChildProcess } from 'node:child_process';
+import { spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -26,4 +26,9 @@ export async function endProcess(
   if (child.exitCode !== null || child.signalCode !== null) return;
   child.kill(signal);
   await once(child, 'exit');
+}
+
+export function requireProgram(name: string, howToInstall: string): void {
+  if (spawnSync(name, ['version']).error)
+    throw new Error(`This test needs ${name}. Install it with: ${howToInstall}`);
 }

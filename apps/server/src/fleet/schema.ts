@@ -111,6 +111,8 @@ declare module '@fleet/server/platform' {
       from: string;
       to: string | null;
     };
+    /** Removed, or corrected to another vehicle or driver. */
+    assignmentRemoved: { orgId: number; vehicleId: string; driverId: string; from: string };
     /** With `first`, the pairing also covers what the device recorded before. */
     pairingChanged: {
       orgId: number;

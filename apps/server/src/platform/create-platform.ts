@@ -41,7 +41,7 @@ export async function createPlatform(parts: PlatformParts) {
 
   const storage = await openStorage(config, lifecycle, log, parts.inMemory);
   const { database, connection, controlSocket, scratchDir } = storage;
-  await migrate(database, migrations);
+  await migrate(database, migrations, log);
   const db = database.unscoped;
 
   const bus = await createBus({ database, lifecycle, log, serverId, connection });

@@ -11,6 +11,9 @@ interface Stint {
   to: string | null;
 }
 
+type Pair = Pick<Stint, 'driverId' | 'vehicleId'>;
+const isSamePair = (a: Pair, b: Pair) => a.driverId === b.driverId && a.vehicleId === b.vehicleId;
+
 /** The parts of `stint` that lie outside `taken`. */
 function outside(stint: Stint, taken: Pick<Stint, 'from' | 'to'>): Stint[] {
   const before = stint.from < taken.from ? [{ ...stint, to: taken.from }] : [];
@@ -80,10 +83,7 @@ export function createAssignments({ database, clock, effects }: Platform) {
       .where(overlaps('assignments', from, form.to ?? null))
       .orderBy('from')
       .execute();
-    const next = touching.find(
-      (other) =>
-        other.from > from && (other.driverId !== driverId || other.vehicleId !== vehicleId),
-    );
+    const next = touching.find((other) => other.from > from && !isSamePair(other, form));
     const stint = { driverId, vehicleId, from, to: form.to ?? next?.from ?? null };
     const rivals = touching.filter((other) => !stint.to || other.from < stint.to);
     await cutOut(db, rivals, stint);
@@ -114,12 +114,16 @@ export function createAssignments({ database, clock, effects }: Platform) {
     correct: (orgId: number, id: string, form: Partial<AssignmentForm>) =>
       exclusively(orgId, async (db) => {
         const before = await take(orgId, db, id);
-        await place(orgId, db, { ...before, ...form }, id);
+        const after = { ...before, ...form };
+        await place(orgId, db, after, id);
+        if (!isSamePair(before, after))
+          await effects.emit('assignmentRemoved', { ...before, orgId });
         await announce(orgId, [before], before);
       }),
     remove: (orgId: number, id: string) =>
       exclusively(orgId, async (db) => {
         const before = await take(orgId, db, id);
+        await effects.emit('assignmentRemoved', { ...before, orgId });
         await announce(orgId, [before], before);
       }),
 

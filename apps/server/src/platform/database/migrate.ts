@@ -1,4 +1,5 @@
 // Applies the migrations that the database lacks, all or none, one server at a time.
+import type { Logger } from 'pino';
 import { OperatorError } from '../errors';
 import type { Database } from './database';
 
@@ -14,7 +15,11 @@ export function refuseNewerData(applied: string[], migrations: Migrations): void
   }
 }
 
-export async function migrate(database: Database, migrations: Migrations): Promise<void> {
+export async function migrate(
+  database: Database,
+  migrations: Migrations,
+  log?: Logger,
+): Promise<void> {
   await database.transaction(async () => {
     await database.lock('migrations');
     await database.query('create table if not exists migrations (name text primary key)');
@@ -25,6 +30,7 @@ export async function migrate(database: Database, migrations: Migrations): Promi
       a < b ? -1 : 1,
     )) {
       if (applied.includes(name)) continue;
+      log?.debug({ migration: name }, 'Migrating');
       await database.query(statements);
       await database.query('insert into migrations values ($1)', [name]);
     }

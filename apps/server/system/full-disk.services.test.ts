@@ -1,0 +1,51 @@
+// The server's data lives on a small disk of its own, in a private mount namespace.
+import { rm, writeFile } from 'node:fs/promises';
+import { vehicleRoutes } from '@fleet/core/fleet';
+import { createTestStorage, startServerProcess } from '@fleet/server/testing';
+import { expect, onTestFinished, test } from 'vitest';
+import { startTraffic } from './testing/traffic';
+
+test('a full disk refuses changes clearly, keeps reading, and recovers by itself', async () => {
+  const storage = await createTestStorage('');
+  onTestFinished(storage.remove);
+  const folder = storage.env.FLEET_DATA_DIR;
+  const wrapper = [
+    'unshare',
+    '-rm',
+    'sh',
+    '-c',
+    `mount -t tmpfs -o size=200m fleet ${folder} && exec "$@"`,
+    'sh',
+  ];
+  const server = await startServerProcess({ storage, wrapper });
+  onTestFinished(() => server.kill());
+  const org = await server.newOrg();
+  const traffic = await startTraffic(org);
+  await traffic.flowing();
+
+  const filler = `/proc/${server.child.pid}/root${folder}/filler`;
+  await expect(writeFile(filler, Buffer.alloc(200 * 2 ** 20))).rejects.toThrow('ENOSPC');
+  let attempts = 0;
+  const add = () =>
+    org.admin.attempt(vehicleRoutes.create, { body: { plate: `FULL-${attempts++}`, type: 'van' } });
+  await expect
+    .poll(add)
+    .toMatchObject({
+      status: 507,
+      body: { error: { message: expect.stringContaining('disk is full') } },
+    });
+  for (const path of [
+    '/api/vehicles',
+    '/api/devices',
+    '/api/positions/latest',
+    '/api/events',
+    '/api/compliance',
+  ]) {
+    expect([path, (await org.admin.send('GET', path)).status]).toEqual([path, 200]);
+  }
+
+  await rm(filler);
+  await expect.poll(add).toMatchObject({ status: 201 });
+  await traffic.flowing();
+  await traffic.stopAndCheck();
+}, 120_000);
