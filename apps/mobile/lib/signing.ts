@@ -3,16 +3,20 @@ import { authRoutes, meRoutes } from '@fleet/core/accounts';
 import type { Href } from 'expo-router';
 import { callApi } from './api';
 import { restartAt } from './navigation';
-import { endSession, saveSession, takeHeldLink } from './session';
+import { endSession, holdLink, saveSession, takeHeldLink } from './session';
 
 export async function enterWith(token: string, destination?: Href) {
   const account = await callApi(meRoutes.read, {}, { token });
   await saveSession(token, account);
-  restartAt(account.org ? (destination ?? takeHeldLink()) : '/create-org');
+  if (!account.org) return restartAt('/create-org');
+  const held = takeHeldLink();
+  restartAt(destination ?? held);
 }
 
 /** This device forgets the session at once, even when the server cannot be told. */
 export async function signOut() {
   callApi(authRoutes.logout).catch(() => {});
+  // Whoever signs in next starts on the map, not on this user's last screen.
+  holdLink('/map');
   await endSession();
 }

@@ -17,7 +17,7 @@ body {
 * {
   scrollbar-width: thin;
 }
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid #e69c3a;
   outline-offset: -2px;
 }

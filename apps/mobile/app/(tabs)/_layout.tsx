@@ -1,2 +1,9 @@
 // The five tabs.
-export { TabNavigator as default } from '@/components/shell/TabNavigator';
+import { useFocusEffect } from 'expo-router';
+import { TabNavigator } from '@/components/shell/TabNavigator';
+import { noteTabsInFront } from '@/lib/navigation';
+
+export default function TabsLayout() {
+  useFocusEffect(noteTabsInFront);
+  return <TabNavigator />;
+}

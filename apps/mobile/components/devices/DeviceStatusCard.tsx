@@ -17,7 +17,6 @@ import { useNow } from '@/lib/clock';
 import { clockTrouble, deviceHealth, formatUtcOffset } from '@/lib/devices/health';
 import { protocolWords } from '@/lib/devices/protocols';
 import { formatAgo, useFormat } from '@/lib/format';
-import { restartAt } from '@/lib/navigation';
 import { useCan } from '@/lib/session';
 
 function Troubles({ device }: { device: Device }) {
@@ -106,11 +105,7 @@ export function DeviceStatusCard({ device }: { device: Device }) {
       {vehicleId && (
         <Row wrap>
           {lastSeenAt && (
-            <Button
-              icon="map-outline"
-              label="Show on map"
-              onPress={() => restartAt(`/map?vehicle=${vehicleId}`)}
-            />
+            <Button icon="map-outline" label="Show on map" href={`/map?vehicle=${vehicleId}`} />
           )}
           <Button kind="secondary" label="Open vehicle" href={`/vehicles/${vehicleId}`} />
         </Row>

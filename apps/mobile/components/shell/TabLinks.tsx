@@ -1,14 +1,9 @@
 // The tabs as links: along a phone's foot, or in the desk's header.
-import { router, useSegments } from 'expo-router';
+import { useSegments } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { CountBubble, Icon, Row, Text, Touchable } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants';
-import { tabs, useTabCounts, type Tab } from './tabs';
-
-function openTab({ name }: Tab) {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(`/${name}`);
-}
+import { tabs, useTabCounts } from './tabs';
 
 export function TabLinks({ desk }: { desk?: boolean }) {
   const segments: string[] = useSegments();
@@ -25,7 +20,7 @@ export function TabLinks({ desk }: { desk?: boolean }) {
             role="tab"
             aria-selected={selected}
             aria-label={count ? `${tab.label}, ${count} open` : tab.label}
-            onPress={() => openTab(tab)}
+            href={`/${tab.name}`}
             style={desk ? [styles.desk, selected && styles.selected] : styles.phone}
           >
             <Icon

@@ -39,7 +39,7 @@ export const tabs = [
   },
 ] as const;
 
-export type Tab = (typeof tabs)[number];
+type Tab = (typeof tabs)[number];
 
 export function useTabCounts(): Partial<Record<Tab['name'], string>> {
   const open = useOpenAlertCount();

@@ -1,5 +1,5 @@
 // The base of everything tappable: it shows a press or a hover, and gives a light haptic.
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import {
   Pressable,
   type PressableProps,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { colors, opacity, type ColorName } from '@/constants';
 import { haptics } from '@/lib/haptics';
+import { openScreen } from '@/lib/navigation';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -28,9 +29,8 @@ export function Touchable({
   const press = () => {
     haptics.tap();
     onPress?.();
-    if (href) router.navigate(href);
+    if (href) openScreen(href);
   };
-  // In a browser, Enter presses only what is a button or has an address.
   return (
     <Pressable
       role="button"

@@ -1,16 +1,9 @@
-// The link that brought a visitor, kept until they have signed in.
-import { useSession } from './store';
-
+// Where a visitor was going when they were asked to sign in.
 let held: string | undefined;
-let hasSignedOut = false;
 
-useSession.subscribe((session, before) => {
-  hasSignedOut ||= before.token !== null && session.token === null;
-});
-
-/** The screen that one user left is not held for whoever signs in next. */
+/** The first link counts. */
 export function holdLink(href: string) {
-  if (!hasSignedOut) held ??= href;
+  held ??= href;
 }
 
 export function takeHeldLink() {

@@ -1,0 +1,23 @@
+// The phone's screens, as iOS and as Android, against one real server.
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['./testing/phone-parts.ts'],
+    setupFilesAfterEnv: ['./testing/each-test.ts'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    // These come only as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(supercluster|kdbush|@hookform|'),
+    ),
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+  };
+};
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: './testing/start-server.js',
+  globalTeardown: './testing/stop-server.js',
+  testTimeout: 120_000,
+};

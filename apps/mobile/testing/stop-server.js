@@ -1,0 +1,2 @@
+// Stops the server after the last test.
+module.exports = async () => globalThis.serverProcess.disconnect();
