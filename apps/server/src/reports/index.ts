@@ -1,10 +1,21 @@
-// The reports feature.
-import type { Migrations, Platform } from '@fleet/server/platform';
+// The fleet report and its export. It reads daily totals, never positions.
+import { reportRoutes } from '@fleet/core/reports';
+import { type Migrations, spreadsheetDownload } from '@fleet/server/platform';
+import { buildReport, type ReportDeps } from './report';
+import { reportTables } from './tables';
 
-// Name the migration '0012_reports'.
 export const reportsMigrations: Migrations = {};
 
-export function createReports(_deps: { platform: Platform }) {
+export function createReports(deps: ReportDeps) {
+  const { http } = deps.platform;
+  http.route(reportRoutes.read, ({ org, query }) => buildReport(deps, org, query), {
+    checkAnswer: false,
+  });
+  http.route(reportRoutes.csv, async ({ org, query }) => {
+    const report = await buildReport(deps, org, query);
+    const rows = reportTables[query.table](report, org.unit);
+    return spreadsheetDownload(`${query.table}-${report.from}-${report.to}`, 'csv', rows);
+  });
   return {};
 }
 export type Reports = ReturnType<typeof createReports>;

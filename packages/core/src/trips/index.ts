@@ -5,6 +5,6 @@ export { endDriveInSilence, type Logbook, logReport, newLogbook } from './logboo
 export * from './outlook';
 export * from './periods';
 export * from './route';
-export type { Segment } from './segments';
+export { type Segment, segmentAt } from './segments';
 export type { PeriodAt, Tally } from './tally';
 export * from './visits';

@@ -4,7 +4,7 @@ import type { PositionReport } from '@fleet/core/devices';
 import { COORDINATE_STEPS, MOTION_STEPS, type StoredReport } from '../store/packing';
 
 /** GPS counts weeks in ten bits, so an old receiver's date can fall back by 1,024 weeks. */
-export const WEEK_ROLLOVER_MS = 7168 * DAY;
+const WEEK_ROLLOVER_MS = 7168 * DAY;
 const ROLLOVER_BACKLOG_MS = 7 * DAY;
 const FUTURE_LIMIT_MS = DAY;
 /** Devices send values above this, and negative ones, to say "unknown". */
@@ -22,7 +22,7 @@ const motion = (value: number | null, top: number) =>
   value !== null && value >= 0 && value <= top ? rounded(value, MOTION_STEPS) : null;
 
 /** Null for a report that is discarded. A senseless speed or heading costs only that value. */
-export function admit(report: PositionReport, now: number): StoredReport | null {
+export function admit(report: PositionReport, device: number, now: number): StoredReport | null {
   const { lat, lon } = report;
   const ts = Math.round(report.ts) + (hasRolledOver(report.ts, now) ? WEEK_ROLLOVER_MS : 0);
   if (!(ts >= 0 && ts <= now + FUTURE_LIMIT_MS)) return null;
@@ -35,6 +35,6 @@ export function admit(report: PositionReport, now: number): StoredReport | null 
     speedKmh: motion(report.speedKmh, TOP_SPEED_KMH),
     heading: motion(report.heading, 360),
     ignition: report.ignition,
-    device: 0,
+    device,
   };
 }

@@ -17,7 +17,7 @@ const reports = fc.array(
       ignition: fc.option(fc.boolean()),
       device: fc.integer({ min: 0, max: 2 ** 31 - 1 }),
     })
-    .map((report) => ({ ...admit(report, NOW), device: report.device })),
+    .map((report) => admit(report, report.device, NOW)),
   { minLength: 1, maxLength: 80, size: 'max' },
 );
 
@@ -25,7 +25,7 @@ test('blocks unpack to the same reports, alone and laid end to end', () => {
   fc.assert(
     fc.property(reports, reports, (first, second) => {
       expect(unpackReports(packTightly(first))).toEqual(first);
-      const joined = Buffer.concat([packReports(first), packReports(second)]);
+      const joined = Buffer.concat([packTightly(first), packReports(second)]);
       expect(unpackReports(joined)).toEqual([...first, ...second]);
     }),
     { seed: 7, numRuns: 200 },

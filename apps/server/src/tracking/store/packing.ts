@@ -3,7 +3,7 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import type { PositionReport } from '@fleet/core/devices';
 
 export interface StoredReport extends PositionReport {
-  /** The number of the device's own track. */
+  /** The device's key. */
   device: number;
 }
 
@@ -123,7 +123,11 @@ export function packReports(reports: readonly StoredReport[]): Buffer {
 export function packTightly(reports: readonly StoredReport[]): Buffer {
   const plain = packReports(reports);
   if (reports.length < DEFLATE_FROM) return plain;
-  return Buffer.concat([Buffer.of(DEFLATED), deflateRawSync(plain.subarray(1))]);
+  const deflated = deflateRawSync(plain.subarray(1));
+  const header = new Bytes(Buffer.alloc(1 + LONGEST_NUMBER));
+  header.buffer[header.at++] = DEFLATED;
+  header.write(deflated.length);
+  return Buffer.concat([header.buffer.subarray(0, header.at), deflated]);
 }
 
 function readBlock(bytes: Bytes, into: StoredReport[]) {
@@ -148,15 +152,18 @@ function readBlock(bytes: Bytes, into: StoredReport[]) {
   }
 }
 
-/** Reads one tight block, or any number of plain ones laid end to end. */
-export function unpackReports(data: Uint8Array, into: StoredReport[] = []): StoredReport[] {
-  const bytes = new Bytes(Buffer.from(data.buffer, data.byteOffset, data.length));
+/** Reads any number of blocks laid end to end. */
+export function unpackReports(data: Buffer): StoredReport[] {
+  const reports: StoredReport[] = [];
+  const bytes = new Bytes(data);
   while (bytes.at < data.length) {
-    if (data[bytes.at++] === DEFLATED) {
-      readBlock(new Bytes(inflateRawSync(data.subarray(bytes.at))), into);
-      break;
+    if (data[bytes.at++] === PLAIN) {
+      readBlock(bytes, reports);
+    } else {
+      const length = bytes.read();
+      const deflated = data.subarray(bytes.at, (bytes.at += length));
+      readBlock(new Bytes(inflateRawSync(deflated)), reports);
     }
-    readBlock(bytes, into);
   }
-  return into;
+  return reports;
 }

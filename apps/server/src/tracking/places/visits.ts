@@ -1,0 +1,141 @@
+// Which vehicles were inside a shape, and when. It reads stops and trip paths, never raw positions.
+import { MINUTE, toIso } from '@fleet/core/common';
+import type { Span } from '@fleet/core/fleet';
+import {
+  type Box,
+  MAX_VISITS,
+  type PlaceShape,
+  shapeBox,
+  shapeContains,
+  type Visit,
+} from '@fleet/core/tracking';
+import { joinStays, openSegments, type Stay, staysAlong } from '@fleet/core/trips';
+import { vehicleLabelSql } from '@fleet/server/fleet';
+import { type Db, isAnyOf, type Platform } from '@fleet/server/platform';
+import { sql } from 'kysely';
+import { driverNamer } from '../history/naming';
+import { fromRow, readPaths, type TrackSegment } from '../history/stored';
+import { groupBy } from '../store/bulk';
+
+const SEGMENTS_PER_PAGE = 1000;
+/** A box that crosses longitude 180 may be written on either side of it. */
+const TURNS = [-360, 0, 360];
+
+type TrackStay = Stay & { track: number; lasts: boolean };
+
+const boxesMeet = (a: Box, b: Box) =>
+  a.south <= b.north &&
+  a.north >= b.south &&
+  TURNS.some((turn) => a.west <= b.east + turn && a.east >= b.west + turn);
+
+async function openSegmentsIn(db: Db, box: Box, span: Span, now: number) {
+  const rows = await db
+    .selectFrom('trackProgress')
+    .innerJoin('vehicles', 'vehicles.key', 'trackProgress.track')
+    .select(['vehicles.orgId', 'track', 'logbook', 'archivedAt'])
+    .execute();
+  return rows.flatMap(({ orgId, track, logbook, archivedAt }) =>
+    openSegments(logbook, archivedAt ? Date.parse(archivedAt) : now)
+      .filter((segment) => segment.from < span.to && boxesMeet(segment, box))
+      .map((segment): TrackSegment => ({
+        ...segment,
+        orgId,
+        track,
+        path: null,
+        lasts: segment.lasts && !archivedAt,
+      }))
+      .filter((segment) => segment.lasts || segment.to >= span.from),
+  );
+}
+
+/** Newest first, by the time they ended. */
+const closedSegmentsIn = (db: Db, box: Box, span: Span, endedBefore: number) =>
+  db
+    .selectFrom('trackSegments')
+    .selectAll()
+    .where('toTs', '>=', span.from)
+    .where('toTs', '<', endedBefore)
+    .where('fromTs', '<', span.to)
+    .where('kind', 'in', ['trip', 'stop'])
+    .where('south', '<=', box.north)
+    .where('north', '>=', box.south)
+    .where(({ or }) =>
+      or(
+        TURNS.map(
+          (turn) => sql<boolean>`(west <= ${box.east + turn} and east >= ${box.west + turn})`,
+        ),
+      ),
+    )
+    .orderBy('toTs', 'desc')
+    .fetch(SEGMENTS_PER_PAGE, 'with ties')
+    .execute();
+
+async function staysOf({ database }: Platform, shape: PlaceShape, segments: TrackSegment[]) {
+  const stays: TrackStay[] = segments
+    .filter((segment) => segment.kind === 'stop' && shapeContains(shape, segment))
+    .map(({ track, from, to, lasts }) => ({ track, from, to, lasts, stopped: true }));
+  const trips = segments.filter(({ kind }) => kind === 'trip');
+  const paths = await readPaths(database, trips);
+  trips.forEach(({ track, lasts }, index) => {
+    const path = paths[index] ?? [];
+    for (const stay of staysAlong(shape, path)) {
+      stays.push({ ...stay, track, lasts: lasts && stay.to === path.at(-1)?.ts });
+    }
+  });
+  return stays;
+}
+
+/** Newest arrival first. */
+const visitsFrom = (stays: readonly TrackStay[], span: Span) =>
+  [...groupBy(stays, ({ track }) => track)]
+    .flatMap(([track, own]) => {
+      const lastingTo = own.find(({ lasts }) => lasts)?.to ?? Infinity;
+      return joinStays(own).map((stay) => ({ ...stay, track, lasts: stay.to >= lastingTo }));
+    })
+    .filter(({ from, to, lasts }) => from < span.to && (lasts || to >= span.from))
+    .sort((a, b) => b.from - a.from || a.track - b.track);
+
+export async function findVisits(platform: Platform, db: Db, shape: PlaceShape, span: Span) {
+  const box = shapeBox(shape);
+  const open = await openSegmentsIn(db, box, span, platform.clock.now());
+  const stays = await staysOf(platform, shape, open);
+  let found: TrackStay[];
+  for (let endedBefore = Number.MAX_SAFE_INTEGER; ;) {
+    const page = (await closedSegmentsIn(db, box, span, endedBefore)).map(fromRow);
+    stays.push(...(await staysOf(platform, shape, page)));
+    found = visitsFrom(stays, span);
+    endedBefore = page.at(-1)?.to ?? 0;
+    // Older segments cannot change a visit that began well after they ended.
+    const hasEnough = (found[MAX_VISITS]?.from ?? 0) > endedBefore + MINUTE;
+    if (page.length < SEGMENTS_PER_PAGE || hasEnough) break;
+  }
+
+  const shown = found.slice(0, MAX_VISITS);
+  const vehicles = await db
+    .selectFrom('vehicles')
+    .select(['key', 'id as vehicleId', vehicleLabelSql().as('vehicleLabel')])
+    .where(isAnyOf('key', [...new Set(shown.map(({ track }) => track))]))
+    .execute();
+  const byKey = new Map(vehicles.map(({ key, ...vehicle }) => [key, vehicle]));
+  const driverOf = await driverNamer(
+    db,
+    vehicles.map(({ vehicleId }) => vehicleId),
+    span,
+  );
+  const items = shown.flatMap(({ track, from, to, lasts, stopped }): Visit[] => {
+    const vehicle = byKey.get(track);
+    if (!vehicle) return [];
+    const arrived = Math.max(from, span.from);
+    return [
+      {
+        ...vehicle,
+        ...driverOf(vehicle.vehicleId, arrived),
+        arrivedAt: toIso(arrived),
+        leftAt: lasts || to > span.to ? null : toIso(to),
+        wasThere: from < span.from,
+        stopped,
+      },
+    ];
+  });
+  return { items, truncated: found.length > MAX_VISITS };
+}

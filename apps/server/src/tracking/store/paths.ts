@@ -1,0 +1,40 @@
+// A trip's thinned path, which gives its polyline and the places it passed.
+import { roundTo } from '@fleet/core/common';
+import type { PositionReport } from '@fleet/core/devices';
+import { believedRoute, hasFix, type PathPoint, type Segment, thinRoute } from '@fleet/core/trips';
+import { packTightly, type StoredReport, unpackReports } from './packing';
+
+const TOLERANCE = { metres: 8, kmh: Infinity };
+const DECIMALS = 5;
+
+/** `reports` are those of the trip's own time. */
+export function tracePath(trip: Segment, reports: readonly PositionReport[]): PathPoint[] {
+  const start = { ts: trip.from, lat: trip.lat, lon: trip.lon };
+  const origin = { ...start, speedKmh: null, heading: null, ignition: null };
+  const route = believedRoute([origin, ...reports.filter(({ ts }) => ts > trip.from)]);
+  return thinRoute(route, TOLERANCE).map(({ ts, lat, lon, afterGap }) => ({
+    ts,
+    lat: roundTo(lat, DECIMALS),
+    lon: roundTo(lon, DECIMALS),
+    afterGap,
+  }));
+}
+
+/** Packed as reports, with the ignition bit standing for a gap. */
+export const packPath = (path: readonly PathPoint[]) =>
+  packTightly(
+    path.map(({ ts, lat, lon, afterGap }): StoredReport => ({
+      ts,
+      lat,
+      lon,
+      speedKmh: null,
+      heading: null,
+      ignition: afterGap,
+      device: 0,
+    })),
+  );
+
+export const unpackPath = (data: Buffer): PathPoint[] =>
+  unpackReports(data)
+    .filter(hasFix)
+    .map(({ ts, lat, lon, ignition }) => ({ ts, lat, lon, afterGap: ignition === true }));
