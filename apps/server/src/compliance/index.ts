@@ -1,10 +1,61 @@
-// The compliance feature.
-import type { Migrations, Platform } from '@fleet/server/platform';
+// Compliance: requirements, items and their evidence, reminders, fitness to drive and audits.
+import { serveAuditPack } from './audit/pack';
+import { importDueDates, type DueDateRow } from './items/due-dates';
+import { serveItems } from './items/routes';
+import { serveConsent } from './records/consent';
+import { serveDocuments } from './records/documents';
+import { serveHistory } from './records/history';
+import { eraseDriver, exportDriver } from './records/personal-data';
+import { serveRules } from './rules/routes';
+import { scopeOf, takeTurn, type Actor, type Parts } from './scope';
+import { reconcile } from './standing/reconcile';
+import { serveViews } from './views/routes';
+import { keepRounds } from './watch/rounds';
 
-// Name the migration '0009_compliance'.
-export const complianceMigrations: Migrations = {};
+export type { DueDateOutcome, DueDateRow } from './items/due-dates';
+export { complianceMigrations } from './schema';
 
-export function createCompliance(_deps: { platform: Platform }) {
-  return {};
+export function createCompliance({ platform, accounts, notices, fleet, tracking }: Parts) {
+  const parts = { platform, accounts, notices, fleet, tracking };
+  const { effects, live } = platform;
+  const scopeFor = async (orgId: number) => scopeOf(parts, { org: await accounts.org(orgId) });
+
+  serveRules(parts);
+  serveItems(parts);
+  serveViews(parts);
+  serveConsent(parts);
+  serveAuditPack(parts);
+  serveDocuments(platform);
+  serveHistory(platform);
+  keepRounds(parts);
+
+  for (const saved of ['vehicleSaved', 'driverSaved'] as const) {
+    effects.on(saved, async ({ orgId, ids }) => {
+      await reconcile(await scopeFor(orgId), ids);
+      live.changed(orgId, ['compliance']);
+    });
+  }
+  effects.on('userRemoved', async ({ orgId, userId }) => {
+    const scope = await scopeFor(orgId);
+    await takeTurn(scope);
+    for (const table of ['complianceItems', 'complianceChecks'] as const) {
+      await scope.db
+        .updateTable(table)
+        .set({ ownerId: null })
+        .where('ownerId', '=', userId)
+        .execute();
+    }
+    live.changed(orgId, ['compliance']);
+  });
+
+  return {
+    importDueDates: (actor: Actor, rows: readonly DueDateRow[], { dryRun }: { dryRun: boolean }) =>
+      importDueDates(scopeOf(parts, actor), rows, dryRun),
+    exportDriver: async (orgId: number, driverId: string) =>
+      exportDriver(await scopeFor(orgId), driverId),
+    /** Archive the driver first. */
+    eraseDriver: async (orgId: number, driverId: string) =>
+      eraseDriver(await scopeFor(orgId), driverId),
+  };
 }
 export type Compliance = ReturnType<typeof createCompliance>;

@@ -76,7 +76,6 @@ export const completionForm = z.object({
   nextDueDate: daySchema.nullish(),
   passed: z.boolean().optional(),
   odometerKm: amount(10_000_000),
-  engineHours: amount(1_000_000),
   cost: amount(1_000_000_000),
   note: optionalText(2000),
   documentIds: documentIdsSchema.optional(),

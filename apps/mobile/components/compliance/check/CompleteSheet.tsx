@@ -107,9 +107,6 @@ export function CompleteSheet({ check, onClose }: { check: Completable; onClose:
           hint="Leave empty to use the tracked reading"
         />
       )}
-      {Boolean(rule?.everyHours) && (
-        <NumberField form={form} name="engineHours" label="Engine hours" unit="h" />
-      )}
       <NumberField form={form} name="cost" label="Cost" />
       <TextField form={form} name="note" label="Note" multiline />
     </FormSheet>

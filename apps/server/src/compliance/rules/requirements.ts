@@ -1,0 +1,35 @@
+// Reading requirements. The driving licence is built in, and has a row only once it is edited.
+import { drivingLicenceRule, type Requirement } from '@fleet/core/compliance';
+import { found, type Db } from '@fleet/server/platform';
+
+export const LICENCE_ID = '00000000-0000-4000-8000-000000000001';
+
+export interface DatedRequirement extends Requirement {
+  createdOn: string;
+  removedOn: string | null;
+}
+
+/** Removed ones included, in the order of their making. */
+export async function loadAllRequirements(db: Db): Promise<DatedRequirement[]> {
+  const rows = await db
+    .selectFrom('requirements')
+    .select(['id', 'rule', 'createdOn', 'removedOn'])
+    .orderBy('seq')
+    .execute();
+  const licence = rows.find(({ id }) => id === LICENCE_ID)?.rule ?? drivingLicenceRule;
+  return [
+    { ...licence, id: LICENCE_ID, builtIn: true, createdOn: '1900-01-01', removedOn: null },
+    ...rows
+      .filter(({ id }) => id !== LICENCE_ID)
+      .map(({ rule, ...row }) => ({ ...rule, ...row, builtIn: false })),
+  ];
+}
+
+export const loadRequirements = async (db: Db) =>
+  (await loadAllRequirements(db)).filter(({ removedOn }) => !removedOn);
+
+export const requirementById = async (db: Db, id: string) =>
+  found(
+    (await loadRequirements(db)).find((rule) => rule.id === id),
+    'Requirement',
+  );

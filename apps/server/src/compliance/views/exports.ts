@@ -1,0 +1,110 @@
+// The worklist, the grid and the completed records as spreadsheet rows.
+import { fromKm, roundTo, type PageQuery } from '@fleet/core/common';
+import {
+  checkStatusLabels,
+  itemKindLabels,
+  type CheckFilter,
+  type CheckLine,
+  type GridFilter,
+} from '@fleet/core/compliance';
+import { paginate, type SheetRow } from '@fleet/server/platform';
+import { selectHistory } from '../records/history';
+import type { Scope } from '../scope';
+import { loadSubjects } from '../standing/subjects';
+import { gridColumns, gridPage, worklistPage } from './lists';
+
+/** Reads page by page, so that the database is never held for long. */
+async function allRows<Item>(
+  limit: number,
+  readPage: (page: PageQuery) => Promise<{ items: Item[]; next: string | null }>,
+) {
+  const pages: Item[][] = [];
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await readPage({ limit, cursor });
+    pages.push(items);
+    cursor = next ?? undefined;
+  } while (cursor);
+  return pages.flat();
+}
+
+export async function worklistSheet(scope: Scope, filter: CheckFilter): Promise<SheetRow[]> {
+  const lines = await allRows(2000, (page) => worklistPage(scope, { ...filter, ...page }));
+  return [
+    ['Subject', 'Name', 'Title', 'Kind', 'Status', 'Due date', 'Unfit to drive', 'Owner'],
+    ...lines.map((line) => [
+      line.subject,
+      line.subjectLabel,
+      line.title,
+      itemKindLabels[line.kind],
+      checkStatusLabels[line.status],
+      line.dueOn,
+      line.unfit ? 'Yes' : 'No',
+      line.ownerName,
+    ]),
+  ];
+}
+
+const cellOf = (check?: CheckLine) =>
+  check ? [checkStatusLabels[check.status], check.dueOn].filter(Boolean).join(' ') : null;
+
+export async function gridSheet(scope: Scope, filter: GridFilter): Promise<SheetRow[]> {
+  const columns = await gridColumns(scope, filter.subject);
+  const rows = await allRows(300, (page) => gridPage(scope, { ...filter, ...page }));
+  return [
+    ['Name', 'Details', ...columns.map(({ title }) => title)],
+    ...rows.map(({ label, detail, checks }) => [
+      label,
+      detail,
+      ...columns.map(({ key }) => cellOf(checks.find((check) => check.key === key))),
+    ]),
+  ];
+}
+
+export async function completedSheet({ db, org }: Scope): Promise<SheetRow[]> {
+  const records = selectHistory(db).where('action', 'in', ['completed', 'failed']);
+  const rows = await allRows(1000, async (page) => {
+    const { items, next } = await paginate(records, page, { day: 'day', id: 'id' }, 'desc');
+    const subjects = new Map(
+      (
+        await loadSubjects(
+          db,
+          items.map((entry) => entry.subjectId),
+        )
+      ).map((who) => [who.id, who]),
+    );
+    const standing = items.filter(({ undone }) => !undone);
+    return {
+      next,
+      items: standing.map((entry) => ({ ...entry, who: subjects.get(entry.subjectId) })),
+    };
+  });
+  return [
+    [
+      'Subject',
+      'Name',
+      'Title',
+      'Result',
+      'Date',
+      'Next due',
+      `Odometer (${org.unit})`,
+      'Cost',
+      'Note',
+      'Recorded by',
+      'Documents',
+    ],
+    ...rows.map((entry) => [
+      entry.who?.subject ?? null,
+      entry.who?.label ?? null,
+      entry.title,
+      entry.action === 'failed' ? 'Failed' : 'Passed',
+      entry.day,
+      entry.dueDate,
+      entry.odometerKm && roundTo(fromKm(entry.odometerKm, org.unit), 0),
+      entry.cost,
+      entry.note,
+      entry.userName,
+      entry.documentIds.length,
+    ]),
+  ];
+}
