@@ -1,0 +1,139 @@
+// Importing through the real server.
+import { randomUUID } from 'node:crypto';
+import { complianceRoutes } from '@fleet/core/compliance';
+import { driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
+import { importKinds, importRoutes } from '@fleet/core/imports';
+import { startTestServer, type OrgOptions } from '@fleet/server/testing';
+import { afterAll, describe, expect, it } from 'vitest';
+import { sendImport } from './testing/send';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+async function scene(options?: OrgOptions) {
+  const org = await server.newOrg(options);
+  const { admin } = org;
+  const all = { query: { limit: 1000 } };
+  return {
+    org,
+    admin,
+    send: sendImport.bind(null, admin),
+    vehicles: async () => (await admin.call(vehicleRoutes.list, all)).items,
+    drivers: async () => (await admin.call(driverRoutes.list, all)).items,
+  };
+}
+
+describe('vehicles', () => {
+  const file = 'plate,type,name,group\nAB-1,Lorry,=1+1,North\n,van,,\nab 1,van,,\nCD-2,,,\nEF-3,rocket,,\nGH-4,van,a,b,c\n';
+  const errors = [
+    { row: 3, message: 'The plate is blank.' },
+    { row: 4, message: 'Plate "ab 1" is repeated from row 2.' },
+    { row: 6, message: expect.stringContaining('"rocket" is not a vehicle type') },
+    { row: 7, message: expect.stringContaining('more cells than the header') },
+  ];
+
+  it('previews, imports the good rows, and adds nothing the second time', async () => {
+    const { send, vehicles } = await scene();
+    expect(await send('vehicles', file, { dryRun: true })).toMatchObject({ created: 2, updated: 0, errors });
+    expect(await vehicles()).toEqual([]);
+    expect(await send('vehicles', file)).toMatchObject({ created: 2, updated: 0, errors });
+    expect(await send('vehicles', file)).toMatchObject({ created: 0, updated: 0, unchanged: 2, errors });
+    expect((await vehicles()).sort((a, b) => a.plate.localeCompare(b.plate))).toMatchObject([
+      { plate: 'AB-1', type: 'truck', name: '=1+1', group: 'North' },
+      { plate: 'CD-2', type: 'other', name: null },
+    ]);
+  });
+
+  it('changes only what the file fills in, and never turns an odometer back', async () => {
+    const { org, send, vehicles } = await scene({ unit: 'mi' });
+    await org.addVehicle({ plate: 'AB-1', type: 'bus', name: 'Old', group: 'North', odometerKm: 2000 });
+    expect(await send('vehicles', 'Reg;Name;Depot;Mileage\nab1;New;;1000')).toMatchObject({ updated: 1 });
+    expect(await vehicles()).toMatchObject([
+      { plate: 'AB-1', type: 'bus', name: 'New', group: 'North', odometerKm: 2000 },
+    ]);
+    await send('vehicles', 'Reg;Mileage\nab1;2000');
+    expect((await vehicles())[0]!.odometerKm).toBe(3218.688);
+    await send('vehicles', 'plate,odometerKm\nab1,4000');
+    expect((await vehicles())[0]!.odometerKm).toBe(4000);
+  });
+
+  it('refuses a file without a plate column, until the caller names one', async () => {
+    const { admin, send } = await scene();
+    const unknown = 'Our list\n\nKind of thing,Mark\nvan,AB-1\n';
+    await expect(send('vehicles', unknown)).rejects.toThrow(/422.*no plate column/);
+    await expect(send('vehicles', unknown, { columns: 'plate:2' })).rejects.toThrow(/422/);
+    const layout = await admin.send('POST', '/api/imports/layout?kind=vehicles', unknown);
+    expect(await layout.json()).toMatchObject({ rows: 1, headers: [{}, { name: 'Mark', example: 'AB-1' }] });
+    expect(await send('vehicles', unknown, { columns: 'plate:1,type:0' })).toMatchObject({ created: 1 });
+  });
+
+  it('refuses a file over the size limit', async () => {
+    const { send } = await scene();
+    await expect(send('vehicles', 'x'.repeat(11 * 2 ** 20))).rejects.toThrow(/413/);
+  });
+});
+
+describe('drivers', () => {
+  it('asks about ambiguous dates, and reads them as answered', async () => {
+    const { org, send, drivers } = await scene();
+    const vehicle = await org.addVehicle({ name: 'Van 7' });
+    const file = 'First Name,Last Name,Driver License Number,Expiration Date,Vehicle\nAna,Ruiz,007,03/04/2030,van 7';
+    expect(await send('drivers', file)).toMatchObject({ created: 0, ambiguousDate: '03/04/2030', errors: [{ row: 2 }] });
+    await send('drivers', file, { dateOrder: 'dmy' });
+    expect(await drivers()).toMatchObject([
+      { name: 'Ana Ruiz', licenseNo: '007', licenseExpiry: '2030-04-03', currentVehicleId: vehicle.id, consentAt: null },
+    ]);
+    expect(await send('drivers', `${file}\nBo,Li,008,12/25/2030,`)).toMatchObject({ created: 1, updated: 1 });
+    expect((await drivers())[0]!.licenseExpiry).toBe('2030-03-04');
+  });
+
+  it('adds each driver once when a file is sent twice at once, and reports progress', async () => {
+    const { admin, send, drivers } = await scene();
+    const rows = Array.from({ length: 450 }, (_, n) => `Driver ${n},L${n},2030-01-01`);
+    const file = ['name,licenseNo,licenseExpiry', ...rows].join('\n');
+    const runId = randomUUID();
+    const results = await Promise.all([send('drivers', file, { runId }), send('drivers', file)]);
+    expect(results.map(({ created }) => created).sort()).toEqual([0, 450]);
+    expect(await drivers()).toHaveLength(450);
+    expect(await admin.call(importRoutes.progress, { query: { runId } })).toEqual({ done: 450, total: 450 });
+  });
+});
+
+describe('due dates', () => {
+  it('finds each subject, moves dates on a later import, and explains the rest', async () => {
+    const { org, admin, send } = await scene();
+    const vehicle = await org.addVehicle({ plate: 'AB-1' });
+    const driver = await org.addDriver({ name: 'Ana', licenseNo: 'L1' });
+    await org.addDriver({ name: 'Ana' });
+    const file = (due: string) =>
+      `Vehicle,Driver,Title,Kind,Due\nab1,,Brake test,inspection,${due}\n,L1,Medical,license,2030-06-01\n` +
+      ',Ana,Medical,license,2030-06-01\nZZ-9,,Brake test,inspection,2030-06-01\n';
+    expect(await send('compliance', file('2030-05-01'))).toMatchObject({
+      created: 2,
+      errors: [
+        { row: 4, message: 'More than one driver matches "Ana".' },
+        { row: 5, message: expect.stringContaining('No vehicle matches "ZZ-9"') },
+      ],
+    });
+    expect(await send('compliance', file('2030-05-02'))).toMatchObject({ created: 0, updated: 1, unchanged: 1 });
+
+    const own = `subject,subjectId,kind,dueDate\ndriver,${driver.id},coaching,2030-01-01\nvehicle,AB-1,service,2030-01-01`;
+    expect(await send('compliance', own)).toMatchObject({ created: 2, errors: [] });
+    expect(await send('compliance', own)).toMatchObject({ created: 0, updated: 0 });
+    const { items } = await admin.call(complianceRoutes.list, { query: { subjectId: vehicle.id } });
+    expect(items).toMatchObject([{ kind: 'service' }, { title: 'Brake test', dueDate: '2030-05-02' }]);
+  });
+});
+
+it('recognizes every column of its own templates', async () => {
+  const { admin } = await scene();
+  for (const kind of importKinds) {
+    for (const format of ['csv', 'xlsx']) {
+      const template = await admin.send('GET', `/api/imports/template?kind=${kind}&format=${format}`);
+      const bytes = new Uint8Array(await template.arrayBuffer());
+      const answer = await admin.send('POST', `/api/imports/layout?kind=${kind}`, bytes);
+      const { columns } = (await answer.json()) as { columns: object };
+      expect(Object.values(columns).sort(), `${kind}.${format}`).toEqual([0, 1, 2, 3, 4]);
+    }
+  }
+});
