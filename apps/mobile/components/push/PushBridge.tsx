@@ -1,9 +1,10 @@
 // Runs for as long as someone is signed in: shows pushed alerts, and sends queued actions.
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { pollMs } from '@/lib/api';
 import { useInboxKeptOffline } from '@/lib/hooks/events';
+import { openScreen } from '@/lib/navigation';
 import { onReconnect, useOnline } from '@/lib/online';
 import {
   checkPermission,
@@ -17,7 +18,7 @@ import { syncQueue } from '@/lib/queue';
 import { useMe } from '@/lib/session';
 import { InAppAlert } from './InAppAlert';
 
-const openLink = (link: string) => router.navigate(link as Href);
+const openLink = (link: string) => openScreen(link as Href);
 
 function usePushedAlerts(userId: string) {
   const { channel, permission, inApp } = usePush();

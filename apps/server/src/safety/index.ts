@@ -24,7 +24,7 @@ export function createSafety(deps: SafetyDeps) {
   serveEvents(deps, events, scores);
   serveNotes(deps, events);
   serveRules(deps.platform);
-  serveScores(deps, scores);
+  serveScores(deps);
   watchSpeeds(deps, raise);
   followCorrections(deps, scores);
 

@@ -7,9 +7,9 @@ export const MAX_FIX_GAP_MS = 2 * MINUTE;
 
 export interface SpeedFix {
   ts: number;
-  lat: number | null;
-  lon: number | null;
-  speedKmh: number | null;
+  lat: number;
+  lon: number;
+  speedKmh: number;
 }
 
 export interface Episode {
@@ -23,7 +23,6 @@ export function overspeedEpisodes(fixes: readonly SpeedFix[], limitKmh: number):
   const runs: Episode[] = [];
   let run: Episode | undefined;
   for (const fix of fixes) {
-    if (fix.speedKmh === null) continue;
     if (fix.speedKmh <= limitKmh) {
       run = undefined;
     } else if (run && fix.ts - run.to <= MAX_FIX_GAP_MS) {

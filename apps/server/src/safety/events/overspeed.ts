@@ -83,19 +83,28 @@ export function watchSpeeds({ platform, tracking }: SafetyDeps, raise: Raise): v
   }
 
   // Tracking's transaction only leaves a note, so that alerts never hold up positions.
-  effects.on('fixesDerived', async ({ orgId, vehicleId, fixes }) => {
+  effects.on('fixesDerived', async ({ orgId, vehicles }) => {
     const db = database.forOrg(orgId);
-    const limitKmh = (await ruleFor(db, 'overspeed'))?.speedOverKmh ?? Infinity;
-    const fast = fixes.filter(({ speedKmh }) => (speedKmh ?? 0) > limitKmh);
-    const [first, last] = [fast[0], fast.at(-1)];
-    if (!first || !last) return;
-    await db.insertInto('speedChecks').values({ vehicleId, from: toIso(first.ts), to: toIso(last.ts) }).execute();
+    const limitKmh = (await ruleFor(db, 'overspeed'))?.speedOverKmh;
+    if (!limitKmh) return;
+    const checks = vehicles.flatMap(({ vehicleId, fixes }) => {
+      const fast = fixes.filter(({ speedKmh }) => speedKmh > limitKmh);
+      const [first, last] = [fast[0], fast.at(-1)];
+      return first && last ? [{ vehicleId, from: toIso(first.ts), to: toIso(last.ts) }] : [];
+    });
+    if (checks.length === 0) return;
+    await db.insertInto('speedChecks').values(checks).execute();
     jobs.wake(JOB);
   });
 
   jobs.every(JOB, MINUTE, async () => {
     const all = database.unscoped;
-    const checks = await all.selectFrom('speedChecks').selectAll().orderBy('seq').limit(CHECKS_PER_ROUND).execute();
+    const checks = await all
+      .selectFrom('speedChecks')
+      .selectAll()
+      .orderBy('seq')
+      .limit(CHECKS_PER_ROUND)
+      .execute();
     for (const { orgId, vehicleId, from, to } of checks) {
       if (lifecycle.stopping.aborted) return;
       await check(orgId, vehicleId, Date.parse(from), Date.parse(to));

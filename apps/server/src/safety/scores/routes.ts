@@ -14,7 +14,6 @@ import {
 import { containsText, paginate, type Member } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import type { SafetyDeps } from '../deps';
-import type { Scores } from './scores';
 import { counted, daysEnding, tallyBy, type Scope } from './tallies';
 
 const HISTORY_DAYS = 60;
@@ -28,13 +27,13 @@ const orders = {
 
 const sum = (values: Iterable<number>) => [...values].reduce((total, value) => total + value, 0);
 
-export function serveScores({ platform, fleet, tracking }: SafetyDeps, scores: Scores): void {
+export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
   const { http, clock } = platform;
 
   async function figuresUntil({ db, org }: Member, toDay: string, driverIds: string[]) {
     const period = daysEnding(toDay, org.timeZone);
     const tallies = await tallyBy(db, 'driverId', { ...period, driverIds });
-    const distances = await scores.kmByDriver(org.id, period, driverIds);
+    const distances = await tracking.kmByDriver(org.id, period, driverIds);
     return (id: string) => {
       const { events, weight } = tallies.get(id) ?? { events: 0, weight: 0 };
       const km = distances.get(id) ?? 0;
@@ -69,12 +68,17 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps, scores: S
   async function historyOf({ db, org }: Member, driverId: string) {
     const today = clock.today(org.timeZone);
     const period = daysEnding(today, org.timeZone, HISTORY_DAYS + SCORE_DAYS);
-    const events = await counted(db, { ...period, driverIds: [driverId] }).select(['ts', 'severity']).execute();
+    const events = await counted(db, { ...period, driverIds: [driverId] })
+      .select(['ts', 'severity'])
+      .execute();
     const weights = events.map(({ ts, severity }) => ({
       day: dayOf(Date.parse(ts), org.timeZone),
       amount: severityWeights[severity],
     }));
-    const distances = await tracking.kmByDay(org.id, period, driverId);
+    const distances = (await tracking.kmByDay(org.id, period, driverId)).map(({ day, km }) => ({
+      day,
+      amount: km,
+    }));
     return Array.from({ length: HISTORY_DAYS + 1 }, (_, index) => {
       const day = shiftDay(today, index - HISTORY_DAYS);
       const before = shiftDay(day, -SCORE_DAYS);
@@ -100,7 +104,9 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps, scores: S
       .select(orders[query.order].as('rank'))
       .where('drivers.archivedAt', 'is', null)
       .where(containsText(['drivers.name', 'licenseNo'], query.search ?? ''));
-    const ranked = db.selectFrom(listed.as('ranked')).select(['rank', 'name', 'id', 'vehicleLabel']);
+    const ranked = db
+      .selectFrom(listed.as('ranked'))
+      .select(['rank', 'name', 'id', 'vehicleLabel']);
     const { items, next } = await paginate(ranked, query, { rank: 'rank', name: 'name', id: 'id' });
     return { items: await withFigures(context, items), next };
   });
@@ -113,7 +119,7 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps, scores: S
     const own = await recordOf(context, { ...period, driverIds: [driver.id] }, figures.km);
 
     // Only driving that has a driver, so that both rates measure the same thing.
-    const fleetKm = await scores.kmByDriver(org.id, period);
+    const fleetKm = await tracking.kmByDriver(org.id, period);
     const everyone = { ...period, driverIds: [...fleetKm.keys()] };
     return {
       ...figures,

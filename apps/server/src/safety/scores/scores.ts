@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@fleet/core/common';
 import { safetyScore } from '@fleet/core/safety';
 import { excluded, isAnyOf, type Organization } from '@fleet/server/platform';
 import type { SafetyDeps } from '../deps';
-import { daysEnding, tallyBy, type Period } from './tallies';
+import { daysEnding, tallyBy } from './tallies';
 
 /** Keeps each transaction short. */
 const DRIVERS_PER_SLICE = 250;
@@ -22,16 +22,13 @@ export function createScores({ platform, accounts, fleet, tracking }: SafetyDeps
       .forNoKeyUpdate()
       .execute();
 
-  const kmByDriver = (orgId: number, period: Period, driverIds?: string[]) =>
-    tracking.kmByDriver(orgId, period, driverIds);
-
   /** Call it in a transaction. */
   async function refresh(org: Organization, driverIds: string[]) {
     const drivers = await lock(org.id, driverIds);
     const period = daysEnding(clock.today(org.timeZone), org.timeZone);
     const tallies = await tallyBy(database.forOrg(org.id), 'driverId', { ...period, driverIds });
     // Without events, distance makes no difference.
-    const km = await kmByDriver(org.id, period, [...tallies.keys()]);
+    const km = await tracking.kmByDriver(org.id, period, [...tallies.keys()]);
     const changed = drivers.flatMap(({ id: driverId, score: stored }) => {
       const score = safetyScore(tallies.get(driverId)?.weight ?? 0, km.get(driverId) ?? 0);
       return score === stored ? [] : [{ driverId, score }];
@@ -57,11 +54,17 @@ export function createScores({ platform, accounts, fleet, tracking }: SafetyDeps
   effects.on('totalsChanged', ({ orgId, driverIds }) => markStale(orgId, driverIds));
 
   jobs.every('stale-scores', 2 * SECOND, async () => {
-    const orgs = await database.unscoped.selectFrom('staleScores').select('orgId').distinct().execute();
+    const orgs = await database.unscoped
+      .selectFrom('staleScores')
+      .select('orgId')
+      .distinct()
+      .execute();
     for (const { orgId } of orgs) {
       const db = database.forOrg(orgId);
       const stale = await db.selectFrom('staleScores').select(['seq', 'driverId']).execute();
-      await refreshInSlices(await accounts.org(orgId), [...new Set(stale.map((row) => row.driverId))]);
+      await refreshInSlices(await accounts.org(orgId), [
+        ...new Set(stale.map((row) => row.driverId)),
+      ]);
       const seen = stale.map(({ seq }) => seq);
       await db.deleteFrom('staleScores').where(isAnyOf('seq', seen)).execute();
     }
@@ -76,7 +79,11 @@ export function createScores({ platform, accounts, fleet, tracking }: SafetyDeps
       if (lastDays.get(org.id) === day) continue;
       const db = database.forOrg(org.id);
       await database.transaction(async () => {
-        await db.insertInto('staleScores').columns(['driverId']).expression(db.selectFrom('drivers').select('id')).execute();
+        await db
+          .insertInto('staleScores')
+          .columns(['driverId'])
+          .expression(db.selectFrom('drivers').select('id'))
+          .execute();
         await db
           .insertInto('scoreDays')
           .values({ day })
@@ -86,6 +93,6 @@ export function createScores({ platform, accounts, fleet, tracking }: SafetyDeps
     }
   });
 
-  return { lock, refresh, markStale, kmByDriver };
+  return { lock, refresh, markStale };
 }
 export type Scores = ReturnType<typeof createScores>;
