@@ -1,5 +1,5 @@
 // Where to point the camera.
-import { type Box, boxAround, displace, type Point, unwrapLon } from '@fleet/core/tracking';
+import { type Box, boxAround, displace, type Point, unwrapLon, wrapLon } from '@fleet/core/tracking';
 import type { CameraMove } from './scene';
 
 /** Room around a lone point, so that fitting it does not zoom in without end. */
@@ -16,6 +16,11 @@ function boxNear(points: readonly Point[], meridian: number): Box {
   }
   return box;
 }
+
+export const boxCentre = ({ south, north, west, east }: Box): Point => ({
+  lat: (south + north) / 2,
+  lon: wrapLon((west + east) / 2),
+});
 
 export function fitBox(box: Box, leastReachM = LEAST_REACH_M): CameraMove {
   const centre = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };

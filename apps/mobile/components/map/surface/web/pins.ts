@@ -23,6 +23,7 @@ export const prefersStillness = () => matchMedia('(prefers-reduced-motion: reduc
 function addPin(map: L.Map, first: MapPin) {
   let pin = first;
   let drawn = '';
+  let isDragged = false;
   const interactive = Boolean(pin.onPress ?? pin.onDrag);
   const marker = L.marker(toLeaflet(map, pin), {
     icon,
@@ -33,6 +34,13 @@ function addPin(map: L.Map, first: MapPin) {
   })
     .on('click', () => pin.onPress?.())
     .on('keypress', ({ originalEvent: { key } }) => ['Enter', ' '].includes(key) && pin.onPress?.())
+    .on('dragstart', () => (isDragged = true))
+    .on('dragend', () => {
+      isDragged = false;
+      // A circle's edge handle goes back to its own place on the circle.
+      glider.moveTo(pin);
+      place(pin);
+    })
     .on('drag', () => pin.onDrag?.(fromLeaflet(marker.getLatLng())))
     .addTo(map);
   const element = marker.getElement()!;
@@ -49,7 +57,7 @@ function addPin(map: L.Map, first: MapPin) {
     rewrap: () => place(glider.shown()),
     update(next: MapPin, mayGlide: boolean) {
       pin = next;
-      glider.moveTo(pin, mayGlide && pin.glides);
+      if (!isDragged) glider.moveTo(pin, mayGlide && pin.glides);
       const art = pinArt(pin);
       const drawing = [art, pin.caption, pin.label].join();
       if (drawing === drawn) return;

@@ -1,0 +1,2 @@
+// Changing a place.
+export { EditPlaceScreen as default } from '@/components/places/PlaceFormScreen';

@@ -1,0 +1,2 @@
+// The list of places.
+export { PlacesScreen as default } from '@/components/places/PlacesScreen';

@@ -1,0 +1,2 @@
+// Adding a place.
+export { NewPlaceScreen as default } from '@/components/places/PlaceFormScreen';

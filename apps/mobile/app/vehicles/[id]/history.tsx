@@ -1,0 +1,2 @@
+// Route history.
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

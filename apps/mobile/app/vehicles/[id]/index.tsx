@@ -1,0 +1,2 @@
+// Vehicle Detail.
+export { VehicleScreen as default } from '@/components/vehicle/VehicleScreen';

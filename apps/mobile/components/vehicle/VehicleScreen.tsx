@@ -1,0 +1,86 @@
+// Vehicle Detail: a strip of figures over cards for position, trips, particulars and downtime.
+import { type Vehicle, vehicleLabel } from '@fleet/core/fleet';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { ComplianceCard } from '@/components/compliance/ComplianceCard';
+import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
+import { Button, Column, Grid, QueryState, Row, Screen, Segmented, StatStrip, TitleAction } from '@/components/ui';
+import { formatNumber, useFormat } from '@/lib/format';
+import { useVehicleSummary } from '@/lib/hooks/history';
+import { useVehicle } from '@/lib/hooks/vehicles';
+import { useIsDesk } from '@/lib/layout';
+import { useOnline } from '@/lib/online';
+import { useCan } from '@/lib/session';
+import { AboutCard } from './AboutCard';
+import { DowntimeCard } from './DowntimeCard';
+import { PositionCard } from './PositionCard';
+import { TripsCard } from './TripsCard';
+
+const periods = [
+  { value: 1, label: 'Today' },
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+];
+
+function Overview({ vehicle }: { vehicle: Vehicle }) {
+  const format = useFormat();
+  const online = useOnline();
+  const [days, setDays] = useState(7);
+  const summary = useVehicleSummary(vehicle.id, days).data;
+  const hours = (value: number) => `${formatNumber(value, value < 100 ? 1 : 0)} h`;
+  const share = { flexGrow: useIsDesk() ? 0 : 1 };
+  return (
+    <>
+      <Row wrap justify="space-between" gap="gap">
+        <Row wrap style={[share, { flexShrink: 1 }]}>
+          <Button icon="trail-sign-outline" label="Route history" href={`/vehicles/${vehicle.id}/history`} style={share} />
+          <Button kind="secondary" icon="videocam-outline" label="Live Video" disabled={!online} href={`/vehicles/${vehicle.id}/live`} style={share} />
+        </Row>
+        <Column style={share}>
+          <Segmented label="Period of the figures" options={periods} value={days} onChange={setDays} />
+        </Column>
+      </Row>
+      <StatStrip
+        stats={[
+          { label: 'Distance', icon: 'speedometer-outline', color: 'good', value: summary ? format.distance(summary.distanceKm) : '–' },
+          { label: 'Utilization', icon: 'pie-chart-outline', color: 'info', value: summary ? `${formatNumber(summary.utilizationPct)}%` : '–' },
+          { label: 'Downtime', icon: 'build-outline', color: 'neutral', value: summary ? hours(summary.downtimeHours) : '–' },
+        ]}
+      />
+    </>
+  );
+}
+
+export function VehicleScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useVehicle(id);
+  const mayEdit = useCan('manageFleet') && query.data?.archivedAt === null;
+  return (
+    <Screen
+      title={query.data ? vehicleLabel(query.data) : 'Vehicle'}
+      subtitle={[query.data?.name && query.data.plate, query.data?.driverName].filter(Boolean).join(' · ')}
+      dataFrom={query.dataUpdatedAt}
+      actions={mayEdit && <TitleAction kind="secondary" icon="create-outline" label="Edit" href={`/vehicles/${id}/edit`} />}
+    >
+      <QueryState query={query}>
+        {(vehicle) => (
+          <>
+            <Overview vehicle={vehicle} />
+            <Grid>
+              <Column>
+                <PositionCard vehicleId={id} />
+                <TripsCard vehicleId={id} />
+              </Column>
+              <Column>
+                <AboutCard vehicle={vehicle} />
+                <AssignmentsCard vehicleId={id} />
+                <ComplianceCard subjectId={id} />
+                <DowntimeCard vehicleId={id} />
+              </Column>
+            </Grid>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
