@@ -2,6 +2,7 @@
 import { type Vehicle, vehicleLabel } from '@fleet/core/fleet';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { CameraBlockCard } from '@/components/clips/CameraBlockCard';
 import { ComplianceCard } from '@/components/compliance/ComplianceCard';
 import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
 import { Button, Column, Grid, QueryState, Row, Screen, Segmented, StatStrip, TitleAction } from '@/components/ui';
@@ -73,6 +74,7 @@ export function VehicleScreen() {
               </Column>
               <Column>
                 <AboutCard vehicle={vehicle} />
+<CameraBlockCard vehicleId={id} />
                 <AssignmentsCard vehicleId={id} />
                 <ComplianceCard subjectId={id} />
                 <DowntimeCard vehicleId={id} />

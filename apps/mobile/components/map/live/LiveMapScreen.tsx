@@ -121,7 +121,7 @@ export function LiveMapScreen() {
             )}
             <Column gap="sm" style={[styles.inset, styles.banners]}>
               <OfflineBanner dataFrom={fleet.dataFrom} />
-              {mayChooseBaseMap && !isListOver && !selected && fleet.items?.some(isOnMap) && <StreetsHint />}
+              {mayChooseBaseMap && !isListOver && !selected && fleet.items?.some(isOnMap) && live.viewport && <StreetsHint viewport={live.viewport} />}
             </Column>
           </Column>
           {!isListOver && (

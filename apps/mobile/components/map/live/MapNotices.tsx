@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { Banner, Button, Card, EmptyState, ErrorState, IconButton, Row } from '@/components/ui';
 import { colors, space } from '@/constants';
-import { useBaseMap } from '@/lib/hooks/baseMap';
+import { isOverSketch, useBaseMap, useSketch } from '@/lib/hooks/baseMap';
 import type { useTrackedVehicles } from '@/lib/hooks/roster';
 import { useCan } from '@/lib/session';
+import { boxCentre } from '../surface/camera';
+import type { MapViewport } from '../surface/scene';
 import { isOnMap } from './clusters';
 
 type Fleet = ReturnType<typeof useTrackedVehicles>;
@@ -56,10 +58,12 @@ export function EmptyMapNotice({ fleet }: { fleet: Fleet }) {
 /** Only the web map needs a base map, and only an admin can choose one. */
 export const useMayChooseBaseMap = () => useCan('manageOrg') && Platform.OS === 'web';
 
-export function StreetsHint() {
+export function StreetsHint({ viewport }: { viewport: MapViewport }) {
   const choice = useBaseMap().data;
+  const sketch = useSketch(choice);
   const [isDismissed, setDismissed] = useState(false);
-  if (isDismissed || choice?.kind !== 'none' || choice.hasSketch) return null;
+  if (isDismissed || choice?.kind !== 'none' || sketch.isLoading) return null;
+  if (isOverSketch(sketch.data, boxCentre(viewport.box))) return null;
   return (
     <Banner
       icon="map-outline"

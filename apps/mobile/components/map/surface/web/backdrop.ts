@@ -7,6 +7,8 @@ import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { size } from '@/constants';
 import { mapColors, sketchLooks } from '@/constants/map';
+import { isOverSketch } from '@/lib/hooks/baseMap';
+import { fromLeaflet } from './pins';
 import { continuousPath } from './shapes';
 import { textElement } from './styles';
 
@@ -85,7 +87,7 @@ export function showBackdrop(map: L.Map, sketch?: Sketch) {
     const zoom = map.getZoom();
     const atlas = atlases.find(({ upToZoom }) => zoom <= upToZoom);
     const metresPerPixel = (360 * METRES_PER_DEGREE * Math.cos((map.getCenter().lat * Math.PI) / 180)) / map.options.crs!.scale(zoom);
-    const layers: L.Layer[] = atlas || sketch ? [] : [grid];
+    const layers: L.Layer[] = atlas || isOverSketch(sketch, fromLeaflet(map.getCenter())) ? [] : [grid];
     if (atlas) {
       if (!worlds.has(atlas)) {
         const loading = atlas.load().then((file) => file.default as unknown as Atlas);

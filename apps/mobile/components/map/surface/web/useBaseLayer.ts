@@ -28,7 +28,7 @@ export function useBaseLayer(map: L.Map | undefined): string | undefined {
   const { data: choice, isError } = useBaseMap();
   const online = useOnline();
   const isBare = choice ? choice.kind === 'none' : isError;
-  const sketch = useSketch(choice?.kind === 'none' && choice.hasSketch).data;
+  const sketch = useSketch(choice).data;
   const [problem, setProblem] = useState<{ of: BaseMap; text?: string }>();
 
   useEffect(() => (map && isBare ? showBackdrop(map, sketch) : undefined), [map, isBare, sketch]);
