@@ -1,0 +1,91 @@
+// The phone's map screens, with plain views standing in for Google Maps, and the map's own rules.
+import { MINUTE, toIso } from '@fleet/core/common';
+import { placeRoutes, positionRoutes } from '@fleet/core/tracking';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { colors } from '@/constants';
+import { fill, newOrg, openApp, press, setAirplaneMode } from '@/testing';
+import { camera } from '@/testing/maps';
+import { routeLines, routePointAt } from './route';
+import { fitPoints } from './surface/camera';
+import { createGlider } from './surface/glide';
+
+const report = (device, positions) => device.api.call(positionRoutes.ingest, { body: { positions } });
+const fix = (agoMs, lon, more) => ({ ts: toIso(Date.now() - agoMs), lat: 52.5, lon, speedKmh: 40, heading: 90, ignition: true, ...more });
+
+/** What the native map does once it is on screen. */
+async function settleMap() {
+  const map = await screen.findByTestId('map');
+  fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  fireEvent(map, 'regionChangeComplete', { latitude: 52.5, longitude: 13.4, latitudeDelta: 0.1, longitudeDelta: 0.1 });
+  return map;
+}
+
+test('markers open the sheet, merge where they overlap, and outlast a restart without network', async () => {
+  const org = await newOrg({ unit: 'mi' });
+  for (const [plate, lon] of [['VAN 1', 13.38], ['VAN 2', 13.42], ['VAN 3', 13.4201]]) {
+    await report((await org.addPairedVehicle({ plate })).device, [fix(0, lon)]);
+  }
+  await openApp('/map', org.admin);
+  expect((await settleMap()).props.provider).toBe('google');
+  const van = await screen.findByLabelText('VAN 1, Moving');
+  expect(van.props.coordinate).toEqual({ latitude: 52.5, longitude: 13.38 });
+  expect(screen.getByLabelText('2 vehicles')).toBeOnTheScreen();
+  expect(camera.fitToCoordinates).toHaveBeenCalled();
+  await waitFor(() => expect(van.props.tracksViewChanges).toBe(false));
+
+  fireEvent.press(van);
+  expect(await screen.findByText('25 mph')).toBeOnTheScreen();
+  expect(screen.getByText('E 90°')).toBeOnTheScreen();
+  expect(camera.animateCamera.mock.lastCall[0].center).toEqual({ latitude: 52.5, longitude: 13.38 });
+
+  await waitFor(async () => expect(await AsyncStorage.getItem('cache.positions')).toContain('13.38'));
+  setAirplaneMode(true);
+  await openApp('/map');
+  await settleMap();
+  await screen.findByText(/^Offline, data from \d\d:\d\d$/);
+  fireEvent.press(await screen.findByLabelText('VAN 1, Moving'));
+  expect(await screen.findByRole('button', { name: 'Live Video' })).toBeDisabled();
+});
+
+test('Vehicle Detail leads to a route that is coloured by speed', async () => {
+  const org = await newOrg();
+  const { vehicle, device } = await org.addPairedVehicle();
+  const drive = Array.from({ length: 30 }, (_, step) => fix((30 - step) * 2000, 13.4 + step * 0.00033));
+  await report(device, drive);
+  await openApp(`/vehicles/${vehicle.id}`, org.admin);
+  await screen.findByText(/under way/);
+  await press('Route history');
+  await screen.findByText(/^Trip · 0\.\d km$/);
+  expect(new Set(screen.getByTestId('map-line').props.strokeColors)).toEqual(new Set([colors.good]));
+});
+
+test('a place is drawn by tapping the map and dragging its edge', async () => {
+  const org = await newOrg();
+  await openApp('/places/new', org.admin);
+  const at = (latitude) => ({ nativeEvent: { coordinate: { latitude, longitude: 13.4 } } });
+  fireEvent.press(await settleMap(), at(52.5));
+  fireEvent(await screen.findByLabelText('Edge'), 'dragEnd', at(52.502));
+  await fill('Name', 'Yard');
+  await press('Save');
+  await screen.findByText('Arrivals and departures');
+  expect((await org.admin.call(placeRoutes.list)).items).toMatchObject([
+    { name: 'Yard', shape: { kind: 'circle', lat: 52.5, lon: 13.4, radiusM: 222 } },
+  ]);
+});
+
+test('a replay crosses longitude 180 the short way, and never guesses across a gap', () => {
+  const route = [179.9, -179.9, -179].map((lon, index) => ({ ts: index * MINUTE, lat: 0, lon, speedKmh: 60, heading: 90, afterGap: index === 2 }));
+  expect(routePointAt(route, MINUTE / 4).lon).toBeCloseTo(179.95);
+  expect(routePointAt(route, 1.9 * MINUTE)).toMatchObject({ lon: -179.9, afterGap: true });
+  expect(routeLines(route, () => 'red').map(({ style }) => style)).toEqual([undefined, 'dashed']);
+  expect(fitPoints(route).fit).toMatchObject({ west: 179.9, east: 181 });
+});
+
+test('a marker glides to its newest fix and not beyond it', async () => {
+  const drawn = [];
+  createGlider({ lat: 0, lon: 0 }, ({ lat }) => drawn.push(lat)).moveTo({ lat: 0.001, lon: 0 }, true);
+  await waitFor(() => expect(drawn.at(-1)).toBe(0.001));
+  expect(drawn.length).toBeGreaterThan(1);
+  expect(drawn).toEqual([...drawn].sort((a, b) => a - b));
+});
