@@ -49,7 +49,7 @@ test('a foreign key to a tenant table comes from one, with org_id first on both 
 
 test('positions are partitioned on one level, and no trigger stands in the way', async () => {
   const partitioned = `select relname as name from pg_class where oid in (${tenantTables}) and relkind = 'p'`;
-  expect(await names(partitioned)).toContain('positions');
+  expect(await names(partitioned)).toContain('position_days');
   expect(await names(`${partitioned} and relispartition`)).toEqual([]);
   expect(
     await names(

@@ -57,7 +57,8 @@ function createFeatures(platform: Platform) {
     reports: createReports(domain),
   };
   createGateway(features);
-  return { ...features, operations: createOperations(features) };
+  createOperations(features);
+  return features;
 }
 export type Features = ReturnType<typeof createFeatures>;
 

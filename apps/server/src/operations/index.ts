@@ -1,14 +1,16 @@
 // Running the product: monitoring, backups, retention and drivers' personal data.
-import type { Migrations, Platform } from '@fleet/server/platform';
+import type { OperationsDeps } from './deps';
 import { serveMonitoring } from './monitoring';
+import { servePersonalData } from './personal-data';
+import { keepRetention } from './retention';
 
 export type { OnProgress, Progress } from './backup/format';
 export { checkBackup, restoreBackup } from './backup/restore';
 export { writeBackup } from './backup/write';
+export { operationsMigrations } from './schema';
 
-export const operationsMigrations: Migrations = {};
-
-export function createOperations({ platform }: { platform: Platform }) {
-  serveMonitoring(platform);
-  return {};
+export function createOperations(deps: OperationsDeps): void {
+  serveMonitoring(deps.platform);
+  keepRetention(deps);
+  servePersonalData(deps);
 }

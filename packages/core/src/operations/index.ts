@@ -43,7 +43,7 @@ export type Retention = z.infer<typeof retentionForm>;
 
 export const suggestedRetention = { video: 90, events: 730, positions: 365 };
 
-const usage = z.object({ count: z.number(), bytes: z.number() });
+const usage = z.object({ count: z.number(), bytes: z.number().nullable() });
 
 export const retentionRoutes = {
   read: defineRoute({
@@ -67,7 +67,7 @@ export const retentionRoutes = {
 
 export const personalDataRoutes = {
   export: defineRoute({
-    method: 'POST',
+    method: 'GET',
     path: '/drivers/:id/export',
     summary: "Export a driver's personal data",
     access: 'managePrivacy',

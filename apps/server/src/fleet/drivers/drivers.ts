@@ -125,6 +125,30 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
         await effects.emit('driverSaved', { orgId, ids: [id] });
       }),
 
+    /** For an archived driver. The row stays, blank, so that nothing refers to a missing one. */
+    async erase(orgId: number, id: string) {
+      const db = database.forOrg(orgId);
+      for (const stint of await db
+        .selectFrom('assignments')
+        .select('id')
+        .where('driverId', '=', id)
+        .execute()) {
+        await assignments.remove(orgId, stint.id);
+      }
+      await db.deleteFrom('pastConsents').where('driverId', '=', id).execute();
+      await db
+        .updateTable('drivers')
+        .set({
+          name: 'Erased driver',
+          licenseNo: '',
+          licenseExpiry: '1970-01-01',
+          consentAt: null,
+          score: 100,
+        })
+        .where('id', '=', id)
+        .execute();
+    },
+
     /** `day` is in the organization's zone. */
     async hasConsent(orgId: number, id: string, day: string) {
       return Boolean(

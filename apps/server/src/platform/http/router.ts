@@ -87,7 +87,7 @@ export function createRouter(parts: {
       const answer: unknown = await handle(context as RouteContext<Route>);
       const orgId = caller.org?.id ?? caller.device?.orgId;
       if (changes && orgId !== undefined) bus.publish('changed', { orgId, resources: changes });
-      if (method !== 'GET' && caller.org && caller.db) {
+      if ((method !== 'GET' || download) && caller.org && caller.db) {
         const change = { route: definition, member: caller as Member, request, answer };
         for (const listener of changeListeners) await listener(change);
       }
@@ -130,7 +130,7 @@ export function createRouter(parts: {
     route,
     routes: routes as readonly RouteDefinition[],
     authenticate: callers.authenticate,
-    /** Hears every successful change by a member, inside its transaction. */
+    /** Hears every successful change or download by a member, inside its transaction. */
     onChange: (listener: (change: Change) => Promise<void>) => void changeListeners.push(listener),
   };
 }
