@@ -1,7 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { DAY, dayOf, HOUR, MINUTE, SECOND, toIso } from '@fleet/core/common';
 import { displace, placeRoutes } from '@fleet/core/tracking';
-import { button, choose, expect, expectAccessible, field, photograph, shown, test, viewports } from './support';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  field,
+  photograph,
+  shown,
+  test,
+  viewports,
+} from './support';
 import { expectAt, marker, report } from './support/map';
 
 const HOME = { lat: 52.5, lon: 13.4 };
@@ -15,7 +25,13 @@ function morningRound(from = HOME) {
     const second = step * 10;
     const driven = Math.min(second, 600) + Math.min(Math.max(second - 1800, 0), 300);
     const ignition = second < 600 || (second >= 1800 && second < 2100);
-    return { ts: NINE + second * SECOND, ...east(driven * 10, from), speedKmh: ignition ? 36 : 0, heading: 90, ignition };
+    return {
+      ts: NINE + second * SECOND,
+      ...east(driven * 10, from),
+      speedKmh: ignition ? 36 : 0,
+      heading: 90,
+      ignition,
+    };
   });
 }
 
@@ -25,15 +41,25 @@ async function withMorningRound(org) {
   return vehicle;
 }
 
-test('the live map searches, filters with counts, clusters, follows and works offline', async ({ page, org, open }) => {
+test('the live map searches, filters with counts, clusters, follows and works offline', async ({
+  page,
+  org,
+  open,
+}) => {
   const add = async (form, fix) => {
     const paired = await org.addPairedVehicle(form);
     if (fix) await report(paired.device, fix);
     return paired;
   };
-  const runner = await add({ plate: 'AB-12', name: 'Runner', group: 'North' }, { ...HOME, speedKmh: 50, heading: 90, ignition: true });
+  const runner = await add(
+    { plate: 'AB-12', name: 'Runner', group: 'North' },
+    { ...HOME, speedKmh: 50, heading: 90, ignition: true },
+  );
   await add({ plate: 'IDLE-1', type: 'truck' }, { ...east(4000), speedKmh: 0, ignition: true });
-  await add({ plate: 'PARK-1', name: '<b>Parked</b>' }, { ...east(4040), speedKmh: 0, ignition: false });
+  await add(
+    { plate: 'PARK-1', name: '<b>Parked</b>' },
+    { ...east(4040), speedKmh: 0, ignition: false },
+  );
   await add({ plate: 'NEW-1' });
   await org.addDriver({ name: 'Zoë Müller', currentVehicleId: runner.vehicle.id });
   await open('/map');
@@ -63,7 +89,9 @@ test('the live map searches, filters with counts, clusters, follows and works of
   const before = await marker(page, 'Runner').boundingBox();
   await report(runner.device, { ...east(150), speedKmh: 55, heading: 90, ignition: true });
   await expectAt(marker(page, 'Runner'), east(150));
-  await expect.poll(async () => Math.abs((await marker(page, 'Runner').boundingBox()).x - before.x)).toBeLessThan(5);
+  await expect
+    .poll(async () => Math.abs((await marker(page, 'Runner').boundingBox()).x - before.x))
+    .toBeLessThan(5);
 
   await page.setViewportSize(viewports.phone);
   await page.route('**/api/**', (route) => route.abort());
@@ -75,13 +103,19 @@ test('the live map searches, filters with counts, clusters, follows and works of
   await photograph(page, 'map-offline');
 });
 
-test('route history shows totals, stops and a replay, and exports the day', async ({ page, org, open }) => {
+test('route history shows totals, stops and a replay, and exports the day', async ({
+  page,
+  org,
+  open,
+}) => {
   const vehicle = await withMorningRound(org);
   const shape = { kind: 'circle', ...east(6000), radiusM: 100 };
   await org.admin.call(placeRoutes.create, { body: { name: 'Bakery', shape } });
   await open(`/vehicles/${vehicle.id}/history`);
   await button(page, 'Yesterday').click();
-  await expect(page.getByRole('region', { name: 'Day totals' })).toContainText(/9 km.*15 min.*Trips2/);
+  await expect(page.getByRole('region', { name: 'Day totals' })).toContainText(
+    /9 km.*15 min.*Trips2/,
+  );
   await expect(marker(page, 'Stop 1')).toHaveAccessibleName('Stop 1, Bakery');
   await expectAccessible(page);
 
@@ -100,7 +134,10 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
   await expect(replayed).toHaveAttribute('data-state', 'moving');
 
   await button(page, 'Export').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^GPX/).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, /^GPX/).click(),
+  ]);
   expect(download.suggestedFilename()).toBe(`RT-42-${YESTERDAY}.gpx`);
   expect(await readFile(await download.path(), 'utf8')).toContain('<trkpt');
 
@@ -109,21 +146,32 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
   await photograph(page, 'history-calendar');
   await button(page, 'Close').click();
   await button(page, 'Request video here').click();
-  await expect(page).toHaveURL(new RegExp(`/footage/new\\?vehicleId=${vehicle.id}&at=${YESTERDAY}T09`));
+  await expect(page).toHaveURL(
+    new RegExp(`/footage/new\\?vehicleId=${vehicle.id}&at=${YESTERDAY}T09`),
+  );
 });
 
 test('a route across longitude 180 is drawn in one piece', async ({ page, org, open }) => {
   const { vehicle, device } = await org.addPairedVehicle();
   await report(device, ...morningRound({ lat: -16.8, lon: 179.93 }));
   await open(`/vehicles/${vehicle.id}/history?day=${YESTERDAY}`);
-  for (const name of ['Replay marker', 'Stop 1', 'Stop 2']) await expect(marker(page, name)).toBeInViewport();
-  const [start, end] = [await marker(page, 'Replay marker').boundingBox(), await marker(page, 'Stop 2').boundingBox()];
+  for (const name of ['Replay marker', 'Stop 1', 'Stop 2'])
+    await expect(marker(page, name)).toBeInViewport();
+  const [start, end] = [
+    await marker(page, 'Replay marker').boundingBox(),
+    await marker(page, 'Stop 2').boundingBox(),
+  ];
   expect(end.x - start.x).toBeGreaterThan(500);
 });
 
-test('a drawn place lists its visits, and "Who was here?" finds who passed', async ({ page, org, open }) => {
+test('a drawn place lists its visits, and "Who was here?" finds who passed', async ({
+  page,
+  org,
+  open,
+}) => {
   const vehicle = await withMorningRound(org);
-  const viewAround = ({ lat, lon }) => `view=${[lat - 0.005, lon - 0.005, lat + 0.005, lon + 0.005]}`;
+  const viewAround = ({ lat, lon }) =>
+    `view=${[lat - 0.005, lon - 0.005, lat + 0.005, lon + 0.005]}`;
   const map = page.getByRole('group', { name: 'Drawing map' });
   await open(`/places/new?${viewAround(east(6000))}`);
   await field(page, 'Name').fill('Bakery');
@@ -131,13 +179,18 @@ test('a drawn place lists its visits, and "Who was here?" finds who passed', asy
   await expect(page.getByRole('alert')).toHaveText('Tap the map where the place is');
   await page.getByRole('radio', { name: 'Polygon' }).click();
   const { width, height } = await map.boundingBox();
-  for (const [x, y] of [[-90, -60], [90, -60], [90, 60], [-90, 60]]) {
+  for (const [x, y] of [
+    [-90, -60],
+    [90, -60],
+    [90, 60],
+    [-90, 60],
+  ]) {
     await map.click({ position: { x: width / 2 + x, y: height / 2 + y } });
   }
   await photograph(page, 'place-drawing');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await button(page, /^Unit 42 Arrived .*9:09\sAM, left 9:30\sAM/).click();
+  await button(page, /^Unit 42 Arrived .*9:09\sAM Left .*9:30\sAM/).click();
   await expect(page).toHaveURL(new RegExp(`/vehicles/${vehicle.id}/history`));
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^9:09/);
 
@@ -151,7 +204,11 @@ test('a drawn place lists its visits, and "Who was here?" finds who passed', asy
   await expect(shown(page, 'No vehicle came here')).toBeVisible();
 });
 
-test('Vehicle Detail takes downtime, and counts overlaps once, in miles', async ({ page, server, open }) => {
+test('Vehicle Detail takes downtime, and counts overlaps once, in miles', async ({
+  page,
+  server,
+  open,
+}) => {
   const org = await server.newOrg({ unit: 'mi' });
   const vehicle = await withMorningRound(org);
   await open(`/vehicles/${vehicle.id}`, org.admin);

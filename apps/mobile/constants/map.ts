@@ -11,17 +11,18 @@ export const mapColors = {
   darkenFilter: 'invert(1) hue-rotate(180deg) brightness(0.8) sepia(0.25)',
 } as const;
 
-export const sketchLooks: Record<SketchKind, { color: string; widthM?: number; minZoom?: number }> = {
-  block: { color: '#241911' },
-  building: { color: '#33251a', minZoom: 14 },
-  park: { color: '#1b2616' },
-  water: { color: '#112733' },
-  street: { color: '#403124', widthM: 11, minZoom: 12 },
-  avenue: { color: '#5a4530', widthM: 19 },
-  highway: { color: '#7a5c38', widthM: 30 },
-  district: { color: colors.muted },
-  town: { color: colors.text },
-};
+export const sketchLooks: Record<SketchKind, { color: string; widthM?: number; minZoom?: number }> =
+  {
+    block: { color: '#241911' },
+    building: { color: '#33251a', minZoom: 14 },
+    park: { color: '#1b2616' },
+    water: { color: '#112733' },
+    street: { color: '#403124', widthM: 11, minZoom: 12 },
+    avenue: { color: '#5a4530', widthM: 19 },
+    highway: { color: '#7a5c38', widthM: 30 },
+    district: { color: colors.muted },
+    town: { color: colors.text },
+  };
 
 /** Google's style rules, for the phone and for the Map Tiles API. */
 export const googleMapStyle = [
@@ -36,7 +37,11 @@ export const googleMapStyle = [
     'road.arterial': sketchLooks.avenue.color,
     'road.highway': sketchLooks.highway.color,
     water: sketchLooks.water.color,
-  }).map(([featureType, color]) => ({ featureType, elementType: 'geometry', stylers: [{ color }] })),
+  }).map(([featureType, color]) => ({
+    featureType,
+    elementType: 'geometry',
+    stylers: [{ color }],
+  })),
 ];
 
 /** Slowest first. Each band starts at a round figure in the organization's unit. */
@@ -48,6 +53,7 @@ export const speedBands = [
 ] as const;
 
 export const mapSize = {
+  tile: 256,
   route: 4,
   casing: 7,
   thinRoute: 2,
@@ -66,6 +72,6 @@ export const mapSize = {
 
 export const mapOpacity = { area: 0.08, selectedArea: 0.2, chart: 0.28 } as const;
 
-export const mapZoom = { least: 2, places: 13.5, vehicle: 15, huddle: 17.5, most: 20 } as const;
+export const mapZoom = { least: 2, places: 14.25, vehicle: 15, huddle: 17.5, most: 20 } as const;
 
 export const mapMs = { glide: 2000, snapshot: 300, replayFrame: 50 } as const;

@@ -1,5 +1,11 @@
 // One day of route history: the map, the replay and the timeline, tied to one clock.
-import { type DayHistory, MOVING_ABOVE_KMH, type RoutePoint, type TimelineEntry, type VehicleState } from '@fleet/core/tracking';
+import {
+  type DayHistory,
+  MOVING_ABOVE_KMH,
+  type RoutePoint,
+  type TimelineEntry,
+  type VehicleState,
+} from '@fleet/core/tracking';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { FloatingButton } from '@/components/ui';
 import { mapZoom } from '@/constants/map';
@@ -9,6 +15,7 @@ import { MapButtons } from '../map/MapButtons';
 import { MapLayout } from '../map/MapLayout';
 import { routePointAt } from '../map/route';
 import { fitPoints, isInView } from '../map/surface/camera';
+import { withRoomyCaptions } from '../map/surface/captions';
 import { MapSurface } from '../map/surface/MapSurface';
 import type { CameraMove, MapPin, MapViewport } from '../map/surface/scene';
 import { usePlaceLayer } from '../map/usePlaceLayer';
@@ -37,12 +44,17 @@ function stateAt(point: RoutePoint, entry?: TimelineEntry): VehicleState {
 export function DayView({ vehicleId, history, openAt, head }: Props) {
   const format = useFormat();
   const listed = useVehicleEvents(vehicleId, history.from, history.to).data?.items;
-  const events = useMemo(() => (listed ?? []).filter(({ state }) => state !== 'false_positive'), [listed]);
+  const events = useMemo(
+    () => (listed ?? []).filter(({ state }) => state !== 'false_positive'),
+    [listed],
+  );
   const replay = useReplay(history, openAt);
   const { cursor, open, trip } = replay;
   const wholeDay = () => fitPoints(history.route.length > 0 ? history.route : history.timeline);
   const [camera, setCamera] = useState<CameraMove | undefined>(wholeDay);
   const [viewport, setViewport] = useState<MapViewport>();
+
+  const [zoom, setZoom] = useState(0);
 
   const onOpen = useCallback(
     (entry: TimelineEntry) => {
@@ -51,11 +63,16 @@ export function DayView({ vehicleId, history, openAt, head }: Props) {
       // Its own move must not be overtaken by the one that follows the marker.
       setViewport(undefined);
       const isOnePlace = entry.kind === 'stop' || entry.kind === 'idle';
-      setCamera(isOnePlace ? { centre: entry, zoom: mapZoom.vehicle } : fitPoints([entry, ...routeWithin(history, span)]));
+      setCamera(
+        isOnePlace
+          ? { centre: entry, zoom: mapZoom.vehicle }
+          : fitPoints([entry, ...routeWithin(history, span)]),
+      );
     },
     [history, open],
   );
   const scene = useDayScene(history, events, trip && replay.span, onOpen);
+  const pins = useMemo(() => withRoomyCaptions(scene.pins, zoom), [scene.pins, zoom]);
   const { areas } = usePlaceLayer();
 
   const point = routePointAt(history.route, cursor);
@@ -82,7 +99,8 @@ export function DayView({ vehicleId, history, openAt, head }: Props) {
         },
       ]
     : [];
-  const doing = !current || current.kind === 'trip' ? format.speed(point?.speedKmh ?? 0) : entryTitle(current);
+  const doing =
+    !current || current.kind === 'trip' ? format.speed(point?.speedKmh ?? 0) : entryTitle(current);
 
   return (
     <MapLayout
@@ -93,8 +111,11 @@ export function DayView({ vehicleId, history, openAt, head }: Props) {
             label="Route"
             {...{ camera, areas }}
             lines={scene.lines}
-            pins={[...scene.pins, ...marker]}
-            onViewport={setViewport}
+            pins={[...pins, ...marker]}
+            onViewport={(shown) => {
+              setViewport(shown);
+              setZoom(shown.zoom);
+            }}
           />
           <SpeedLegend />
           <MapButtons onMove={setCamera}>

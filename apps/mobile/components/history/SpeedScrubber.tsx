@@ -5,8 +5,8 @@ import type { SafetyEvent } from '@fleet/core/safety';
 import type { DayHistory, RoutePoint } from '@fleet/core/tracking';
 import { memo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { colors, radius, severityLooks, size, space } from '@/constants';
+import Svg, { Circle, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { colors, fontFamily, radius, severityLooks, size, space, typeScale } from '@/constants';
 import { mapOpacity, mapSize } from '@/constants/map';
 import { useFormat } from '@/lib/format';
 import { useIsDesk } from '@/lib/layout';
@@ -25,7 +25,12 @@ interface ChartProps {
 const BAND = size.dot;
 const COLUMN = 3;
 const LEAST_TOP_KMH = 30;
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, PageDown: -10, PageUp: 10 };
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  PageDown: -10,
+  PageUp: 10,
+};
 
 /** The highest speed in each of `count` equal parts of the span, so that no peak is lost. */
 function peakSpeeds(route: readonly RoutePoint[], { from, to }: Span, count: number) {
@@ -42,26 +47,59 @@ function peakSpeeds(route: readonly RoutePoint[], { from, to }: Span, count: num
 }
 
 const Chart = memo(function Chart({ history, events, span, width, height }: ChartProps) {
+  const format = useFormat();
   const x = (ts: number) => ((ts - span.from) / (span.to - span.from)) * width;
   const floor = height - BAND - space.xxs;
   const count = Math.ceil(width / COLUMN);
   const peaks = peakSpeeds(history.route, span, count);
   const top = Math.max(LEAST_TOP_KMH, ...peaks);
   const outline = peaks
-    .map((kmh, column) => `${(column * width) / count} ${floor - (kmh / top) * (floor - BAND)}`)
+    .map(
+      (kmh, column) =>
+        `${(column * width) / count} ${floor - (kmh / top) * (floor - typeScale.pill.lineHeight)}`,
+    )
     .join('L');
   return (
     <Svg width={width} height={height}>
-      <Path d={`M0 ${floor}L${outline}V${floor}Z`} fill={colors.good} fillOpacity={mapOpacity.chart} />
+      <Path
+        d={`M0 ${floor}L${outline}V${floor}Z`}
+        fill={colors.good}
+        fillOpacity={mapOpacity.chart}
+      />
       <Path d={`M${outline}`} fill="none" stroke={colors.good} strokeLinejoin="round" />
       {history.timeline.map((entry, index) => {
         const { from, to } = spanOf(entry, history);
         const fill = colors[entryLooks[entry.kind].color];
-        return <Rect key={index} x={x(from)} y={height - BAND} width={x(to) - x(from)} height={BAND} fill={fill} />;
+        return (
+          <Rect
+            key={index}
+            x={x(from)}
+            y={height - BAND}
+            width={x(to) - x(from)}
+            height={BAND}
+            fill={fill}
+          />
+        );
       })}
       {events.map(({ id, ts, severity }) => (
-        <Circle key={id} cx={x(Date.parse(ts))} cy={BAND / 2} r={BAND / 2} fill={colors[severityLooks[severity].color]} />
+        <Circle
+          key={id}
+          cx={x(Date.parse(ts))}
+          cy={BAND / 2}
+          r={BAND / 2}
+          fill={colors[severityLooks[severity].color]}
+        />
       ))}
+      <SvgText
+        x={width}
+        y={typeScale.pill.fontSize}
+        textAnchor="end"
+        fill={colors.text}
+        fontFamily={fontFamily}
+        fontSize={typeScale.pill.fontSize}
+      >
+        {`Top ${format.speed(Math.max(...peaks))}`}
+      </SvgText>
     </Svg>
   );
 });
@@ -91,7 +129,9 @@ export function SpeedScrubber({ cursor, onSeek, ...chart }: Props) {
       aria-valuenow={Math.round((100 * (cursor - from)) / length)}
       aria-valuetext={format.timeWithSeconds(cursor)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 10 : -10)}
+      onAccessibilityAction={({ nativeEvent }) =>
+        step(nativeEvent.actionName === 'increment' ? 10 : -10)
+      }
       {...{ onKeyDown: ({ key }: { key: string }) => step(KEY_STEPS[key]) }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}

@@ -10,6 +10,7 @@ import { serverNow } from '@/lib/clock';
 import { formatDuration, useFormat } from '@/lib/format';
 import { Figures } from '../map/PositionFacts';
 import { entryLooks, entryTitle } from './entryLooks';
+import { useKeptInView } from './useKeptInView';
 
 function Marker({ entry }: { entry: TimelineEntry }) {
   const { icon, color } = entryLooks[entry.kind];
@@ -42,13 +43,21 @@ const EntryRow = memo(function EntryRow({ entry, day, isCurrent, onOpen }: RowPr
   const { kind, from, to, distanceKm, maxSpeedKmh, idleMin, driverName } = entry;
   const moment = (at: string) => (format.dayOf(at) === day ? format.time(at) : format.dateTime(at));
   const details = {
-    trip: [`Top ${format.speed(maxSpeedKmh)}`, idleMin >= 1 && `idle ${formatDuration(idleMin * MINUTE)}`, driverName],
+    trip: [
+      `Top ${format.speed(maxSpeedKmh)}`,
+      idleMin >= 1 && `idle ${formatDuration(idleMin * MINUTE)}`,
+      driverName,
+    ],
     gap: [distanceKm >= 0.1 && `Next seen ${format.distance(distanceKm)} away`],
     stop: [],
     idle: [],
   }[kind].filter(Boolean);
   return (
-    <Touchable aria-current={isCurrent} onPress={() => onOpen(entry)} style={[styles.row, isCurrent && styles.current]}>
+    <Touchable
+      aria-current={isCurrent}
+      onPress={() => onOpen(entry)}
+      style={[styles.row, isCurrent && styles.current]}
+    >
       <Marker entry={entry} />
       <Column grow gap="none" style={styles.words}>
         <Row justify="space-between" align="flex-start">
@@ -101,15 +110,22 @@ interface Props extends Pick<RowProps, 'onOpen'> {
 export const Timeline = memo(function Timeline({ history, events, current, onOpen }: Props) {
   const format = useFormat();
   const { totals, day } = history;
+  const { scroller, track, place } = useKeptInView(current && current.kind + current.from);
   const rows = [
     ...history.timeline.map((entry) => ({
       at: entry.from,
-      row: <EntryRow key={entry.kind + entry.from} {...{ entry, day, onOpen }} isCurrent={entry === current} />,
+      row: (
+        <EntryRow
+          key={entry.kind + entry.from}
+          {...{ entry, day, onOpen }}
+          isCurrent={entry === current}
+        />
+      ),
     })),
     ...events.map((event) => ({ at: event.ts, row: <EventLine key={event.id} event={event} /> })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   return (
-    <ScrollView>
+    <ScrollView ref={scroller} {...track}>
       <Column role="region" aria-label="Day totals" style={styles.totals}>
         <Figures
           figures={{
@@ -119,12 +135,16 @@ export const Timeline = memo(function Timeline({ history, events, current, onOpe
             Trips: String(totals.trips),
           }}
         />
-        {history.purged && <Banner text="This day's positions have been deleted under the retention period." />}
+        {history.purged && (
+          <Banner text="This day's positions have been deleted under the retention period." />
+        )}
       </Column>
       <Separator />
-      <View role="region" aria-label="Timeline">
-        {rows.map(({ row }) => row)}
-      </View>
+      {rows.map(({ row }) => (
+        <View key={row.key} onLayout={place(row.key)}>
+          {row}
+        </View>
+      ))}
     </ScrollView>
   );
 });
@@ -140,7 +160,13 @@ const styles = StyleSheet.create({
   },
   current: { backgroundColor: colors.raised },
   rail: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-  line: { position: 'absolute', top: 0, bottom: 0, width: size.edge, backgroundColor: colors.pressed },
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: size.edge,
+    backgroundColor: colors.pressed,
+  },
   driven: { backgroundColor: colors.good },
   node: {
     width: size.marker,

@@ -12,14 +12,13 @@ function VisitRow({ visit }: { visit: Visit }) {
   const format = useFormat();
   const { arrivedAt, leftAt, stopped, wasThere } = visit;
   const came = wasThere ? 'Already there at' : stopped || !leftAt ? 'Arrived' : 'Passed';
-  const sameDay = leftAt && format.dayOf(leftAt) === format.dayOf(arrivedAt);
-  const went = leftAt ? `left ${(sameDay ? format.time : format.dateTime)(leftAt)}` : 'still there';
+  const went = leftAt ? `Left ${momentText(leftAt, format)}` : 'Had not left';
   return (
     <ListRow
       icon={stopped ? 'stop' : 'navigate'}
       color={stopped ? 'info' : 'good'}
       title={[visit.vehicleLabel, visit.driverName].filter(Boolean).join(' · ')}
-      subtitle={`${came} ${momentText(arrivedAt, format)}${came === 'Passed' ? '' : `, ${went}`}`}
+      subtitle={`${came} ${momentText(arrivedAt, format)}${came === 'Passed' ? '' : `\n${went}`}`}
       value={stopped && leftAt ? formatDuration(Date.parse(leftAt) - Date.parse(arrivedAt)) : null}
       href={`/vehicles/${visit.vehicleId}/history?at=${arrivedAt}`}
     />
@@ -43,7 +42,13 @@ export function VisitList({ query, prompt, children }: Props) {
       query={{ ...query, items }}
       keyOf={(visit) => visit.vehicleId + visit.arrivedAt}
       renderItem={(visit) => <VisitRow visit={visit} />}
-      empty={prompt ?? { icon: 'footsteps-outline', title: 'No vehicle came here', text: 'Try a longer time span.' }}
+      empty={
+        prompt ?? {
+          icon: 'footsteps-outline',
+          title: 'No vehicle came here',
+          text: 'Try a longer time span.',
+        }
+      }
       header={
         <Column style={{ paddingHorizontal: space.lg, paddingTop: space.lg }}>
           {children}

@@ -48,7 +48,7 @@ function layGridLine(line: number, northward: boolean, connect: Connect): Point[
 }
 
 function layRing(exits: Point[], connect: Connect) {
-  const bends = Array.from({ length: 80 }, (_, step) => {
+  const bends = Array.from({ length: 150 }, (_, step) => {
     const angle = (step / 150) * 2 * Math.PI + 0.001;
     return { x: RING_RADIUS * Math.cos(angle), y: RING_RADIUS * Math.sin(angle) };
   });

@@ -2,7 +2,18 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
- ChipRow, Column, FloatingButton, LivePill, OfflineBanner, Row, Screen, SearchBox, Separator, Sheet, Text, useScreenInsets,
+  ChipRow,
+  Column,
+  FloatingButton,
+  LivePill,
+  OfflineBanner,
+  Row,
+  Screen,
+  SearchBox,
+  Separator,
+  Sheet,
+  Text,
+  useScreenInsets,
 } from '@/components/ui';
 import { colors, radius, shadows, size, space } from '@/constants';
 import { countOf } from '@/lib/format';
@@ -29,7 +40,8 @@ export function LiveMapScreen() {
   const [barHeight, setBarHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState<number>(size.field + size.header);
   const hasVehicles = Boolean(fleet.items?.length);
-  const isListOver = !isDesk && hasVehicles && !selected && (wantsList || filters.filter.search !== '');
+  const isListOver =
+    !isDesk && hasVehicles && !selected && (wantsList || filters.filter.search !== '');
   const bottom = selected && !isDesk ? sheetHeight : safe.bottom;
 
   const search = (
@@ -90,7 +102,11 @@ export function LiveMapScreen() {
             insets={{ top: barHeight, bottom, left: isDesk && selected ? size.sidebar : 0 }}
           />
           {!selected && <EmptyMapNotice fleet={fleet} />}
-          {isListOver && <View style={[styles.listOver, { paddingTop: barHeight, paddingBottom: bottom }]}>{list()}</View>}
+          {isListOver && (
+            <View style={[styles.listOver, { paddingTop: barHeight, paddingBottom: bottom }]}>
+              {list()}
+            </View>
+          )}
           <Column
             gap="sm"
             onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
@@ -121,7 +137,11 @@ export function LiveMapScreen() {
             )}
             <Column gap="sm" style={[styles.inset, styles.banners]}>
               <OfflineBanner dataFrom={fleet.dataFrom} />
-              {mayChooseBaseMap && !isListOver && !selected && fleet.items?.some(isOnMap) && live.viewport && <StreetsHint viewport={live.viewport} />}
+              {mayChooseBaseMap &&
+                !isListOver &&
+                !selected &&
+                fleet.items?.some(isOnMap) &&
+                live.viewport && <StreetsHint viewport={live.viewport} />}
             </Column>
           </Column>
           {!isListOver && (
@@ -138,14 +158,24 @@ export function LiveMapScreen() {
                 </ScrollView>
               </View>
             ) : (
-              <MarkerSheet onHeight={setSheetHeight} onClose={() => select()}>
+              <MarkerSheet
+                onHeight={(height) => {
+                  setSheetHeight(height);
+                  if (view.isFollowing) view.follow();
+                }}
+                onClose={() => select()}
+              >
                 {summary}
               </MarkerSheet>
             ))}
         </Column>
       </Row>
       {live.huddle && (
-        <Sheet fill title={`${countOf(live.huddle.length, 'vehicle')} here`} onClose={live.closeHuddle}>
+        <Sheet
+          fill
+          title={`${countOf(live.huddle.length, 'vehicle')} here`}
+          onClose={live.closeHuddle}
+        >
           {list(live.huddle)}
         </Sheet>
       )}
@@ -175,6 +205,13 @@ const styles = StyleSheet.create({
     width: size.sidebar,
     pointerEvents: 'box-none',
   },
-  card: { flexGrow: 0, borderRadius: radius.card, backgroundColor: colors.card, boxShadow: shadows.floating },
+  card: {
+    flexGrow: 0,
+    borderWidth: size.hairline,
+    borderColor: colors.pressed,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
   cardBody: { padding: space.lg },
 });

@@ -14,7 +14,6 @@ export const isOnMap = (tracked: TrackedVehicle): tracked is LocatedVehicle =>
 /** Up to this many in view, markers merge only where they touch. */
 export const CROWD = 80;
 const BEYOND_VIEW = 0.15;
-const TILE_PIXELS = 256;
 
 /** Only what is in view is indexed, and at one zoom: a tenth of the work of the whole fleet's. */
 export function clusterVehicles(vehicles: readonly LocatedVehicle[], { box, zoom }: MapViewport) {
@@ -24,7 +23,7 @@ export function clusterVehicles(vehicles: readonly LocatedVehicle[], { box, zoom
   const index = new Supercluster<{ at: number }>({
     minZoom: level,
     maxZoom: level,
-    extent: TILE_PIXELS,
+    extent: mapSize.tile,
     radius: reach / 2 ** (zoom - level),
   }).load(
     inView.map(({ position }, at) => ({

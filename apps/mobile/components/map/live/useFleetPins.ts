@@ -4,6 +4,7 @@ import { type VehicleState, vehicleStateLabels } from '@fleet/core/tracking';
 import { useMemo } from 'react';
 import { countOf } from '@/lib/format';
 import { useFitness } from '@/lib/hooks/compliance';
+import { withRoomyCaptions } from '../surface/captions';
 import type { MapPin, MapViewport } from '../surface/scene';
 import { clusterVehicles, CROWD, type LocatedVehicle } from './clusters';
 
@@ -45,7 +46,8 @@ export function useFleetPins({ vehicles, selected, viewport, onSelect, onOpenClu
     const pins = groups.map(({ lat, lon, members }): MapPin => {
       if (members.length === 1) return vehiclePin(members[0]!);
       const counts: Partial<Record<VehicleState, number>> = {};
-      for (const { position } of members) counts[position.state] = (counts[position.state] ?? 0) + 1;
+      for (const { position } of members)
+        counts[position.state] = (counts[position.state] ?? 0) + 1;
       return {
         id: `cluster ${members[0]!.vehicle.id}`,
         lat,
@@ -56,6 +58,6 @@ export function useFleetPins({ vehicles, selected, viewport, onSelect, onOpenClu
         onPress: () => onOpenCluster(members),
       };
     });
-    return selected ? [...pins, vehiclePin(selected)] : pins;
+    return withRoomyCaptions(selected ? [vehiclePin(selected), ...pins] : pins, viewport.zoom);
   }, [vehicles, selected, viewport, unfit, onSelect, onOpenCluster]);
 }

@@ -1,13 +1,18 @@
 // The map on a phone: Google Maps, through react-native-maps.
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, Polygon, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import MapView, {
+  Circle,
+  Polygon,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
 import { colors, motionMs, size, tint } from '@/constants';
 import { googleMapStyle, mapMs, mapSize, mapZoom } from '@/constants/map';
 import { fromLatLng, NativePin, toLatLng } from './NativePin';
 import type { CameraMove, MapArea, MapLine, MapSurfaceProps } from './scene';
 
-const TILE_POINTS = 256;
 const margin = mapSize.fitMargin;
 
 const Lines = memo(function Lines({ lines }: { lines?: readonly MapLine[] }) {
@@ -74,7 +79,7 @@ export function MapSurface(props: MapSurfaceProps) {
     // Across longitude 180 the library's width comes out negative.
     const across = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
     if (width === 0 || across === 0) return;
-    zoom.current = Math.log2((360 * (width - left)) / TILE_POINTS / across);
+    zoom.current = Math.log2((360 * (width - left)) / mapSize.tile / across);
     const box = {
       south: latitude - latitudeDelta / 2,
       north: latitude + latitudeDelta / 2,
@@ -102,12 +107,15 @@ export function MapSurface(props: MapSurfaceProps) {
       onRegionChangeComplete={report}
       onPanDrag={props.onUserPan}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') props.onPress?.(fromLatLng(nativeEvent.coordinate));
+        if (nativeEvent.action !== 'marker-press')
+          props.onPress?.(fromLatLng(nativeEvent.coordinate));
       }}
     >
       <Areas areas={areas} />
       <Lines lines={lines} />
-      {pins?.map((pin) => <NativePin key={pin.id} pin={pin} />)}
+      {pins?.map((pin) => (
+        <NativePin key={pin.id} pin={pin} />
+      ))}
     </MapView>
   );
 }

@@ -40,19 +40,21 @@ export function NativePin({ pin }: { pin: MapPin }) {
     return () => clearTimeout(timer);
   }, [art, caption]);
   const height = size.touch + (caption ? CAPTION_HEIGHT : 0);
+  // A place's name stands above it, clear of the caption of a vehicle parked there.
+  const isAbove = pin.look.kind === 'name';
   return (
     <GlidingMarker
       pin={pin}
       identifier={pin.id}
       accessibilityLabel={pin.label}
-      anchor={{ x: 0.5, y: size.touch / 2 / height }}
+      anchor={{ x: 0.5, y: isAbove ? 1 - size.touch / 2 / height : size.touch / 2 / height }}
       zIndex={pinLayer(pin)}
       tracksViewChanges={pictured !== art + caption}
       draggable={Boolean(onDrag)}
       onDragEnd={(event) => onDrag?.(fromLatLng(event.nativeEvent.coordinate))}
       onPress={pin.onPress}
     >
-      <View collapsable={false} style={[styles.pin, { height }]}>
+      <View collapsable={false} style={[styles.pin, { height }, isAbove && styles.above]}>
         <SvgXml xml={art} />
         {caption && (
           <Text variant="pill" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
@@ -66,6 +68,7 @@ export function NativePin({ pin }: { pin: MapPin }) {
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center', maxWidth: mapSize.caption },
+  above: { flexDirection: 'column-reverse' },
   caption: {
     paddingHorizontal: space.xxs,
     borderRadius: radius.badge,

@@ -1,5 +1,14 @@
 // Where to point the camera.
-import { type Box, boxAround, displace, type Point, unwrapLon, wrapLon } from '@fleet/core/tracking';
+import {
+  type Box,
+  boxAround,
+  displace,
+  METRES_PER_DEGREE,
+  type Point,
+  unwrapLon,
+  wrapLon,
+} from '@fleet/core/tracking';
+import { mapSize } from '@/constants/map';
 import type { CameraMove } from './scene';
 
 /** Room around a lone point, so that fitting it does not zoom in without end. */
@@ -16,6 +25,9 @@ function boxNear(points: readonly Point[], meridian: number): Box {
   }
   return box;
 }
+
+export const metresPerPixel = (lat: number, zoom: number) =>
+  (360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)) / (mapSize.tile * 2 ** zoom);
 
 export const boxCentre = ({ south, north, west, east }: Box): Point => ({
   lat: (south + north) / 2,

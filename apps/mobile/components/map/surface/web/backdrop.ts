@@ -1,13 +1,13 @@
 // The map without a base map: bundled coastlines and borders, and a sketch such as the demo's town.
 import type { Sketch } from '@fleet/core/basemap';
-import { METRES_PER_DEGREE } from '@fleet/core/tracking';
 import type { MultiLineString, Position } from 'geojson';
 import * as L from 'leaflet';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { size } from '@/constants';
-import { mapColors, sketchLooks } from '@/constants/map';
+import { mapColors, mapSize, sketchLooks } from '@/constants/map';
 import { isOverSketch } from '@/lib/hooks/baseMap';
+import { metresPerPixel } from '../camera';
 import { fromLeaflet } from './pins';
 import { continuousPath } from './shapes';
 import { textElement } from './styles';
@@ -42,7 +42,13 @@ function worldLayer(atlas: Atlas, renderer: L.Renderer): L.Layer {
     geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],
   );
   const borders: MultiLineString = mesh(atlas, atlas.objects.countries, (a, b) => a !== b);
-  const look = { ...ground, renderer, color: mapColors.border, weight: size.hairline, fillOpacity: 1 };
+  const look = {
+    ...ground,
+    renderer,
+    color: mapColors.border,
+    weight: size.hairline,
+    fillOpacity: 1,
+  };
   return L.layerGroup([
     L.rectangle(L.latLngBounds([-90, -540], [90, 540]), {
       ...look,
@@ -78,7 +84,7 @@ export function showBackdrop(map: L.Map, sketch?: Sketch) {
   const drawn = L.layerGroup().addTo(map);
   const parts = sketch ? sketchLayers(sketch, renderer) : [];
   // With nothing else in view, a grid shows that the map moves.
-  const grid = L.gridLayer({ className: 'fleet-map-grid', tileSize: 128 });
+  const grid = L.gridLayer({ className: 'fleet-map-grid', tileSize: mapSize.tile / 2 });
   const worlds = new Map<unknown, Promise<L.Layer>>();
   let turn = 0;
 
@@ -86,12 +92,16 @@ export function showBackdrop(map: L.Map, sketch?: Sketch) {
     const thisTurn = ++turn;
     const zoom = map.getZoom();
     const atlas = atlases.find(({ upToZoom }) => zoom <= upToZoom);
-    const metresPerPixel = (360 * METRES_PER_DEGREE * Math.cos((map.getCenter().lat * Math.PI) / 180)) / map.options.crs!.scale(zoom);
-    const layers: L.Layer[] = atlas || isOverSketch(sketch, fromLeaflet(map.getCenter())) ? [] : [grid];
+    const scale = metresPerPixel(map.getCenter().lat, zoom);
+    const layers: L.Layer[] =
+      atlas || isOverSketch(sketch, fromLeaflet(map.getCenter())) ? [] : [grid];
     if (atlas) {
       if (!worlds.has(atlas)) {
         const loading = atlas.load().then((file) => file.default as unknown as Atlas);
-        worlds.set(atlas, loading.then((file) => worldLayer(file, renderer)));
+        worlds.set(
+          atlas,
+          loading.then((file) => worldLayer(file, renderer)),
+        );
       }
       // Offline, the atlas may not load; the next zoom tries again.
       layers.push(await worlds.get(atlas)!.catch(() => (worlds.delete(atlas), grid)));
@@ -100,7 +110,7 @@ export function showBackdrop(map: L.Map, sketch?: Sketch) {
     for (const { layer, minZoom, widthM } of parts) {
       if (zoom <= minZoom) continue;
       layers.push(layer);
-      if (widthM) layer.setStyle({ weight: Math.max(size.hairline, widthM / metresPerPixel) });
+      if (widthM) layer.setStyle({ weight: Math.max(size.hairline, widthM / scale) });
     }
     drawn.clearLayers();
     layers.forEach((layer) => drawn.addLayer(layer));

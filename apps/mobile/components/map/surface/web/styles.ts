@@ -13,7 +13,7 @@ export const leafletStyles = `
 .fleet-map-pin svg { display: block; }
 .fleet-map-pin span, .fleet-map-label span { position: absolute; left: 50%; transform: translateX(-50%); white-space: nowrap; pointer-events: none; }
 .fleet-map-pin span { top: ${size.touch - space.xxs}px; max-width: ${mapSize.caption}px; overflow: hidden; text-overflow: ellipsis; padding: 0 ${space.xxs}px; border-radius: ${radius.badge}px; background: ${mapColors.halo}; color: ${colors.text}; }
-.fleet-map-pin[data-kind=name] span { top: ${size.touch - space.gap}px; background: none; color: ${colors.muted}; font-weight: 500; text-shadow: 0 0 ${space.xxs}px ${colors.screen}; }
+.fleet-map-pin[data-kind=name] span { top: ${-space.md}px; background: none; color: ${colors.muted}; font-weight: 500; text-shadow: 0 0 ${space.xxs}px ${colors.screen}; }
 .fleet-map-label span { color: ${colors.muted}; font-weight: 400; font-style: italic; text-shadow: 0 0 ${space.xxs}px ${colors.screen}; }
 .fleet-map-label.district span, .fleet-map-label.town span { font-style: normal; letter-spacing: 0.2em; text-transform: uppercase; }
 .fleet-map-label.town span { font-size: ${typeScale.header.fontSize}px; font-weight: 600; }
