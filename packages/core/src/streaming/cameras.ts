@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineRoute, flagSchema, idParams, instantSchema, listOf, pageQuery } from '../common';
 import { cameraSchema, type Camera } from '../devices';
 import { vehicleTypeSchema } from '../fleet';
+import { OFFLINE_AFTER_MS } from '../tracking';
 import { blockReasons } from '../video';
 
 export const cameraConditionSchema = z.enum(['ok', 'signal_lost', 'lens_blocked']);
@@ -19,6 +20,10 @@ export const cameraStatusLabels: Record<CameraStatus, string> = {
   signal_lost: 'Signal lost',
   lens_blocked: 'Lens blocked',
 };
+
+/** The map's rule for offline, except that a vehicle needs no fix to be watched. */
+export const isReporting = ({ lastReportAt }: { lastReportAt: string | null }, now: number) =>
+  lastReportAt !== null && now - Date.parse(lastReportAt) <= OFFLINE_AFTER_MS;
 
 export const MAX_STILL_BYTES = 2 * 1024 * 1024;
 

@@ -32,8 +32,6 @@ export const streamSchema = z.object({
   /** Plain HLS, for a player that failed on `url`. */
   plainUrl: z.string(),
   expiresAt: z.string(),
-  /** By the server's clock, for a countdown on a phone whose own is wrong. */
-  remainingMs: z.number(),
   state: z.enum(streamStates),
   endReason: z.enum(streamEndReasons).nullable(),
   /** Such as `avc1.64001f`; null until the first picture. */

@@ -1,6 +1,2 @@
 // The Cameras tab.
-import { Screen } from '@/components/ui';
-
-export default function CamerasTab() {
-  return <Screen title="Cameras" />;
-}
+export { CamerasScreen as default } from '@/components/cameras/CamerasScreen';

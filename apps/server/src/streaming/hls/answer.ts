@@ -1,21 +1,24 @@
 // Answers a player's request from a feed, holding it until the video exists where HLS allows that.
 import { Readable } from 'node:stream';
 import type { Feed } from './feed';
+import { RECENT_FILE, recentVideo } from './recent';
 import type { Part, SegmentWindow } from './segment-window';
 import { PART_HOLD_BACK_MS, PART_MS } from './timing';
 
 export interface MediaRequest {
   file: string;
-  lowLatency: boolean;
   /** The `_HLS_msn` and `_HLS_part` directives of a blocking reload. */
   sequence?: string | undefined;
   part?: string | undefined;
 }
 
 /** The body, or the status that refuses it. */
-export type MediaAnswer = { body: Buffer | Readable; type: string } | 400 | 404 | 503;
+export type MediaAnswer =
+  { body: Buffer | Readable; type: string; startTs?: number } | 400 | 404 | 503;
 
-const PLAYLIST = 'application/vnd.apple.mpegurl';
+export const LOW_LATENCY_FILE = 'live.m3u8';
+export const PLAIN_FILE = 'plain.m3u8';
+export const PLAYLIST = 'application/vnd.apple.mpegurl';
 const MP4 = 'video/mp4';
 /** HLS's Advance Part Limit. */
 const MAX_PARTS_AHEAD = 3000 / PART_MS;
@@ -30,7 +33,7 @@ function lists({ open, listed }: SegmentWindow, sequence: number, part: number |
 
 /** What the playlist must hold before it is sent; null if the request may not be made. */
 function readiness(window: SegmentWindow, request: MediaRequest): (() => boolean) | null {
-  if (!request.lowLatency) return () => Boolean(window.listed.at(-1)?.init);
+  if (request.file === PLAIN_FILE) return () => Boolean(window.listed.at(-1)?.init);
   // A player starts this far from the end, and must find video there.
   const hasStart = () => window.totalMs >= PART_HOLD_BACK_MS - 1;
   if (request.sequence === undefined) return request.part === undefined ? hasStart : null;
@@ -52,11 +55,15 @@ async function* bytesOf(parts: Part[]): AsyncGenerator<Buffer> {
 
 export async function answerFrom(feed: Feed, request: MediaRequest): Promise<MediaAnswer> {
   const { window } = feed;
-  if (request.file.endsWith('.m3u8')) {
+  if (request.file === RECENT_FILE) return recentVideo(window) ?? 404;
+  if (request.file === LOW_LATENCY_FILE || request.file === PLAIN_FILE) {
     const isReady = readiness(window, request);
     if (!isReady) return 400;
     if (!(await feed.until(isReady))) return 503;
-    return { body: feed.playlist(request.lowLatency ? 'lowLatency' : 'plain'), type: PLAYLIST };
+    return {
+      body: feed.playlist(request.file === PLAIN_FILE ? 'plain' : 'lowLatency'),
+      type: PLAYLIST,
+    };
   }
   const [, kind, digits] = /^(init|part|segment)(\d{1,15})\.mp4$/.exec(request.file) ?? [];
   const number = Number(digits);

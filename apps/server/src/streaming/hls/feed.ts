@@ -1,14 +1,8 @@
 // One camera's live video on the server that receives it: frames go in, and HLS comes out.
-import { readFragment } from '@fleet/protocols/fmp4';
-import {
-  codecOfConfig,
-  joinAnnexB,
-  splitLengthPrefixed,
-  type VideoFrame,
-} from '@fleet/protocols/h26x';
+import type { VideoFrame } from '@fleet/protocols/h26x';
 import { Packager } from './packager';
 import { writePlaylist } from './playlist';
-import { SegmentWindow, type Part } from './segment-window';
+import { SegmentWindow } from './segment-window';
 import { Spool } from './spool';
 import { LONGEST_WAIT_MS } from './timing';
 
@@ -44,9 +38,9 @@ export class Feed {
     this.publishedUpTo = this.window.nextPartNumber;
   }
 
-  /** Such as `avc1.64001f`; null until the first part. */
+  /** Such as `avc1.64001f`; null until the first key frame. */
   get codec(): string | null {
-    return this.window.open.init?.config.codec ?? null;
+    return this.packager.config?.codec ?? null;
   }
 
   get isBackedUp(): boolean {
@@ -87,22 +81,6 @@ export class Feed {
     });
   }
 
-  /** The newest stretch of at least `ms` in one picture format, back to a key frame. */
-  recent(ms: number): { startTs: number; frames: AsyncIterable<VideoFrame> } | null {
-    const all = this.window.segments.flatMap(({ parts }) => parts);
-    const newest = all.at(-1);
-    if (!newest) return null;
-    const parts = all.filter(({ config }) => config === newest.config);
-    const from = startTs(newest) + newest.durationMs - ms;
-    const openers = parts.filter((part) => part.startsOnKeyFrame);
-    // After a dropout, the key frame before `from` may be minutes old.
-    const first =
-      openers.findLast((part) => startTs(part) <= from && startTs(part) > from - ms / 2) ??
-      openers.find((part) => startTs(part) > from);
-    if (!first) return null;
-    return { startTs: startTs(first), frames: framesOf(parts.slice(parts.indexOf(first))) };
-  }
-
   close(): void {
     this.closed = true;
     for (const waiter of this.waiters) waiter.settle(false);
@@ -114,21 +92,5 @@ export class Feed {
     this.publishedUpTo = this.window.nextPartNumber;
     this.playlists = {};
     for (const waiter of this.waiters) if (waiter.isReady()) waiter.settle(true);
-  }
-}
-
-const startTs = (part: Part) => Math.round(part.startMs + part.epochOffset);
-
-/** With epoch times, so that a dropout keeps its true length in a saved clip. */
-async function* framesOf(parts: Part[]): AsyncGenerator<VideoFrame> {
-  for (const { bytes, config, epochOffset } of parts) {
-    for (const { key, data, timeMs, decodeMs } of readFragment(await bytes.read())) {
-      yield {
-        codec: codecOfConfig(config),
-        data: joinAnnexB([...(key ? config.parameterSets : []), ...splitLengthPrefixed(data)]),
-        timeMs: timeMs + epochOffset,
-        decodeMs: decodeMs + epochOffset,
-      };
-    }
   }
 }

@@ -24,9 +24,10 @@ export interface PartSink {
 const MAX_PART_BYTES = 4 * 1024 * 1024;
 
 export class Packager {
+  /** Of the newest frame. */
+  config: DecoderConfig | null = null;
   private readonly gate = new KeyFrameGate();
   private readonly clock: FrameClock;
-  private config: DecoderConfig | null = null;
   private pending: FragmentSample[] = [];
   private pendingBytes = 0;
   private fragments = 0;

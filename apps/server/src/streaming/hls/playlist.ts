@@ -10,6 +10,10 @@ const seconds = (ms: number) => Math.round(ms * 100) / 100_000;
 const partLine = ({ durationMs, number, startsOnKeyFrame }: Part) =>
   `#EXT-X-PART:DURATION=${seconds(durationMs)},URI="part${number}.mp4"${startsOnKeyFrame ? ',INDEPENDENT=YES' : ''}\n`;
 
+/** Without parts before the first real segment, hls.js waits until that segment is whole. */
+const gapPartLines = ({ durationMs }: Segment) =>
+  `#EXT-X-PART:DURATION=${seconds(PART_MS)},URI="gap.mp4",GAP=YES\n`.repeat(durationMs / PART_MS);
+
 /** The tags that say how a segment differs from the one before it. */
 function preamble({ parts: [first], init, discontinuity }: Segment, before?: Segment): string {
   if (!first || !init) return '';
@@ -45,7 +49,7 @@ export function writePlaylist(window: SegmentWindow, lowLatency: boolean): strin
   segments.forEach((segment, at) => {
     text += preamble(segment, segments[at - 1]);
     if (lowLatency && open.sequence - segment.sequence <= SEGMENTS_WITH_PARTS) {
-      text += segment.parts.map(partLine).join('');
+      text += segment.init ? segment.parts.map(partLine).join('') : gapPartLines(segment);
     }
     if (segment !== open) text += segmentLines(segment);
   });

@@ -1,6 +1,6 @@
 // Keeps a stream's recent bytes on disk instead of in memory.
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, unlink, type FileHandle } from 'node:fs/promises';
+import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export interface Spooled {
@@ -17,7 +17,6 @@ const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
 
 /** The file has no name once it is open, so even a crash leaves no footage behind. */
 async function openNameless(folder: string): Promise<FileHandle> {
-  await mkdir(folder, { recursive: true });
   const path = join(folder, randomUUID());
   const handle = await open(path, 'wx+', 0o600);
   await unlink(path);
