@@ -11,6 +11,7 @@ import { scopeOf, takeTurn, type Actor, type Parts } from './scope';
 import { reconcile } from './standing/reconcile';
 import { serveViews } from './views/routes';
 import { keepRounds } from './watch/rounds';
+import { noteUnfitTrips } from './watch/trips';
 
 export type { DueDateOutcome, DueDateRow } from './items/due-dates';
 export { complianceMigrations } from './schema';
@@ -35,6 +36,9 @@ export function createCompliance({ platform, accounts, notices, fleet, tracking 
       live.changed(orgId, ['compliance']);
     });
   }
+  effects.on('tripsStarted', async ({ orgId, trips }) =>
+    noteUnfitTrips(await scopeFor(orgId), trips),
+  );
   effects.on('userRemoved', async ({ orgId, userId }) => {
     const scope = await scopeFor(orgId);
     await takeTurn(scope);

@@ -1,6 +1,6 @@
 // Checks: where one vehicle or driver stands on one requirement, one-off item or consent.
 import { appliesTo, type ItemKind, type Requirement, type SubjectTraits } from './requirements';
-import { deadlineOf, stateOn, type ItemDates } from './states';
+import { deadlineOf, earliest, stateOn, type ItemDates } from './states';
 
 /** Most urgent first. Beside the item states, a check can be a gap or need nothing further. */
 export const checkStatuses = [
@@ -59,6 +59,7 @@ export interface Check {
   /** Null where the dates decide, so that a stored check stays true as days pass. */
   verdict: 'failed' | 'missing' | 'met' | 'exempt' | null;
   dueOn: string | null;
+  /** The first day on which it is overdue or failed. */
   lapsesOn: string | null;
   blocksDriving: boolean;
   ownerId: string | null;
@@ -66,12 +67,16 @@ export interface Check {
 
 const undated = { itemId: null, dueOn: null, lapsesOn: null, ownerId: null };
 
-const pending = (item: AssessedItem) => ({
-  itemId: item.id,
-  ownerId: item.ownerId,
-  verdict: item.failedOn ? ('failed' as const) : null,
-  ...deadlineOf(item),
-});
+function pending(item: AssessedItem) {
+  const { dueOn, lapsesOn } = deadlineOf(item);
+  return {
+    itemId: item.id,
+    ownerId: item.ownerId,
+    verdict: item.failedOn ? ('failed' as const) : null,
+    dueOn,
+    lapsesOn: earliest(lapsesOn, item.failedOn),
+  };
+}
 
 export function checkRequirement(requirement: Requirement, file: SubjectFile): Check {
   const { id, title, kind, blocksDriving } = requirement;

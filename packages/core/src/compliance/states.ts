@@ -21,7 +21,7 @@ export interface Deadline {
   lapsesOn: string;
 }
 
-const earliest = (day: string, other: string | null) => (other && other < day ? other : day);
+export const earliest = (day: string, other: string | null) => (other && other < day ? other : day);
 
 export const deadlineOf = ({ dueDate, forecastOn, limitPassedOn }: ItemDates): Deadline => ({
   dueOn: earliest(dueDate, limitPassedOn ?? forecastOn),

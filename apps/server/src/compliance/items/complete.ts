@@ -55,15 +55,15 @@ async function takeReading(
   entered: Completion['odometerKm'],
 ) {
   if (item.subject === 'driver') return { odometerKm: 0, engineHours: 0, raisedKm: null };
-  const { then, now } = await metersOn(scope, item.subjectId, day);
-  if (typeof entered !== 'number') return { ...then, raisedKm: null };
-  if (entered <= now.odometerKm) return { ...then, odometerKm: entered, raisedKm: null };
-  if (!can(scope.user?.role, 'manageFleet')) return { ...then, raisedKm: null };
-  const raisedKm = entered - then.odometerKm;
+  const { earlier, now } = await metersOn(scope, item.subjectId, day);
+  if (typeof entered !== 'number') return { ...earlier, raisedKm: null };
+  if (entered <= now.odometerKm) return { ...earlier, odometerKm: entered, raisedKm: null };
+  if (!can(scope.user?.role, 'manageFleet')) return { ...earlier, raisedKm: null };
+  const raisedKm = entered - earlier.odometerKm;
   await scope.fleet.vehicles.save(scope.org.id, [
     { id: item.subjectId, odometerKm: now.odometerKm + raisedKm },
   ]);
-  return { ...then, odometerKm: entered, raisedKm };
+  return { ...earlier, odometerKm: entered, raisedKm };
 }
 
 function successorOf(

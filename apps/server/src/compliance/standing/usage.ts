@@ -1,28 +1,43 @@
 // Vehicles' odometers, engine hours and recent use, as tracking has them.
+import { shiftDay } from '@fleet/core/common';
 import type { DailyUse, Meters } from '@fleet/core/compliance';
 import { isAnyOf } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import type { Scope } from '../scope';
 
-export async function usageOf({ db, fleet }: Scope, vehicleIds: readonly string[]) {
+const unused: DailyUse = { kmPerDay: 0, hoursPerDay: 0 };
+
+export async function usageOf(scope: Scope, vehicleIds: readonly string[]) {
   if (vehicleIds.length === 0) return new Map<string, Meters & DailyUse>();
+  const { db, fleet, tracking, org, today } = scope;
   const vehicles = await fleet.vehicles
     .select(db)
     .where(isAnyOf('vehicles.id', vehicleIds))
     .execute();
+  const recent = await tracking.recentUse(org.id, vehicleIds, today);
   return new Map(
     vehicles.map(({ id, odometerKm, engineHours }) => [
       id,
-      { odometerKm, engineHours, kmPerDay: 0, hoursPerDay: 0 },
+      { odometerKm, engineHours, ...(recent.get(id) ?? unused) },
     ]),
   );
 }
 
 /** The meters now, and at the end of an earlier day. */
-export async function metersOn({ fleet, org }: Scope, vehicleId: string, _day: string) {
-  const { odometerKm, engineHours } = await fleet.vehicles.get(org.id, vehicleId);
-  const now = { odometerKm, engineHours };
-  return { now, then: now };
+export async function metersOn(
+  { fleet, tracking, org, today }: Scope,
+  vehicleId: string,
+  day: string,
+) {
+  const { key, odometerKm, engineHours } = await fleet.vehicles.get(org.id, vehicleId);
+  const since = (
+    await tracking.useByVehicle(org.id, { fromDay: shiftDay(day, 1), toDay: today }, key)
+  ).get(key);
+  const earlier = {
+    odometerKm: Math.max(0, odometerKm - (since?.km ?? 0)),
+    engineHours: Math.max(0, engineHours - (since?.engineHours ?? 0)),
+  };
+  return { now: { odometerKm, engineHours }, earlier };
 }
 
 /** Vehicles in use with an item that has passed its limit, or come back under it, unnoticed. */

@@ -30,7 +30,7 @@ export const rankSql = (today: string) => sql<number>`case
   else ${rank('exempt')} end`;
 
 export const isUnfitSql = (today: string) =>
-  sql<boolean>`(blocks_driving and (lapses_on <= ${today} or verdict = 'failed'))`;
+  sql<boolean>`(blocks_driving and lapses_on <= ${today})`;
 
 /** Applies every filter but `status`. */
 export function filterChecks({ db, today }: Scope, filter: CheckFilter = {}) {
