@@ -1,0 +1,43 @@
+// Two servers on one PostgreSQL database take the same devices' positions at once.
+import { HOUR, toIso } from '@fleet/core/common';
+import { Journey } from '@fleet/core/testing';
+import { positionRoutes } from '@fleet/core/tracking';
+import { createTestStorage, startTestServer } from '@fleet/server/testing';
+import { expect, onTestFinished, test } from 'vitest';
+import { addTracked, postReports } from './testing/tracked';
+
+test('each position is stored once, and a poller on either server misses no change', async () => {
+  const storage = await createTestStorage();
+  const servers = [await startTestServer({ storage }), await startTestServer({ storage })];
+  onTestFinished(() =>
+    Promise.all(servers.map((server) => server.close())).finally(storage.remove),
+  );
+  const org = await servers[0].newOrg();
+  const vans = await Promise.all(Array.from({ length: 12 }, () => addTracked(servers[0], org)));
+  const { reports } = new Journey(Date.now() - HOUR).drive(5);
+
+  const seen = new Map();
+  let since;
+  let polls = 0;
+  async function poll() {
+    const viewer = servers[polls++ % 2].api(org.admin.token);
+    const { items, cursor } = await viewer.call(positionRoutes.latest, { query: { since } });
+    for (const item of items) seen.set(item.vehicleId, item.ts);
+    since = cursor;
+  }
+
+  let stored = 0;
+  for (const report of reports) {
+    const sends = vans.flatMap((van) =>
+      servers.map((server) => postReports(server.api(van.device.key), [report])),
+    );
+    let isDone = false;
+    const sent = Promise.all(sends).finally(() => (isDone = true));
+    while (!isDone) await poll();
+    await poll();
+    expect([...seen.values()]).toEqual(vans.map(() => toIso(report.ts)));
+    for (const result of await sent) stored += result.stored;
+  }
+  expect(stored).toBe(vans.length * reports.length);
+  for (const van of vans) expect((await van.vehicle()).odometerKm).toBe(5);
+});
