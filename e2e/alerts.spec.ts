@@ -4,12 +4,27 @@ import { complianceRoutes } from '@fleet/core/compliance';
 import { eventTypes } from '@fleet/core/devices';
 import { alertRuleRoutes, eventRoutes } from '@fleet/core/safety';
 import { ago, staffedVehicle } from '../apps/server/src/safety/testing/scenes';
-import { button, choose, expect, expectAccessible, field, photograph, shown, test, viewports } from './support';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  field,
+  photograph,
+  shown,
+  test,
+  viewports,
+} from './support';
 import { watchNotifications } from './support/notifications';
 
-test('the inbox filters, acknowledges by button, and counts on its tab', async ({ page, org, open }) => {
+test('the inbox filters, acknowledges by button, and counts on its tab', async ({
+  page,
+  org,
+  open,
+}) => {
   const { report } = await staffedVehicle(org, { name: 'Maximiliana Featherstonehaugh-Okonkwo' });
-  for (const [index, type] of eventTypes.entries()) await report({ type, ts: ago(index * 37 * MINUTE) });
+  for (const [index, type] of eventTypes.entries())
+    await report({ type, ts: ago(index * 37 * MINUTE) });
   await watchNotifications(page, 'default');
   await open('/alerts');
   const rows = page.getByTestId('event-row');
@@ -41,7 +56,10 @@ test.describe('on a touch screen', () => {
     const devtools = await context.newCDPSession(page);
     for (let x = 280; x >= 100; x -= 20) {
       const type = x === 280 ? 'touchStart' : 'touchMove';
-      await devtools.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: box.y + 30 }] });
+      await devtools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x, y: box.y + 30 }],
+      });
     }
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(shown(page, 'No open alerts')).toBeVisible();
@@ -49,23 +67,32 @@ test.describe('on a touch screen', () => {
   });
 });
 
-test('alerts missed while disconnected arrive on reconnecting, many as one', async ({ page, context, org, open }) => {
+test('alerts missed while disconnected arrive on reconnecting, many as one', async ({
+  page,
+  context,
+  org,
+  open,
+}) => {
   const { report } = await staffedVehicle(org);
   const pushed = await watchNotifications(page, 'granted');
   await open('/alerts');
-  await page.waitForFunction(`localStorage['cache.notice-cursor']`);
+  await pushed.ready();
   await context.setOffline(true);
   for (const type of eventTypes) await report({ type });
   await context.setOffline(false);
   await expect.poll(pushed.titles).toEqual(['8 new alerts, 3 critical']);
 });
 
-test('without permission, a banner says so and critical alerts show in the app', async ({ page, org, open }) => {
+test('without permission, a banner says so and critical alerts show in the app', async ({
+  page,
+  org,
+  open,
+}) => {
   const { report } = await staffedVehicle(org);
   const pushed = await watchNotifications(page, 'denied');
   await open('/alerts');
   await expect(page.getByText(/critical events appear only in the app/)).toBeVisible();
-  await page.waitForFunction(`localStorage['cache.notice-cursor']`);
+  await pushed.ready();
   await report();
   await expect(page.getByRole('alert')).toContainText('Fatigue: Van 12');
   await photograph(page, 'in-app-alert');
@@ -135,7 +162,10 @@ test("a safety officer reads a driver's insight, and coaches them", async ({ pag
   await button(page, 'Create coaching item').click();
   await button(page, 'Create').click();
   await expect
-    .poll(async () => (await org.admin.call(complianceRoutes.list, { query: { kind: 'coaching' } })).items)
+    .poll(
+      async () =>
+        (await org.admin.call(complianceRoutes.list, { query: { kind: 'coaching' } })).items,
+    )
     .toMatchObject([{ subjectId: driver.id, title: 'Coaching: harsh braking' }]);
   await button(page, /^Harsh braking/).click();
   await expect(page.getByTestId('event-row')).toHaveCount(3);

@@ -4,7 +4,11 @@ import { staffedVehicle } from '../../apps/server/src/safety/testing/scenes';
 import { expect, test } from '../support';
 import { watchNotifications } from '../support/notifications';
 
-test('Check 4: a fatigue event is pushed, and shows in the inbox as critical and open', async ({ page, org, open }) => {
+test('Check 4: a fatigue event is pushed, and shows in the inbox as critical and open', async ({
+  page,
+  org,
+  open,
+}) => {
   const { report } = await staffedVehicle(org);
   const manager = await org.addUser('manager');
   await manager.call(meRoutes.update, { body: { notifyMin: 'critical' } });
@@ -13,6 +17,7 @@ test('Check 4: a fatigue event is pushed, and shows in the inbox as critical and
   await expect(page.getByText('No open alerts')).toBeVisible();
   await expect.poll(async () => (await manager.call(meRoutes.read)).pushToken).toMatch(/^live:/);
 
+  await pushed.ready();
   await report({ type: 'harsh_brake' });
   const { id } = await report({ type: 'fatigue' });
   await expect.poll(pushed.titles).toEqual(['Fatigue: Van 12']);

@@ -1,5 +1,5 @@
 // Stands in for the browser's notification centre, which a test cannot look into.
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const standIn = (permission: string) => `
   window.notifications = [];
@@ -16,6 +16,9 @@ const standIn = (permission: string) => `
 export async function watchNotifications(page: Page, permission: 'granted' | 'denied' | 'default') {
   await page.addInitScript(standIn(permission));
   return {
+    /** From now on, the app knows which notices are new. */
+    ready: () =>
+      expect.poll(() => page.evaluate(`localStorage['cache.notice-cursor']`)).toBeDefined(),
     titles: () => page.evaluate<string[]>('notifications.map(({ title }) => title)'),
     clickLast: () => page.evaluate('notifications.at(-1).onclick()'),
   };

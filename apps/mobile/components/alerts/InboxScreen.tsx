@@ -31,19 +31,22 @@ const typeOptions = eventTypes.map((value) => ({
 }));
 
 const ALL_STATES = 'all';
-const cleared = Object.fromEntries(Object.keys(eventFilter.shape).map((name) => [name, undefined]));
+const cleared = Object.fromEntries(
+  Object.keys(eventFilter.omit({ state: true }).shape).map((name) => [name, undefined]),
+);
 
 function useInboxFilter(): EventFilter {
-  const { state = 'open', ...rest } = useLocalSearchParams();
+  // The router keeps a parameter named `state` for itself.
+  const { show: state = 'open', ...rest } = useLocalSearchParams();
   const wanted = state === ALL_STATES ? rest : { ...rest, state };
   return eventFilter.safeParse(wanted).data ?? { state: 'open' };
 }
 
 function Filters({ filter }: { filter: EventFilter }) {
-  const choice = <Name extends keyof EventFilter>(name: Name, none?: string) => ({
+  const choice = <Name extends keyof EventFilter>(name: Name) => ({
     chip: true,
     value: filter[name],
-    onChange: (value: string | null) => router.setParams({ [name]: value ?? none }),
+    onChange: (value: string | null) => router.setParams({ [name]: value ?? undefined }),
   });
   return (
     <ChipRow>
@@ -51,7 +54,8 @@ function Filters({ filter }: { filter: EventFilter }) {
         label="State"
         noneLabel="All states"
         options={stateOptions}
-        {...choice('state', ALL_STATES)}
+        {...choice('state')}
+        onChange={(state) => router.setParams({ show: state ?? ALL_STATES })}
       />
       <Select
         label="Severity"
@@ -74,7 +78,7 @@ export function InboxScreen() {
   const online = useOnline();
   const wide = useWindowDimensions().width >= size.wideDesk;
   const isNarrowed = Object.values(filter).some((value) => value && value !== 'open');
-  const showAll = () => router.setParams({ ...cleared, state: ALL_STATES });
+  const showAll = () => router.setParams({ ...cleared, show: ALL_STATES });
   const showAllButton = <Button kind="secondary" label="Show all events" onPress={showAll} />;
 
   return (

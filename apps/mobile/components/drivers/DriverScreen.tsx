@@ -24,8 +24,8 @@ import { EventCounts, ScoreFigures, ScoreHistory } from './ScoreCards';
 function Record({ driver }: { driver: Driver }) {
   return (
     <Card title="Details" icon="id-card-outline">
-      <Fact label="License number">{driver.licenseNo}</Fact>
-      <Fact label="License expiry">{formatDay(driver.licenseExpiry)}</Fact>
+      <Fact label="Licence number">{driver.licenseNo}</Fact>
+      <Fact label="Licence expiry">{formatDay(driver.licenseExpiry)}</Fact>
       <Fact label="Vehicle">{driver.vehicleLabel ?? 'None'}</Fact>
     </Card>
   );
@@ -63,7 +63,12 @@ export function DriverScreen() {
       dataFrom={query.dataUpdatedAt}
       actions={
         mayEdit && (
-          <TitleAction kind="secondary" icon="create-outline" label="Edit driver" href={`/drivers/${id}/edit`} />
+          <TitleAction
+            kind="secondary"
+            icon="create-outline"
+            label="Edit driver"
+            href={`/drivers/${id}/edit`}
+          />
         )
       }
     >
@@ -88,8 +93,8 @@ export function DriverScreen() {
               <Column>
                 <Record driver={driver} />
                 <Consent driver={driver} />
-<ComplianceCard subjectId={id} />
-<AssignmentsCard driverId={id} />
+                <ComplianceCard subjectId={id} />
+                <AssignmentsCard driverId={id} />
               </Column>
             </Grid>
           </>

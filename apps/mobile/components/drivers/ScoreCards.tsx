@@ -76,7 +76,7 @@ export function EventCounts({ card: { counts, driverId } }: Props) {
             icon={eventTypeIcons[type]}
             title={eventTypeLabels[type]}
             trailing={<Text variant="cardTitle">{formatNumber(events)}</Text>}
-            href={`/alerts?state=all&driverId=${driverId}&type=${type}`}
+            href={`/alerts?show=all&driverId=${driverId}&type=${type}`}
           />
         ))}
       </Rows>

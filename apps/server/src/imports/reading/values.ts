@@ -7,7 +7,7 @@ import { quoted, RowProblem } from './problems';
 export const isBlank = (text: string) =>
   /^([-–—?]*|#?n\/a|none|null|unknown|tb[acd]|#(ref|value|div\/0)!|#name\?)$/i.test(text);
 
-/** A plate or license number. Spreadsheets round long ones, and the lost digits never return. */
+/** A plate or licence number. Spreadsheets round long ones, and the lost digits never return. */
 export function readCode(text: string): string {
   if (/^\d[.,]\d+e\+\d+$/i.test(text)) {
     throw new RowProblem(`${quoted(text)} was rounded by a spreadsheet. Format it as text.`);
