@@ -22,12 +22,15 @@ export function useStoredCopy<Data>(name: string, fresh: Data | undefined): Data
 
   useEffect(() => {
     if (fresh === undefined) return;
-    const timer = setTimeout(() => {
-      if (!useSession.getState().token) return;
-      const text = JSON.stringify(fresh);
-      restUntil.current = Date.now() + Math.max(SECOND, text.length * REST_MS_PER_CHARACTER);
-      AsyncStorage.setItem(cacheKey(name), text).catch(() => {});
-    }, restUntil.current - Date.now());
+    const timer = setTimeout(
+      () => {
+        if (!useSession.getState().token) return;
+        const text = JSON.stringify(fresh);
+        restUntil.current = Date.now() + Math.max(SECOND, text.length * REST_MS_PER_CHARACTER);
+        AsyncStorage.setItem(cacheKey(name), text).catch(() => {});
+      },
+      Math.max(0, restUntil.current - Date.now()),
+    );
     return () => clearTimeout(timer);
   }, [name, fresh]);
 

@@ -147,7 +147,13 @@ export function LiveMapScreen() {
           {!isListOver && (
             <MapButtons onMove={view.move} bottom={bottom}>
               {(isDesk || !selected) && <MapTools viewport={live.viewport} />}
-              <FloatingButton icon="scan-outline" label="Fit all vehicles" onPress={view.fitAll} />
+              {shown.some(isOnMap) && (
+                <FloatingButton
+                  icon="scan-outline"
+                  label="Fit all vehicles"
+                  onPress={view.fitAll}
+                />
+              )}
             </MapButtons>
           )}
           {summary &&
