@@ -1,5 +1,6 @@
 // A clip, played together with the other cameras of its request.
 import { toIso } from '@fleet/core/common';
+import type { RoutePoint } from '@fleet/core/tracking';
 import { clipRoutes, clipSpan, type Clip } from '@fleet/core/video';
 import { useLocalSearchParams } from 'expo-router';
 import { ReplayLayout } from '@/components/replay/ReplayLayout';
@@ -8,8 +9,8 @@ import { Card, EmptyState, ListRow, QueryState, Rows, Screen } from '@/component
 import { blockedLook, heldLook } from '@/constants/clips';
 import { useApiMutation } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useClipWithSiblings, useTrack } from '@/lib/hooks/clips';
-import { spanAround } from '@/lib/replay/footage';
+import { useClipReplay } from '@/lib/hooks/clips';
+import { spanOfAll } from '@/lib/replay/footage';
 import { ClipFileRow } from './ClipFileRow';
 import { titleOf } from './clipText';
 import { HoldRow } from './HoldRow';
@@ -30,9 +31,8 @@ function ClipHold({ clips }: { clips: Clip[] }) {
   );
 }
 
-function ClipReplay({ clip, clips }: { clip: Clip; clips: Clip[] }) {
-  const span = spanAround(clips.map(clipSpan));
-  const track = useTrack(clip.vehicleId, span);
+function ClipReplay({ clip, clips, track }: { clip: Clip; clips: Clip[]; track: RoutePoint[] }) {
+  const span = spanOfAll(clips.map(clipSpan));
   return (
     <ReplayLayout
       {...{ clips, track, span }}
@@ -76,8 +76,8 @@ function ClipReplay({ clip, clips }: { clip: Clip; clips: Clip[] }) {
 export function ClipScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const format = useFormat();
-  const query = useClipWithSiblings(id);
-  const clip = query.data?.items.find((each) => each.id === id);
+  const query = useClipReplay(id);
+  const clip = query.data?.clips.find((each) => each.id === id);
   return (
     <Screen
       title={clip ? titleOf(clip) : 'Clip'}
@@ -86,7 +86,7 @@ export function ClipScreen() {
       dataFrom={query.dataUpdatedAt}
     >
       <QueryState query={query} skeleton={<ReplaySkeleton />}>
-        {({ items }) => clip && <ClipReplay key={id} clip={clip} clips={items} />}
+        {(replay) => clip && <ClipReplay key={id} clip={clip} {...replay} />}
       </QueryState>
     </Screen>
   );

@@ -1,7 +1,7 @@
 // Incident Detail: an event's cameras, speed and map in step, with its facts and actions.
 import { sensorReadings, TRACE_MARGIN, type Evidence } from '@fleet/core/evidence';
 import { eventTypeLabels, monitoringTypes, type SafetyEvent } from '@fleet/core/safety';
-import { blockExplanations } from '@fleet/core/video';
+import { blockExplanations, spanAbout } from '@fleet/core/video';
 import { useLocalSearchParams } from 'expo-router';
 import { IncidentActions } from '@/components/alerts/IncidentActions';
 import { WhoAndWhere } from '@/components/clips/WhoAndWhere';
@@ -39,7 +39,7 @@ function Incident({ event, evidence }: { event: SafetyEvent; evidence: Evidence 
   return (
     <ReplayLayout
       {...{ clips, track, markAt, pin }}
-      span={{ from: markAt - TRACE_MARGIN, to: markAt + TRACE_MARGIN }}
+      span={spanAbout(markAt, TRACE_MARGIN)}
       featured={monitoringTypes.includes(event.type) ? 'dms' : 'road'}
       empty={
         <EmptyState

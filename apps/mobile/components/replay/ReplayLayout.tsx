@@ -1,13 +1,13 @@
 // Video, speed and map on one clock, with a screen's own cards around them.
 import type { Camera } from '@fleet/core/devices';
-import type { TrackPoint } from '@fleet/core/evidence';
+import type { RoutePoint } from '@fleet/core/tracking';
 import type { Span } from '@fleet/core/fleet';
 import type { Clip } from '@fleet/core/video';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '@/components/ui';
 import { size } from '@/constants';
-import { bestPerCamera, footageSpan, spanAround } from '@/lib/replay/footage';
+import { bestPerCamera, footageSpan, spanOfAll } from '@/lib/replay/footage';
 import { useReplay } from '@/lib/replay/useReplay';
 import { PlayerCard } from './PlayerCard';
 import { SpeedCard } from './SpeedCard';
@@ -15,7 +15,7 @@ import { TrackMap, type EventPin } from './TrackMap';
 
 interface Props {
   clips: readonly Clip[];
-  track: readonly TrackPoint[];
+  track: readonly RoutePoint[];
   /** The least that the timeline covers. */
   span: Span;
   featured: Camera;
@@ -33,7 +33,7 @@ export function ReplayLayout(props: Props) {
   const { track, span, featured, markAt, pin, empty } = props;
   const clips = bestPerCamera(props.clips);
   const footage = footageSpan(clips);
-  const bounds = spanAround(footage ? [span, footage] : [span]);
+  const bounds = spanOfAll(footage ? [span, footage] : [span]);
   const replay = useReplay(bounds, footage, markAt ?? span.from);
   const isWide = useWindowDimensions().width >= size.wideDesk;
   const side = (

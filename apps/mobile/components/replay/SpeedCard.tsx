@@ -1,9 +1,10 @@
 // The speed trace, with a cursor that follows the replay and can lead it.
 import { SECOND } from '@fleet/core/common';
-import { trackAt, type TrackPoint } from '@fleet/core/evidence';
+import type { RoutePoint } from '@fleet/core/tracking';
 import type { Span } from '@fleet/core/fleet';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { routePointAt } from '@/components/map/route';
 import { Card, Text } from '@/components/ui';
 import { LineChart } from '@/components/ui/LineChart';
 import { space } from '@/constants';
@@ -14,9 +15,15 @@ import { useReplayTime } from '@/lib/replay/useReplay';
 const MAX_POINTS = 300;
 const FINEST_STEP_MS = 200;
 
+/** Null before the first fix, after the last, and in a gap. */
+function speedAt(track: readonly RoutePoint[], ts: number): number | null {
+  const point = routePointAt(track, ts);
+  return point?.ts === ts ? point.speedKmh : null;
+}
+
 interface Props {
   replay: Replay;
-  track: readonly TrackPoint[];
+  track: readonly RoutePoint[];
   bounds: Span;
   markAt?: number;
 }
@@ -30,7 +37,7 @@ export function SpeedCard({ replay, track, bounds: { from, to }, markAt }: Props
     const first = Math.ceil((from - origin) / stepMs);
     return Array.from({ length: Math.floor((to - origin) / stepMs) - first + 1 }, (_, index) => {
       const x = origin + (first + index) * stepMs;
-      const kmh = trackAt(track, x)?.speedKmh ?? null;
+      const kmh = speedAt(track, x);
       return { x, y: kmh === null ? null : format.fromKm(kmh) };
     });
   }, [track, from, to, origin, stepMs, format]);
@@ -45,7 +52,7 @@ export function SpeedCard({ replay, track, bounds: { from, to }, markAt }: Props
 
   const speeds = points.flatMap((point) => point.y ?? []);
   const range = [Math.min(...speeds), Math.max(...speeds)].map((speed) => formatNumber(speed));
-  const kmh = trackAt(track, at)?.speedKmh ?? null;
+  const kmh = speedAt(track, at);
   const figure = (
     <Text variant="figure" testID="replay-speed" style={styles.figure}>
       {kmh === null ? '–' : format.speed(kmh)}

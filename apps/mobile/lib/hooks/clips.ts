@@ -1,8 +1,6 @@
 // Queries for clips, an incident's evidence, the camera block and the view log.
-import { toIso, type RouteInput } from '@fleet/core/common';
-import { evidenceRoutes, joinTrack, MAX_TRACK_GAP } from '@fleet/core/evidence';
-import type { Span } from '@fleet/core/fleet';
-import { positionRoutes } from '@fleet/core/tracking';
+import type { RouteInput } from '@fleet/core/common';
+import { evidenceRoutes } from '@fleet/core/evidence';
 import {
   cameraBlockRoutes,
   CLIP_LINK_LIFETIME,
@@ -11,14 +9,14 @@ import {
   type ClipFilter,
 } from '@fleet/core/video';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { callApi, queryKeyOf, statusOf, useApiQuery, usePagedQuery } from '../api';
 
 export const useClipLibrary = (filter: ClipFilter) =>
   usePagedQuery(clipRoutes.list, { query: { ...filter, limit: 30 } });
 
-export const useClipWithSiblings = (id: string) =>
-  useApiQuery(clipRoutes.siblings, { params: { id } }, { poll: 'alerts' });
+export const useClipReplay = (id: string) =>
+  useApiQuery(clipRoutes.replay, { params: { id } }, { poll: 'alerts' });
 
 export const useEvidence = (id: string) =>
   useApiQuery(evidenceRoutes.read, { params: { id } }, { poll: 'alerts' });
@@ -32,18 +30,6 @@ export const useCameraBlock = (id?: string | null, query: { from?: string; to?: 
 
 export const useViewLog = (query: RouteInput<typeof viewLogRoutes.list>['query']) =>
   usePagedQuery(viewLogRoutes.list, { query });
-
-export function useTrack(vehicleId: string, span: Span) {
-  const [from, to] = [toIso(span.from - MAX_TRACK_GAP), toIso(span.to + MAX_TRACK_GAP)];
-  const { data } = useApiQuery(positionRoutes.list, {
-    params: { id: vehicleId },
-    query: { from, to, limit: 1000 },
-  });
-  return useMemo(
-    () => joinTrack(data?.items.map((fix) => ({ ...fix, ts: Date.parse(fix.ts) })) ?? []),
-    [data],
-  );
-}
 
 /** The address is kept alive rather than replaced, so the player never has to reload. */
 export function useClipLink(id: string) {

@@ -14,7 +14,7 @@ export const bestPerCamera = (clips: readonly Clip[]) =>
       .slice(0, 1),
   );
 
-export const spanAround = (spans: readonly Span[]): Span => ({
+export const spanOfAll = (spans: readonly Span[]): Span => ({
   from: Math.min(...spans.map((span) => span.from)),
   to: Math.max(...spans.map((span) => span.to)),
 });
@@ -22,5 +22,5 @@ export const spanAround = (spans: readonly Span[]): Span => ({
 /** From the first frame of any ready clip to the last. */
 export function footageSpan(clips: readonly Clip[]): Span | null {
   const ready = clips.filter((clip) => clip.status === 'ready');
-  return ready.length > 0 ? spanAround(ready.map(clipSpan)) : null;
+  return ready.length > 0 ? spanOfAll(ready.map(clipSpan)) : null;
 }

@@ -2,6 +2,7 @@
 import type { Accounts } from '@fleet/server/accounts';
 import type { Fleet } from '@fleet/server/fleet';
 import type { Platform } from '@fleet/server/platform';
+import type { Tracking } from '@fleet/server/tracking';
 import { createAttribution } from './clips/attribution';
 import { createCatalog } from './clips/catalog';
 import { createHolds } from './clips/holds';
@@ -21,10 +22,16 @@ import { createVault } from './vault';
 
 export type { StoredClip } from './clips/catalog';
 export { requireOriginals } from './clips/routes';
+export { trackDuring } from './clips/track';
 export { videoMigrations, type ClipRow } from './schema';
 export type { PartialFile } from './uploads/intake';
 
-export function createVideo(lower: { platform: Platform; accounts: Accounts; fleet: Fleet }) {
+export function createVideo(lower: {
+  platform: Platform;
+  accounts: Accounts;
+  fleet: Fleet;
+  tracking: Tracking;
+}) {
   const { platform } = lower;
   const vault = createVault(platform);
   const blocks = createBlocks(platform);

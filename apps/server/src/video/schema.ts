@@ -77,10 +77,6 @@ declare module '@fleet/server/platform' {
       openUntil: string | null;
     };
   }
-
-  interface Effects {
-    assignmentRemoved: { orgId: number; vehicleId: string; driverId: string; from: string };
-  }
 }
 
 export type ClipRow = Selectable<Tables['clips']>;

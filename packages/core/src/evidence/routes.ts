@@ -1,10 +1,13 @@
 // Routes that join an event to its footage.
 import { z } from 'zod';
-import { defineRoute, flagSchema, idParams } from '../common';
+import { defineRoute, flagSchema, idParams, SECOND } from '../common';
 import { cameraSchema } from '../devices';
 import { safetyEventSchema, type SafetyEvent } from '../safety';
+import { routePointSchema } from '../tracking';
 import { blockReasons, clipSchema, fileStem } from '../video';
-import { trackPointSchema } from './track';
+
+/** The speed trace covers at least this much on each side of an event. */
+export const TRACE_MARGIN = 30 * SECOND;
 
 export const evidenceSchema = z.object({
   clips: z.array(clipSchema),
@@ -14,7 +17,7 @@ export const evidenceSchema = z.object({
   /** Why its inward cameras were blocked around the event, if they were. */
   block: z.enum(blockReasons).nullable(),
   /** A minute on each side of the event, and the fix just beyond each end. */
-  track: z.array(trackPointSchema),
+  track: z.array(routePointSchema),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
 

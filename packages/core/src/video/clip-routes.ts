@@ -11,6 +11,7 @@ import {
   pageQuery,
 } from '../common';
 import { cameraSchema, eventTypeSchema } from '../devices';
+import { routePointSchema } from '../tracking';
 import {
   clipKindSchema,
   clipSchema,
@@ -79,13 +80,13 @@ export const clipRoutes = {
     params: idParams,
     response: z.object({ expiresAt: z.string() }),
   }),
-  siblings: defineRoute({
+  replay: defineRoute({
     method: 'GET',
-    path: '/clips/:id/cameras',
-    summary: "List a clip together with the other cameras' clips of the same request",
+    path: '/clips/:id/replay',
+    summary: "A clip with the other cameras' clips of its request, and the vehicle's track",
     access: 'view',
     params: idParams,
-    response: listOf(clipSchema),
+    response: z.object({ clips: z.array(clipSchema), track: z.array(routePointSchema) }),
     reads,
   }),
   request: defineRoute({

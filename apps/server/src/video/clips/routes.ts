@@ -11,12 +11,14 @@ import {
   type Member,
   type Platform,
 } from '@fleet/server/platform';
+import type { Tracking } from '@fleet/server/tracking';
 import type { Blocks } from '../privacy/blocks';
 import { aboutClip, type ViewLog } from '../privacy/view-log';
 import type { Requests } from '../requests/requests';
 import type { Catalog } from './catalog';
 import type { Holds } from './holds';
 import type { Links } from './links';
+import { trackDuring } from './track';
 
 export function requireOriginals(role: Role): void {
   if (!can(role, 'managePrivacy')) throw forbidden('Only an admin can export originals with sound');
@@ -25,6 +27,7 @@ export function requireOriginals(role: Role): void {
 interface Deps {
   platform: Platform;
   fleet: Fleet;
+  tracking: Tracking;
   catalog: Catalog;
   blocks: Blocks;
   viewLog: ViewLog;
@@ -55,9 +58,13 @@ export function serveClips(deps: Deps): void {
     return { ...clip, ...(clip.playKey ? links.issue(member, clip.id) : noLink) };
   });
 
-  http.route(clipRoutes.siblings, async ({ org, params }) => {
-    const { batchId } = await catalog.get(org, params.id);
-    return { items: await catalog.ofBatch(org, batchId), next: null };
+  http.route(clipRoutes.replay, async ({ org, params }) => {
+    const clip = await catalog.get(org, params.id);
+    const [clips, track] = await Promise.all([
+      catalog.ofBatch(org, clip.batchId),
+      trackDuring(deps.tracking, org.id, clip.vehicleId, clipSpan(clip)),
+    ]);
+    return { clips, track };
   });
 
   http.route(clipRoutes.request, async ({ org, body }) => {

@@ -123,10 +123,7 @@ export function createDispatcher({ platform, accounts, fleet, blocks, parts }: D
       }
       if (!device) return;
       for (const clip of clips.filter((each) => isDue(each) || each.turn === 'waiting')) {
-        const channel = device.channels[clip.camera];
-        const isBusy = clips.some(
-          (rival) => holdsChannel(rival) && device.channels[rival.camera] === channel,
-        );
+        const isBusy = clips.some((rival) => holdsChannel(rival) && rival.camera === clip.camera);
         if (!isBusy) await apply(clip, await ask(device, clip));
         else if (isDue(clip)) await apply(clip, { turn: 'waiting', askAt: clock.iso(HOUR) });
       }

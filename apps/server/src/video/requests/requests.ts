@@ -8,6 +8,7 @@ import {
   EVENT_CLIP_MARGIN,
   EXTRA_CLIP_MARGIN,
   isInward,
+  spanAbout,
   type ClipKind,
 } from '@fleet/core/video';
 import type { Accounts } from '@fleet/server/accounts';
@@ -22,7 +23,6 @@ import { ANSWER_WITHIN_MS, ASK_FOR_MS, FIRST_REMINDER_MS, type Dispatcher } from
 const MAX_WAITING_REQUESTS = 60;
 
 interface EventFootage {
-  orgId: number;
   vehicleId: string;
   eventId: string;
   eventType: EventType;
@@ -31,6 +31,7 @@ interface EventFootage {
 }
 
 interface NewEvent extends EventFootage {
+  orgId: number;
   /** Null for an event that the server raised. */
   device: KnownDevice | null;
   attachmentRef?: string;
@@ -52,7 +53,6 @@ interface Deps {
   dispatcher: Dispatcher;
 }
 
-const around = (ts: number, margin: number) => ({ from: ts - margin, to: ts + margin });
 const noCamera = () => conflict('The vehicle had no camera at that time', 'no_camera');
 
 export function createRequests({ platform, accounts, fleet, blocks, catalog, dispatcher }: Deps) {
@@ -127,7 +127,7 @@ export function createRequests({ platform, accounts, fleet, blocks, catalog, dis
       const { orgId, vehicleId, eventId, eventType, driverId, ts, attachmentRef } = event;
       const device = event.device ?? (await deviceAt(orgId, vehicleId, ts));
       if (!device?.cameras.length) return [];
-      const span = around(ts, EVENT_CLIP_MARGIN);
+      const span = spanAbout(ts, EVENT_CLIP_MARGIN);
       const { block, cameras } = await permitted(
         await accounts.org(orgId),
         vehicleId,
@@ -160,7 +160,7 @@ export function createRequests({ platform, accounts, fleet, blocks, catalog, dis
     async extra(org: Zoned, { vehicleId, eventId, eventType, driverId, ts }: EventFootage) {
       const device = await deviceAt(org.id, vehicleId, ts);
       if (!device?.cameras.length) throw noCamera();
-      const span = around(ts, EXTRA_CLIP_MARGIN);
+      const span = spanAbout(ts, EXTRA_CLIP_MARGIN);
       const { block, cameras } = await permitted(org, vehicleId, device.cameras, span);
       if (block && cameras.length === 0)
         throw forbidden(blockExplanations[block], 'camera_blocked');

@@ -1,5 +1,4 @@
 // What the device gateway uses to hand in footage, whichever protocol carried it.
-import { cameras } from '@fleet/core/devices';
 import type { VideoFrame } from '@fleet/protocols/h26x';
 import type { Fleet, KnownDevice } from '@fleet/server/fleet';
 import { isAnyOf, type Platform } from '@fleet/server/platform';
@@ -74,7 +73,8 @@ export function createIntake({ platform, fleet, catalog, parts, receiver, dispat
 
     /** The clip whose turn it is on a channel. Only one connection gets it. */
     async claimPlayback(device: KnownDevice, channel: number) {
-      const onChannel = cameras.filter((camera) => device.channels[camera] === channel);
+      const camera = device.cameras.find((each) => device.channels[each] === channel);
+      if (!camera) return undefined;
       const db = database.forOrg(device.orgId);
       const isAsked = isAnyOf('turn', ['queued', 'sent']);
       const asked = await db
@@ -82,7 +82,7 @@ export function createIntake({ platform, fleet, catalog, parts, receiver, dispat
         .selectAll()
         .where('deviceId', '=', device.id)
         .where('askAt', 'is not', null)
-        .where(isAnyOf('camera', onChannel))
+        .where('camera', '=', camera)
         .where(isAsked)
         .executeTakeFirst();
       if (!asked || !(await canHaveHeard(device, asked))) return undefined;
