@@ -4,6 +4,7 @@ import { launchOptions, viewports } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/install-browser.ts',
   workers: 1,
   timeout: 90_000,
   expect: { timeout: 10_000 },

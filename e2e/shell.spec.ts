@@ -84,7 +84,7 @@ test('a vehicle can be added with the keyboard alone', async ({ page, org, open 
   await tabTo(button(page, 'Add vehicle'));
   await tabTo(field(page, 'Plate'), 'K');
   await tabTo(page.getByRole('radio', { name: 'Bus' }), 'Space');
-  await tabTo(button(page, 'Save'));
+  await tabTo(field(page, 'Group'));
   await expect(shown(page, 'Vehicle added')).toBeVisible();
   expect((await org.admin.call(vehicleRoutes.list)).items).toMatchObject([
     { plate: 'K', type: 'bus' },

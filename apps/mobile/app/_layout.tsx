@@ -1,2 +1,3 @@
 // The root layout.
 export { AppRoot as default } from '@/components/shell/AppRoot';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

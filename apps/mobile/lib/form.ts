@@ -38,7 +38,9 @@ export function submitWith<Input extends FieldValues, Output>(
       }
     }
   });
-  return () => void submit();
+  return () => {
+    if (!form.formState.isSubmitting) void submit();
+  };
 }
 
 /** Only what the user edited, so that a save never undoes a change made meanwhile elsewhere. */

@@ -3,7 +3,7 @@ import { deviceRoutes, type Device } from '@fleet/core/fleet';
 import { Banner, Button, Card, confirm, CopyBox, QueryState, Text } from '@/components/ui';
 import { useApiMutation } from '@/lib/api';
 import { keepFreshKey, useFreshKeys } from '@/lib/devices/freshKeys';
-import { connectionGuide, protocolWords } from '@/lib/devices/protocols';
+import { connectionGuide, isLoopback, protocolWords } from '@/lib/devices/protocols';
 import { useDeviceEndpoints } from '@/lib/hooks/devices';
 import { useCan } from '@/lib/session';
 import { toast } from '@/lib/toast';
@@ -49,6 +49,9 @@ export function ConnectCard({ device }: { device: Device }) {
           return (
             <>
               {warning && <Banner tone="warning" text={warning} />}
+              {device.protocol !== 'http' && isLoopback(addresses.host) && (
+                <Banner text="This address works only on the server's own machine. For a real device, give the server a public address with FLEET_PUBLIC_URL." />
+              )}
               <Text color="muted">{intro}</Text>
               {copies.map((copy) => (
                 <CopyBox key={copy.label} {...copy} />

@@ -50,7 +50,13 @@ const groups: Record<string, Destination[]> = {
     ['/users', 'person-add-outline', 'Users', 'Invites and roles', 'manageUsers'],
     ['/organization', 'business-outline', 'Organization', 'Name, time zone and unit', 'manageOrg'],
     ['/base-map', 'layers-outline', 'Base map', 'Streets for the web console', 'manageOrg'],
-    ['/storage', 'server-outline', 'Storage', 'Space used, and how long data is kept', 'manageOrg'],
+    [
+      '/storage',
+      'server-outline',
+      'Storage and retention',
+      'Space used, and how long data is kept',
+      'manageOrg',
+    ],
   ],
 };
 

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: size.hairline,
     borderColor: colors.separator,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
   },
   selected: { backgroundColor: colors.accent },
   scroller: { flexGrow: 0, flexShrink: 0 },

@@ -1,8 +1,9 @@
 // The box that text is typed in, and the search box made of it.
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { use, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, typeScale } from '@/constants';
 import { IconButton } from './Button';
+import { EnterContext } from './fields/Field';
 import { Icon } from './Icon';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -35,12 +36,15 @@ export function Input({
   ...props
 }: InputProps) {
   const [focused, setFocused] = useState(false);
+  const submitForm = use(EnterContext);
   return (
     <View style={[inputBox, focused && styles.focused, invalid && styles.invalid]}>
       {leading}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        // A phone's return key only puts the keyboard away.
+        onSubmitEditing={Platform.OS === 'web' ? submitForm : undefined}
         keyboardAppearance="dark"
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
@@ -78,6 +82,7 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      onSubmitEditing={undefined}
       leading={<Icon name="search" />}
       trailing={
         value !== '' && (

@@ -1,6 +1,7 @@
 // The base of everything tappable: it shows a press or a hover, and gives a light haptic.
 import type { Href } from 'expo-router';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type PressableStateCallbackType,
@@ -31,8 +32,16 @@ export function Touchable({
     onPress?.();
     if (href) openScreen(href);
   };
+  // react-native-web lets the space bar press only buttons.
+  const onKeyDown = (event: KeyboardEvent) => {
+    if (event.key !== ' ' || props.disabled) return;
+    event.preventDefault();
+    press();
+  };
+  const isButton = (props.role ?? 'button') === 'button';
   return (
     <Pressable
+      {...(Platform.OS === 'web' && !isButton && ({ onKeyDown } as object))}
       role="button"
       onPress={press}
       style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [

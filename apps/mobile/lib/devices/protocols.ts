@@ -53,6 +53,8 @@ export interface ConnectionGuide {
   warning?: string;
 }
 
+export const isLoopback = (host: string) => /^(localhost$|127\.|\[?::1\]?$)/.test(host);
+
 const portOff = (setting: string): ConnectionGuide => ({
   intro: 'The address to enter in the device shows here once the port is on.',
   copies: [],

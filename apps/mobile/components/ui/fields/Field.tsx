@@ -1,5 +1,5 @@
 // A form field's frame: its label above, and its hint or error below.
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -9,6 +9,9 @@ import {
 } from 'react-hook-form';
 import { Column } from '../Stacks';
 import { Text } from '../Text';
+
+/** What Enter does in the text fields of a form. */
+export const EnterContext = createContext<(() => void) | undefined>(undefined);
 
 export interface FieldProps<Values extends FieldValues> {
   form: { control: Control<Values, unknown, FieldValues> };

@@ -11,6 +11,7 @@ import { confirm } from '../confirm';
 import { Screen, type ScreenProps } from '../Screen';
 import { Sheet } from '../Sheet';
 import { Column } from '../Stacks';
+import { EnterContext } from './Field';
 
 interface FormProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
@@ -48,6 +49,16 @@ function useIsUnsaved<Input extends FieldValues, Output>({
   return isDirty && !isSubmitting && !isSubmitSuccessful;
 }
 
+/** Asks before the screen is left with changes that are not saved. */
+export function useDiscardGuard<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+) {
+  const navigation = useNavigation();
+  usePreventRemove(useIsUnsaved(form), ({ data }) => {
+    void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
+  });
+}
+
 /** The fields stand in one card; `after` goes below it. */
 export function FormScreen<Input extends FieldValues, Output>({
   form,
@@ -57,14 +68,13 @@ export function FormScreen<Input extends FieldValues, Output>({
   after,
   ...screen
 }: FormProps<Input, Output> & ScreenProps & { after?: ReactNode }) {
-  const navigation = useNavigation();
-  usePreventRemove(useIsUnsaved(form), ({ data }) => {
-    void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
-  });
+  useDiscardGuard(form);
   return (
     <Screen width="form" footer={<SubmitButton {...{ form, onSubmit, submitLabel }} />} {...screen}>
       <Card>
-        <Column gap="lg">{children}</Column>
+        <EnterContext value={submitWith(form, onSubmit)}>
+          <Column gap="lg">{children}</Column>
+        </EnterContext>
       </Card>
       {after}
     </Screen>
@@ -97,7 +107,7 @@ export function FormSheet<Input extends FieldValues, Output>({
       onClose={() => void close()}
       footer={<SubmitButton {...{ form, submitLabel }} onSubmit={save} />}
     >
-      {children}
+      <EnterContext value={submitWith(form, save)}>{children}</EnterContext>
     </Sheet>
   );
 }

@@ -4,20 +4,19 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import subsetFont from 'subset-font';
+import { appFolder } from './expo.mjs';
 
-const glyphs = createRequire(import.meta.url)(
+const glyphs: Record<string, number> = createRequire(import.meta.url)(
   '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json',
 );
 
-async function filesIn(folder, pattern) {
+async function filesIn(folder: string, pattern: RegExp) {
   const names = await readdir(folder, { recursive: true });
   return names.filter((name) => pattern.test(name)).map((name) => join(folder, name));
 }
 
 async function namedGlyphs() {
-  const folders = ['app', 'components', 'constants', 'lib'].map((name) =>
-    join(import.meta.dirname, '..', name),
-  );
+  const folders = ['app', 'components', 'constants', 'lib'].map((name) => join(appFolder, name));
   const files = (await Promise.all(folders.map((folder) => filesIn(folder, /\.tsx?$/)))).flat();
   const source = (await Promise.all(files.map((file) => readFile(file, 'utf8')))).join();
   const quoted = new Set(source.match(/(?<=['"])[a-z\d-]+(?=['"])/g));
@@ -26,8 +25,8 @@ async function namedGlyphs() {
     .join('');
 }
 
-export async function trimIconFont(exported) {
-  const [whole] = await filesIn(exported, /Ionicons\.\w+\.ttf$/);
+export async function trimIconFont(exported: string) {
+  const [whole = ''] = await filesIn(exported, /Ionicons\.\w+\.ttf$/);
   const trimmed = await subsetFont(await readFile(whole), await namedGlyphs(), {
     targetFormat: 'woff2',
   });
