@@ -61,7 +61,7 @@ export default defineConfig(
     plugins: { import: expo.find((config) => config.plugins?.import).plugins.import },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     extends: [tseslint.configs.recommended],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
@@ -101,6 +101,10 @@ export default defineConfig(
   {
     files: ['scripts/*.js'],
     languageOptions: { globals: { process: 'readonly', console: 'readonly' } },
+  },
+  {
+    files: ['apps/mobile/*.config.js', 'apps/mobile/testing/*.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   },
   ...layerRules,
   forbid(

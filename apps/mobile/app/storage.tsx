@@ -1,1 +1,2 @@
+// Storage and retention.
 export { StorageScreen as default } from '@/components/operations/StorageScreen';

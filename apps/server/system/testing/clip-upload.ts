@@ -55,7 +55,7 @@ export async function startClipUpload(org: TestOrg, parts: number) {
       };
       expect(clip).toMatchObject({
         status: 'ready',
-        sha256: createHash('sha256').update(video).digest('hex'),
+        file: { sha256: createHash('sha256').update(video).digest('hex') },
       });
       const start = await fetch(clip.url, { headers: { range: 'bytes=4-7' } });
       expect([start.status, await start.text()]).toEqual([206, 'ftyp']);

@@ -121,6 +121,13 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
         .where('deviceId', '=', id)
         .execute()
         .catch(serialTaken);
+      if ((form.utcOffsetMin ?? before.utcOffsetMin) !== before.utcOffsetMin) {
+        await db
+          .updateTable('deviceStatus')
+          .set({ clockSkewS: null })
+          .where('deviceId', '=', id)
+          .execute();
+      }
       if (vehicleId !== undefined && vehicleId !== before.vehicleId)
         await pair(orgId, before, vehicleId);
       bus.publish('deviceChanged', { deviceId: id });

@@ -1,0 +1,100 @@
+// An embedded database is backed up while it serves. With the services, it restores into PostgreSQL.
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { vehicleRoutes } from '@fleet/core/fleet';
+import { readConfig } from '@fleet/server/platform';
+import {
+  createTestStorage,
+  spawnFleet,
+  startServerProcess,
+  startTestServer,
+} from '@fleet/server/testing';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { assemble } from '../src/cli/assemble';
+import { addOneOfEach } from './testing/one-of-each';
+import { startTraffic } from './testing/traffic';
+
+const source = await createTestStorage('');
+afterAll(source.remove);
+const inSource = (name) => join(source.env.FLEET_DATA_DIR, name);
+const fleet = (storage, ...args) => spawnFleet(args, storage.env).ended;
+
+async function restored(file) {
+  const target = await createTestStorage();
+  onTestFinished(target.remove);
+  expect(await fleet(target, 'restore', file)).toEqual({
+    code: 0,
+    output: expect.stringContaining('Restored'),
+  });
+  return target;
+}
+
+async function everythingIn(storage) {
+  const { platform } = await assemble(readConfig(storage.env), { serve: false });
+  const column = async (query) =>
+    (await platform.database.query(query)).rows.map(({ value }) => value).sort();
+  const contents = {};
+  for (const table of await column(
+    `select tablename as value from pg_tables where schemaname = 'public'`,
+  )) {
+    // A backup holds a job's lease while it runs.
+    if (table !== 'jobs')
+      contents[table] = await column(`select whole::text as value from ${table} whole`);
+  }
+  for await (const { key } of platform.files.list('')) {
+    contents[key] = createHash('sha256')
+      .update(await buffer(await platform.files.get(key)))
+      .digest('hex');
+  }
+  await platform.lifecycle.stop();
+  return contents;
+}
+
+test('a backup taken under load restores into a server that carries on', async () => {
+  const server = await startServerProcess({ storage: source });
+  onTestFinished(() => server.kill());
+  const org = await server.newOrg();
+  const { ids } = await addOneOfEach(org);
+  const traffic = await startTraffic(org, 1);
+  await traffic.flowing();
+  expect(await fleet(source, 'backup', inSource('live.tar'))).toEqual({
+    code: 0,
+    output: expect.stringContaining('Backed up'),
+  });
+  await traffic.stopAndCheck();
+
+  const copy = await startTestServer({ storage: await restored(inSource('live.tar')) });
+  onTestFinished(copy.close);
+  const admin = copy.api(org.admin.token);
+  const clip = await (await admin.send('GET', `/api/clips/${ids.clip}`)).json();
+  expect((await fetch(clip.url)).status).toBe(200);
+  // New rows must not collide with restored keys.
+  await admin.call(vehicleRoutes.create, { body: { plate: 'AFTER', type: 'car' } });
+  expect((await copy.newOrg()).id).not.toBe(org.id);
+}, 180_000);
+
+test('every row and file comes back equal', async () => {
+  await fleet(source, 'backup', inSource('still.tar'));
+  const original = await everythingIn(source);
+  expect(Object.keys(original).filter((name) => name.includes('/')).length).toBeGreaterThan(2);
+  expect(await everythingIn(await restored(inSource('still.tar')))).toEqual(original);
+}, 180_000);
+
+test('nothing is overwritten, and a damaged backup is refused', async () => {
+  const refusal = (cause) => ({ code: 1, output: expect.stringContaining(cause) });
+  const whole = readFileSync(inSource('still.tar'));
+  const flipped = Buffer.from(whole);
+  flipped[whole.indexOf('mdat') + 20] ^= 1;
+  for (const bytes of [whole.subarray(0, whole.length / 2), flipped, 'plate,type']) {
+    writeFileSync(inSource('other'), bytes);
+    expect(await fleet(source, 'restore', inSource('other'))).toEqual(
+      refusal('not a whole backup'),
+    );
+  }
+  expect(await fleet(source, 'backup', inSource('other'))).toEqual(refusal('is not a backup'));
+  expect(await fleet(source, 'restore', inSource('still.tar'))).toEqual(
+    refusal('never overwrites'),
+  );
+});
