@@ -7,7 +7,9 @@ import { Onsets } from './onsets';
 
 export interface Attachment {
   /** The device as it is set up now. Undefined once removed or reset; its connection then closes. */
-  current: Promise<KnownDevice | undefined>;
+  device: KnownDevice | undefined;
+  /** Set while `device` is being read anew: await it first. */
+  reloading: Promise<void> | undefined;
   /** Outlives the connection, since an alarm can too. */
   onsets: Onsets;
   detach(): void;
@@ -21,24 +23,32 @@ export function createAttachments({ platform, fleet }: GatewayFeatures) {
 
   return function attach(device: KnownDevice, connection: DeviceConnection): Attachment {
     const { id, serial, protocol, keyHash } = device;
-    async function reload() {
+    async function reload(earlier: Promise<void> | undefined) {
+      await earlier;
       // If the database is away, the device comes back later like any other.
       const now = await fleet.devices.byId(id).catch(() => undefined);
-      if (now?.serial === serial && now.protocol === protocol && now.keyHash.equals(keyHash)) return now;
-      connection.close();
-      return undefined;
+      const isSame = now?.serial === serial && now.protocol === protocol && now.keyHash.equals(keyHash);
+      attachment.device = isSame ? now : undefined;
+      if (!isSame) connection.close();
+    }
+    function refresh() {
+      const reloading = reload(attachment.reloading).then(() => {
+        if (attachment.reloading === reloading) attachment.reloading = undefined;
+      });
+      attachment.reloading = reloading;
     }
 
     connection.identified();
     // A device that connects anew has lost its old connection, whether or not we have noticed.
     attached.get(id)?.connection.close();
-    attached.set(id, { connection, refresh: () => void (attachment.current = reload()) });
+    attached.set(id, { connection, refresh });
     const disconnected = fleet.devices.connected(device);
     const onsets = onsetsByDevice.get(id) ?? new Onsets();
     onsetsByDevice.set(id, onsets);
 
     const attachment: Attachment = {
-      current: reload(),
+      device,
+      reloading: undefined,
       onsets,
       detach() {
         if (attached.get(id)?.connection !== connection) return;
@@ -46,6 +56,8 @@ export function createAttachments({ platform, fleet }: GatewayFeatures) {
         disconnected();
       },
     };
+    // It may have changed since it was looked up.
+    refresh();
     return attachment;
   };
 }

@@ -25,12 +25,17 @@ export function createIntake(features: GatewayFeatures, protocol: keyof typeof p
   const introductions = new Gate(introductionsUnderWay);
   const backlogs = new Gate(backlogPositionsUnderWay);
 
-  async function write(device: KnownDevice, { positions, alarms, unknownCodes, cameras }: Readings) {
-    await tracking.ingest(device, positions);
-    for (const alarm of alarms) await safety.record(device, alarm);
-    for (const code of unknownCodes) fleet.devices.noteUnknownCode(device, code);
-    if (cameras) await streaming.cameras.report(device, cameras);
+  async function writeWithAlarms(device: KnownDevice, readings: Readings) {
+    await tracking.ingest(device, readings.positions);
+    for (const alarm of readings.alarms) await safety.record(device, alarm);
+    if (readings.cameras) await streaming.cameras.report(device, readings.cameras);
   }
+
+  /** Most readings hold positions alone, and on that path every promise counts. */
+  const write = (device: KnownDevice, readings: Readings) =>
+    readings.alarms.length > 0 || readings.cameras
+      ? writeWithAlarms(device, readings)
+      : tracking.ingest(device, readings.positions);
 
   return {
     introductions,
@@ -52,8 +57,10 @@ export function createIntake(features: GatewayFeatures, protocol: keyof typeof p
     },
 
     /** Resolves once everything is on disk, and may then be acknowledged. */
-    store(device: KnownDevice, readings: Readings): Promise<void> | void {
-      const { positions } = readings;
+    store(device: KnownDevice, readings: Readings): Promise<unknown> | void {
+      const { positions, unknownCodes, trouble } = readings;
+      if (trouble) fleet.devices.noteTrouble(device, trouble);
+      for (const code of unknownCodes) fleet.devices.noteUnknownCode(device, code);
       if (positions.length === 0) return fleet.devices.seen(device);
       const isLive = positions.length === 1 || Math.abs(platform.clock.now() - positions[0]!.ts) < liveWithinMs;
       return isLive ? write(device, readings) : backlogs.pass(() => write(device, readings), positions.length);

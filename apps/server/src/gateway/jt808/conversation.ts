@@ -56,10 +56,9 @@ export class Conversation {
 
   /** Stores what was heard, then lets its answers go. */
   async settle(device: KnownDevice) {
-    const { intake, platform, fleet } = this.#gateway;
+    const { intake, platform } = this.#gateway;
     const readings = this.#readings;
     this.#readings = noReadings();
-    if (readings.trouble) fleet.devices.noteTrouble(device, readings.trouble);
     await intake.store(device, readings);
     this.#courier.heardAt = platform.clock.now();
     if (this.#courier.heardAt >= this.#askFirmwareAt) {

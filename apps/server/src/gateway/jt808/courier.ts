@@ -87,7 +87,8 @@ export class Courier {
   async #deliver() {
     const { fleet, platform } = this.gateway;
     const { attachment, terminal, outbox } = this.line;
-    const device = await attachment.current;
+    await attachment.reloading;
+    const { device } = attachment;
     if (!device || this.#isStopped) return;
     const pending = await fleet.commands.pending(device);
 

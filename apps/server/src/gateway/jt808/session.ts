@@ -28,7 +28,8 @@ export class Jt808Session implements Session {
 
   async receive(chunk: Buffer) {
     const damagedBefore = this.#reader.damaged;
-    let device = await this.#attachment?.current;
+    if (this.#attachment?.reloading) await this.#attachment.reloading;
+    let device = this.#attachment?.device;
     if (this.#attachment && !device) return;
     this.#outbox.isHeld = true;
 

@@ -19,7 +19,8 @@ export function serveTeltonika(features: GatewayFeatures): void {
 
     async function receive(chunk: Buffer) {
       const damagedBefore = reader.damaged;
-      let device = await attachment?.current;
+      if (attachment?.reloading) await attachment.reloading;
+      let device = attachment?.device;
       let readings = noReadings();
       const counts: number[] = [];
 
