@@ -3,8 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deviceRoutes } from '@fleet/core/fleet';
 import { hex } from '@fleet/protocols/testing';
-import { startTestServer, uniqueSerial, type TestOrg, type TestServer } from '@fleet/server/testing';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { uniqueSerial } from '@fleet/server/testing';
+import { serverForFile } from '@fleet/server/testing/shared-server';
+import { expect, onTestFinished, test } from 'vitest';
 import { addTracker } from './testing/trackers';
 import { dialJt808, dialTeltonika } from './testing/wires';
 
@@ -14,13 +15,8 @@ const samples = readdirSync(folder)
   .flatMap((name) => readFileSync(join(folder, name), 'utf8').trim().split('\n'))
   .map((line) => JSON.parse(line));
 
-let server: TestServer;
-let org: TestOrg;
-beforeAll(async () => {
-  server = await startTestServer({ devicePorts: true });
-  org = await server.newOrg();
-});
-afterAll(() => server.close());
+const server = await serverForFile({ devicePorts: true });
+const org = await server.newOrg();
 
 const senders = {
   async jt808({ hex: bytes, expect: wanted }) {
@@ -28,7 +24,11 @@ const senders = {
     const wire = await dialJt808(server.jt808Port, terminal);
     if (!wanted.register && !wanted.auth) expect(await wire.authenticate()).toBe(0);
     await wire.write(hex(bytes));
-    const replies = (await wire.finish()).map(({ messageId, phone, body }) => ({ messageId, phone, body: body.toString('hex') }));
+    const replies = (await wire.finish()).map(({ messageId, phone, body }) => ({
+      messageId,
+      phone,
+      body: body.toString('hex'),
+    }));
     expect(replies).toEqual(
       wanted.replies.map(({ messageId, body, bodyStartsWith }) => ({
         messageId: Number(messageId),
@@ -40,25 +40,39 @@ const senders = {
   async teltonika({ hex: bytes, sendFirst = '', expect: wanted }) {
     const wire = await dialTeltonika(server.teltonikaPort);
     await wire.write(hex(sendFirst), hex(bytes));
-    expect(Buffer.from(await wire.finish())).toEqual(hex(`${sendFirst && '01'}${wanted.ack ?? ''}`));
+    expect(Buffer.from(await wire.finish())).toEqual(
+      hex(`${sendFirst && '01'}${wanted.ack ?? ''}`),
+    );
   },
   async osmand({ request: { url, ...init }, expect: wanted }, key: string) {
-    expect((await fetch(`${server.url}/api/osmand/${key}${url}`, init)).status).toBe(wanted.httpStatus);
+    expect((await fetch(`${server.url}/api/osmand/${key}${url}`, init)).status).toBe(
+      wanted.httpStatus,
+    );
   },
 };
 
 const iso = ({ ts }) => new Date(ts.iso).toISOString();
-const near = (value: number | null, digits: number) => (value === null ? null : expect.closeTo(value, digits));
+const near = (value: number | null, digits: number) =>
+  value === null ? null : expect.closeTo(value, digits);
 
 /** Records of one type within five seconds are one manoeuvre. */
 const withoutRepeats = (events) =>
   events.filter((event, index) =>
-    events.slice(0, index).every((other) => other.type !== event.type || Date.parse(iso(event)) - Date.parse(iso(other)) > 5000),
+    events
+      .slice(0, index)
+      .every(
+        (other) =>
+          other.type !== event.type || Date.parse(iso(event)) - Date.parse(iso(other)) > 5000,
+      ),
   );
 
 test.each(samples)('$id: $what', async (sample) => {
   const { protocol, expect: wanted } = sample;
-  const tracker = await addTracker(server, org, { protocol, serial: wanted.serial ?? uniqueSerial(), cameras: [] });
+  const tracker = await addTracker(server, org, {
+    protocol,
+    serial: wanted.serial ?? uniqueSerial(),
+    cameras: [],
+  });
   onTestFinished(() => org.admin.call(deviceRoutes.remove, { params: { id: tracker.id } }));
   await senders[protocol](sample, tracker.key);
 

@@ -6,7 +6,6 @@ import type { DeviceLink, LinkOptions } from './link';
 import { openOsmandLink } from './osmand';
 import { openTeltonikaLink } from './teltonika';
 
-export { openHttpLink };
 export * from './link';
 
 const openers = {

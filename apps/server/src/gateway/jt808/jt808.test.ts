@@ -2,45 +2,46 @@
 import { deviceRoutes } from '@fleet/core/fleet';
 import * as jt808 from '@fleet/protocols/jt808';
 import { chunkSizes, cut, hex } from '@fleet/protocols/testing';
-import { startTestServer, uniqueSerial, type TestOrg, type TestServer } from '@fleet/server/testing';
+import { uniqueSerial } from '@fleet/server/testing';
+import { serverForFile } from '@fleet/server/testing/shared-server';
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { positionAt, positionBody } from '../testing/jt808-reports';
 import { addDashcam, addTracker, isoSecond } from '../testing/trackers';
 import { dialJt808 } from '../testing/wires';
 
 const { messageIds } = jt808;
-let server: TestServer;
-let org: TestOrg;
-beforeAll(async () => {
-  server = await startTestServer({ devicePorts: true });
-  org = await server.newOrg();
-});
-afterAll(() => server.close());
+const server = await serverForFile({ devicePorts: true });
+const org = await server.newOrg();
 
-const dial = (serial: string, edition?: 2013 | 2019) => dialJt808(server.jt808Port, jt808.terminalOf(serial, edition));
-const register = async (wire) => jt808.decodeRegisterReply((await wire.ask(messageIds.register, hex('00'))).body)!;
+const dial = (serial: string, edition?: 2013 | 2019) =>
+  dialJt808(server.jt808Port, jt808.terminalOf(serial, edition));
+const register = async (wire) =>
+  jt808.decodeRegisterReply((await wire.ask(messageIds.register, hex('00'))).body)!;
 const timesOf = async (tracker) => (await tracker.positions()).map(({ ts }) => ts);
 
 describe('signing in', () => {
-  test.each([2013, 2019] as const)('a %i device registers once, then needs its code', async (edition) => {
-    const tracker = await addTracker(server, org, { protocol: 'jt808' });
-    const first = await dial(tracker.serial, edition);
-    const { result, code } = await register(first);
-    expect(result).toBe(0);
-    expect(await first.authenticate(code)).toBe(0);
+  test.each([2013, 2019] as const)(
+    'a %i device registers once, then needs its code',
+    async (edition) => {
+      const tracker = await addTracker(server, org, { protocol: 'jt808' });
+      const first = await dial(tracker.serial, edition);
+      const { result, code } = await register(first);
+      expect(result).toBe(0);
+      expect(await first.authenticate(code)).toBe(0);
 
-    const other = await dial(tracker.serial, edition);
-    expect(await register(other)).toMatchObject({ result: 3, code: '' });
-    expect(await other.authenticate('guess')).toBe(1);
-    expect(await other.say(messageIds.position, positionBody(0))).toBe(1);
-    expect(await tracker.positions()).toEqual([]);
-    expect(await first.ask(messageIds.heartbeat)).toMatchObject({
-      ...jt808.terminalOf(tracker.serial, edition),
-      messageId: messageIds.serverReply,
-      body: hex('0003 0002 00'),
-    });
-  });
+      const other = await dial(tracker.serial, edition);
+      expect(await register(other)).toMatchObject({ result: 3, code: '' });
+      expect(await other.authenticate('guess')).toBe(1);
+      expect(await other.say(messageIds.position, positionBody(0))).toBe(1);
+      expect(await tracker.positions()).toEqual([]);
+      expect(await first.ask(messageIds.heartbeat)).toMatchObject({
+        ...jt808.terminalOf(tracker.serial, edition),
+        messageId: messageIds.serverReply,
+        body: hex('0003 0002 00'),
+      });
+    },
+  );
 
   test('an unknown serial is refused, and so is one set up for a key', async () => {
     const keyed = await addTracker(server, org, { protocol: 'http' });
@@ -48,7 +49,9 @@ describe('signing in', () => {
       const wire = await dial(serial);
       expect((await register(wire)).result).toBe(4);
       expect(await wire.authenticate()).toBe(1);
-      await wire.write(...Array.from({ length: 20 }, () => wire.frames(messageIds.heartbeat)).flat());
+      await wire.write(
+        ...Array.from({ length: 20 }, () => wire.frames(messageIds.heartbeat)).flat(),
+      );
       await wire.closed;
     }
     expect((await keyed.status()).trouble).toMatch(/set its protocol to JT\/T 808/);
@@ -58,9 +61,14 @@ describe('signing in', () => {
     const tracker = await addTracker(server, org, { protocol: 'jt808', serial: '490154203237518' });
     const wire = await dialJt808(server.jt808Port, { phone: '2c944ab787a7', version: null });
     expect(await wire.authenticate()).toBe(0);
-    await wire.write(...wire.frames(messageIds.attributes, hex(`${'00'.repeat(44)} 00 02 5637 0000`)));
+    await wire.write(
+      ...wire.frames(messageIds.attributes, hex(`${'00'.repeat(44)} 00 02 5637 0000`)),
+    );
     await wire.say(messageIds.heartbeat);
-    expect(await tracker.status()).toMatchObject({ firmware: 'V7', connectedAt: expect.any(String) });
+    expect(await tracker.status()).toMatchObject({
+      firmware: 'V7',
+      connectedAt: expect.any(String),
+    });
     await wire.finish();
     await expect.poll(async () => (await tracker.status()).connectedAt).toBeNull();
   });
@@ -87,7 +95,10 @@ describe('signing in', () => {
 
 describe('positions', () => {
   test('answers and positions are the same wherever TCP cuts the bytes', async () => {
-    const batch = jt808.encodeBatch(Array.from({ length: 40 }, (_, index) => positionAt(index + 1)), 480);
+    const batch = jt808.encodeBatch(
+      Array.from({ length: 40 }, (_, index) => positionAt(index + 1)),
+      480,
+    );
     await fc.assert(
       fc.asyncProperty(chunkSizes, async (sizes) => {
         const tracker = await addTracker(server, org, { protocol: 'jt808' });
@@ -106,7 +117,9 @@ describe('positions', () => {
           '0004070400',
           '0005000200',
         ]);
-        expect(await timesOf(tracker)).toEqual(Array.from({ length: 41 }, (_, index) => isoSecond(index)));
+        expect(await timesOf(tracker)).toEqual(
+          Array.from({ length: 41 }, (_, index) => isoSecond(index)),
+        );
       }),
       { seed: 1, numRuns: 8, examples: [[[1]], [[5000]]] },
     );
@@ -141,7 +154,10 @@ describe('positions', () => {
       trouble: 'It says that its clock is on UTC-04:00, but it is set up as UTC-05:00.',
     });
 
-    await org.admin.call(deviceRoutes.update, { params: { id: dashcam.id }, body: { utcOffsetMin: -240 } });
+    await org.admin.call(deviceRoutes.update, {
+      params: { id: dashcam.id },
+      body: { utcOffsetMin: -240 },
+    });
     await dashcam.wire.say(messageIds.position, jt808.encodePosition(positionAt(1), -240));
     expect(await timesOf(dashcam)).toContain(isoSecond(1));
   });
@@ -164,12 +180,22 @@ describe('positions', () => {
 
   test('odd extras, odometers and header changes never cost a position', async () => {
     const { wire, ...dashcam } = await addDashcam(server, org);
-    const lists = ['0104 00ffffff', '0104 00000000', '1701 00 1805 0102030405', '6502 0100 6400', '31ff00'];
+    const lists = [
+      '0104 00ffffff',
+      '0104 00000000',
+      '1701 00 1805 0102030405',
+      '6502 0100 6400',
+      '31ff00',
+    ];
     for (const [index, list] of lists.entries()) {
-      expect(await wire.say(messageIds.position, positionBody(index, { extras: hex(list) }))).toBe(0);
+      expect(await wire.say(messageIds.position, positionBody(index, { extras: hex(list) }))).toBe(
+        0,
+      );
     }
     const older = jt808.terminalOf(dashcam.serial, 2013);
-    await wire.write(jt808.encodeFrame({ ...older, messageId: 0x0200, sequence: 9, body: positionBody(5) }));
+    await wire.write(
+      jt808.encodeFrame({ ...older, messageId: 0x0200, sequence: 9, body: positionBody(5) }),
+    );
     expect(await wire.take(1)).toMatchObject([{ ...older, body: hex('0009 0200 00') }]);
     expect(await dashcam.positions()).toHaveLength(6);
     expect(await dashcam.events()).toEqual([]);
@@ -193,7 +219,10 @@ describe('commands', () => {
   const decode = (frame) => jt808.decodeCommand(frame, { ...frame, utcOffsetMin: 60 });
 
   test("go out with the device's channels and zone, and the right ports", async () => {
-    const { wire, ref } = await addDashcam(server, org, { utcOffsetMin: 60, channels: { road: 5 } });
+    const { wire, ref } = await addDashcam(server, org, {
+      utcOffsetMin: 60,
+      channels: { road: 5 },
+    });
     const span = { from: isoSecond(0), to: isoSecond(20) };
     for (const command of [
       { type: 'attachments.upload', attachmentRef: 'ab'.repeat(16), ticket: 't'.repeat(32) },
@@ -206,9 +235,20 @@ describe('commands', () => {
     }
     const port = (offset: number) => ({ host: '127.0.0.1', port: server.jt808Port + offset });
     expect((await wire.take(5)).map(decode)).toEqual([
-      { kind: 'attachments', ...port(1), identification: hex('ab'.repeat(16)), alarmNumber: 't'.repeat(32) },
+      {
+        kind: 'attachments',
+        ...port(1),
+        identification: hex('ab'.repeat(16)),
+        alarmNumber: 't'.repeat(32),
+      },
       { kind: 'liveStart', ...port(2), channel: 5 },
-      { kind: 'playback', ...port(3), channel: 3, from: Date.parse(span.from), to: Date.parse(span.to) },
+      {
+        kind: 'playback',
+        ...port(3),
+        channel: 3,
+        from: Date.parse(span.from),
+        to: Date.parse(span.to),
+      },
       { kind: 'liveStop', channel: 5 },
       { kind: 'text', text: 'Live view' },
     ]);
