@@ -28,7 +28,7 @@ const recordInPath = {
   compliance: 'item',
   'alert-rules': 'alertRule',
   'clip-links': 'clipLink',
-  'clip-media': 'clipLink',
+  'clip-media': 'clip',
   'ingest/clips': 'clip',
   'ingest/streams': 'stream',
 };

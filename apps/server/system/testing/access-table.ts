@@ -39,7 +39,7 @@ const everyRole: Request[] = [
   query('GET /who-was-here', 'lat=48&lon=9&radiusM=500'),
   query('GET /compliance/calendar', 'month=2099-01'),
   query('GET /compliance/history', 'subjectId={driver}'),
-  query('GET /imports/progress', 'runId=run'),
+  query('GET /imports/progress', 'runId=00000000-0000-4000-8000-000000000000'),
   query('GET /imports/template', 'kind=vehicles'),
   body('POST /notices/read', { seq: 1 }),
   body('POST /footage-requests', { vehicleId: '{vehicle}', cameras: ['road'], ...span }),
@@ -78,7 +78,7 @@ const everyRole: Request[] = [
   body('POST /compliance/bulk', {
     action: 'assign',
     ownerId: '{user}',
-    targets: [{ itemId: '{item}' }],
+    checks: [{ subjectId: '{driver}', key: '{requirement}' }],
   }),
   'DELETE /compliance/{id}',
   ['POST /compliance/documents', { query: 'name=a.pdf', body: '%PDF-1.4\n%%EOF\n' }],

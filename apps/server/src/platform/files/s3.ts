@@ -65,7 +65,7 @@ export function s3Store({ url, ...credentials }: S3Settings, scratchDir: string)
       const headers = range && { range: `bytes=${range.start}-${range.end}` };
       const { ok, body } = await request(checkedKey(key), { headers });
       if (!ok || !body) throw notFound('File');
-      return Readable.fromWeb(body);
+      return Readable.from(body, { objectMode: false });
     },
     async size(key) {
       const { ok, headers } = await request(checkedKey(key), { method: 'HEAD' });
