@@ -17,7 +17,9 @@ const backlogPositionsUnderWay = 5_000;
 const introductionsUnderWay = 4;
 const liveWithinMs = 2 * MINUTE;
 
-const protocolNames = { jt808: 'JT/T 808', teltonika: 'Teltonika' } satisfies Partial<Record<DeviceProtocol, string>>;
+const protocolNames = { jt808: 'JT/T 808', teltonika: 'Teltonika' } satisfies Partial<
+  Record<DeviceProtocol, string>
+>;
 
 export function createIntake(features: GatewayFeatures, protocol: keyof typeof protocolNames) {
   const { platform, fleet, tracking, safety, streaming } = features;
@@ -32,7 +34,7 @@ export function createIntake(features: GatewayFeatures, protocol: keyof typeof p
   }
 
   /** Most readings hold positions alone, and on that path every promise counts. */
-  const write = (device: KnownDevice, readings: Readings) =>
+  const write = (device: KnownDevice, readings: Readings): Promise<unknown> =>
     readings.alarms.length > 0 || readings.cameras
       ? writeWithAlarms(device, readings)
       : tracking.ingest(device, readings.positions);
@@ -51,7 +53,10 @@ export function createIntake(features: GatewayFeatures, protocol: keyof typeof p
         if (device?.protocol === protocol) return device;
         if (!device) continue;
         const name = protocolNames[protocol];
-        fleet.devices.noteTrouble(device, `It connected over ${name}. To accept it, set its protocol to ${name}.`);
+        fleet.devices.noteTrouble(
+          device,
+          `It connected over ${name}. To accept it, set its protocol to ${name}.`,
+        );
       }
       return undefined;
     },
@@ -62,8 +67,11 @@ export function createIntake(features: GatewayFeatures, protocol: keyof typeof p
       if (trouble) fleet.devices.noteTrouble(device, trouble);
       for (const code of unknownCodes) fleet.devices.noteUnknownCode(device, code);
       if (positions.length === 0) return fleet.devices.seen(device);
-      const isLive = positions.length === 1 || Math.abs(platform.clock.now() - positions[0]!.ts) < liveWithinMs;
-      return isLive ? write(device, readings) : backlogs.pass(() => write(device, readings), positions.length);
+      const isLive =
+        positions.length === 1 || Math.abs(platform.clock.now() - positions[0]!.ts) < liveWithinMs;
+      return isLive
+        ? write(device, readings)
+        : backlogs.pass(() => write(device, readings), positions.length);
     },
   };
 }
