@@ -163,7 +163,9 @@ export const positionMigrations = {
       east double precision not null,
       max_speed_kmh double precision not null,
       metres integer not null,
+      level smallint,
       kind text not null,
+      cells varbit,
       path bytea,
       primary key (org_id, track, closed_ts, from_ts, kind)
     );

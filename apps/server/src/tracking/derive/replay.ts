@@ -22,7 +22,8 @@ export interface Checkpoint extends TrackId {
 export interface ClosedSegment extends TrackId {
   closedTs: number;
   segment: Segment;
-  path: Buffer | null;
+  /** Of a trip, once it has been traced. */
+  traced?: { path: Buffer; level: number; cells: string };
 }
 
 export interface Replay extends TrackId {
@@ -78,7 +79,7 @@ export function replay(
       fixes.push({ ts, lat, lon, speedKmh });
     }
     for (let segment; (segment = context.closed.shift());) {
-      closed.push({ orgId, track, closedTs: report.ts, segment, path: null });
+      closed.push({ orgId, track, closedTs: report.ts, segment });
       if (segment.kind === 'trip' && segment.to >= freshFrom) tripStarts.push(segment.from);
     }
   }

@@ -2,6 +2,7 @@
 import type { Logbook, Segment } from '@fleet/core/trips';
 import type { Database } from '@fleet/server/platform';
 import { forEachTrack, ofGiven } from '../store/bulk';
+import { footprintOf } from '../store/footprint';
 import { packPath, tracePath } from '../store/paths';
 import { readRanges } from '../store/reading';
 import type { Checkpoint, ClosedSegment, Replay } from './replay';
@@ -27,7 +28,8 @@ async function tracePaths(database: Database, replays: readonly Replay[]) {
   begunEarlier.forEach((entry, index) => (entry.reports = whole[index] ?? []));
   for (const { trip, reports } of trips) {
     const own = reports.filter(({ ts }) => ts >= trip.segment.from && ts <= trip.segment.to);
-    trip.path = packPath(tracePath(trip.segment, own));
+    const path = tracePath(trip.segment, own);
+    trip.traced = { path: packPath(path), ...footprintOf(path) };
   }
 }
 
@@ -48,7 +50,9 @@ const segmentColumns = {
   max_speed_kmh: field('float8', 'maxSpeedKmh'),
   metres: field('int', 'metres'),
   kind: field('text', 'kind'),
-  path: ['bytea', ({ path }: ClosedSegment) => path],
+  level: ['int2', ({ traced }: ClosedSegment) => traced?.level ?? null],
+  cells: ['varbit', ({ traced }: ClosedSegment) => traced?.cells ?? null],
+  path: ['bytea', ({ traced }: ClosedSegment) => traced?.path ?? null],
 } as const;
 
 /** Gives the tracks whose replay ended in the state saved before: later days need no repair. */

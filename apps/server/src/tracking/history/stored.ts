@@ -1,9 +1,10 @@
 // Reads a vehicle's stored past: its reports, its believed route and its segments.
 import { MINUTE } from '@fleet/core/common';
 import type { Span } from '@fleet/core/fleet';
+import type { Box } from '@fleet/core/tracking';
 import { believedRoute, type OpenSegment, openSegments, type PathPoint } from '@fleet/core/trips';
-import { type Database, type Db, found, type Tables } from '@fleet/server/platform';
-import type { Selectable } from 'kysely';
+import { type Database, type Db, found } from '@fleet/server/platform';
+import { sql } from 'kysely';
 import type { TrackId } from '../schema';
 import { tracePath, unpackPath } from '../store/paths';
 import { readRange, readRanges } from '../store/reading';
@@ -12,7 +13,9 @@ import { sealedBefore } from '../store/retention';
 /** Read ahead of a span, to judge its first fixes against. */
 const LEAD_IN_MS = 10 * MINUTE;
 
-export type TrackSegment = OpenSegment & TrackId & { path: Buffer | null };
+export type TrackSegment = Omit<OpenSegment, keyof Box> & TrackId & { path: Buffer | null };
+/** A segment without its figures. */
+export type Stretch = Omit<TrackSegment, 'metres' | 'idleMs' | 'maxSpeedKmh'>;
 
 /** A 404 unless the vehicle is this organization's. Archived ones keep their history. */
 export async function trackOf(db: Db, vehicleId: string) {
@@ -33,18 +36,13 @@ export async function readRoute(database: Database, vehicle: VehicleTrack, span:
   return { reports: all.filter(inSpan), route: believedRoute(all).filter(inSpan) };
 }
 
-export const fromRow = ({
-  fromTs,
-  toTs,
-  ...row
-}: Selectable<Tables['trackSegments']>): TrackSegment => ({
-  ...row,
-  from: fromTs,
-  to: toTs,
-  lasts: false,
-});
+export const selectSegments = (db: Db) =>
+  db
+    .selectFrom('trackSegments')
+    .select(['orgId', 'track', 'kind', 'fromTs as from', 'toTs as to', 'lat', 'lon', 'path'])
+    .select(sql<boolean>`false`.as('lasts'));
 
-export const touches = (segment: Span, { from, to }: Span) =>
+const touches = (segment: Span, { from, to }: Span) =>
   segment.from < to && (segment.to > from || segment.from === from);
 
 /** The segments that touch a span, closed and open, oldest first. */
@@ -55,9 +53,8 @@ export async function readSegments(db: Db, { orgId, track }: TrackId, span: Span
     .where('track', '=', track)
     .executeTakeFirst();
   if (!progress) return [];
-  const closed = await db
-    .selectFrom('trackSegments')
-    .selectAll()
+  const closed = await selectSegments(db)
+    .select(['metres', 'idleMs', 'maxSpeedKmh'])
     .where('track', '=', track)
     .where('closedTs', '>=', span.from)
     // What closed since the logbook was read is still among its open segments.
@@ -71,13 +68,13 @@ export async function readSegments(db: Db, { orgId, track }: TrackId, span: Span
     path: null,
   }));
   const isIdle = (segment: TrackSegment) => Number(segment.kind === 'idle');
-  return [...closed.map(fromRow), ...open]
+  return [...closed, ...open]
     .filter((segment) => touches(segment, span))
     .sort((a, b) => a.from - b.from || isIdle(a) - isIdle(b) || a.to - b.to);
 }
 
 /** A trip that is still open has no saved path, so it is traced from its reports. */
-export async function readPaths(database: Database, trips: readonly TrackSegment[]) {
+export async function readPaths(database: Database, trips: readonly Stretch[]) {
   const open = trips.filter(({ path }) => !path);
   const reports = await readRanges(database, open);
   let next = 0;

@@ -14,8 +14,9 @@ import { vehicleLabelSql } from '@fleet/server/fleet';
 import { type Db, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { driverNamer } from '../history/naming';
-import { fromRow, readPaths, type TrackSegment } from '../history/stored';
+import { readPaths, selectSegments, type Stretch } from '../history/stored';
 import { groupBy } from '../store/bulk';
+import { cellsTouchedBy } from '../store/footprint';
 
 const SEGMENTS_PER_PAGE = 1000;
 /** A box that crosses longitude 180 may be written on either side of it. */
@@ -37,7 +38,7 @@ async function openSegmentsIn(db: Db, box: Box, span: Span, now: number) {
   return rows.flatMap(({ orgId, track, logbook, archivedAt }) =>
     openSegments(logbook, archivedAt ? Date.parse(archivedAt) : now)
       .filter((segment) => segment.from < span.to && boxesMeet(segment, box))
-      .map((segment): TrackSegment => ({
+      .map((segment): Stretch => ({
         ...segment,
         orgId,
         track,
@@ -50,9 +51,7 @@ async function openSegmentsIn(db: Db, box: Box, span: Span, now: number) {
 
 /** Newest first, by the time they ended. */
 const closedSegmentsIn = (db: Db, box: Box, span: Span, endedBefore: number) =>
-  db
-    .selectFrom('trackSegments')
-    .selectAll()
+  selectSegments(db)
     .where('toTs', '>=', span.from)
     .where('toTs', '<', endedBefore)
     .where('fromTs', '<', span.to)
@@ -66,11 +65,14 @@ const closedSegmentsIn = (db: Db, box: Box, span: Span, endedBefore: number) =>
         ),
       ),
     )
+    .where(
+      sql<boolean>`(cells is null or bit_count(cells & (${cellsTouchedBy(box)}::varbit[])[level + 1]) > 0)`,
+    )
     .orderBy('toTs', 'desc')
     .fetch(SEGMENTS_PER_PAGE, 'with ties')
     .execute();
 
-async function staysOf({ database }: Platform, shape: PlaceShape, segments: TrackSegment[]) {
+async function staysOf({ database }: Platform, shape: PlaceShape, segments: Stretch[]) {
   const stays: TrackStay[] = segments
     .filter((segment) => segment.kind === 'stop' && shapeContains(shape, segment))
     .map(({ track, from, to, lasts }) => ({ track, from, to, lasts, stopped: true }));
@@ -101,7 +103,7 @@ export async function findVisits(platform: Platform, db: Db, shape: PlaceShape, 
   const stays = await staysOf(platform, shape, open);
   let found: TrackStay[];
   for (let endedBefore = Number.MAX_SAFE_INTEGER; ;) {
-    const page = (await closedSegmentsIn(db, box, span, endedBefore)).map(fromRow);
+    const page = await closedSegmentsIn(db, box, span, endedBefore);
     stays.push(...(await staysOf(platform, shape, page)));
     found = visitsFrom(stays, span);
     endedBefore = page.at(-1)?.to ?? 0;

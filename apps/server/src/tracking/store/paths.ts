@@ -7,10 +7,23 @@ import { packTightly, type StoredReport, unpackReports } from './packing';
 const TOLERANCE = { metres: 8, kmh: Infinity };
 const DECIMALS = 5;
 
+/** A path is packed as reports, with the ignition bit standing for a gap. */
+const bareReport = ({ ts, lat, lon, afterGap }: PathPoint): StoredReport => ({
+  ts,
+  lat,
+  lon,
+  speedKmh: null,
+  heading: null,
+  ignition: afterGap,
+  device: 0,
+});
+
 /** `reports` are those of the trip's own time. */
-export function tracePath(trip: Segment, reports: readonly PositionReport[]): PathPoint[] {
-  const start = { ts: trip.from, lat: trip.lat, lon: trip.lon };
-  const origin = { ...start, speedKmh: null, heading: null, ignition: null };
+export function tracePath(
+  trip: Pick<Segment, 'from' | 'lat' | 'lon'>,
+  reports: readonly PositionReport[],
+): PathPoint[] {
+  const origin = bareReport({ ts: trip.from, lat: trip.lat, lon: trip.lon, afterGap: false });
   const route = believedRoute([origin, ...reports.filter(({ ts }) => ts > trip.from)]);
   return thinRoute(route, TOLERANCE).map(({ ts, lat, lon, afterGap }) => ({
     ts,
@@ -20,19 +33,7 @@ export function tracePath(trip: Segment, reports: readonly PositionReport[]): Pa
   }));
 }
 
-/** Packed as reports, with the ignition bit standing for a gap. */
-export const packPath = (path: readonly PathPoint[]) =>
-  packTightly(
-    path.map(({ ts, lat, lon, afterGap }): StoredReport => ({
-      ts,
-      lat,
-      lon,
-      speedKmh: null,
-      heading: null,
-      ignition: afterGap,
-      device: 0,
-    })),
-  );
+export const packPath = (path: readonly PathPoint[]) => packTightly(path.map(bareReport));
 
 export const unpackPath = (data: Buffer): PathPoint[] =>
   unpackReports(data)
