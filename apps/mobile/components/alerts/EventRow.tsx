@@ -34,7 +34,9 @@ export const EventRow = memo(function EventRow({ event, wide }: Props) {
   } as const;
   const time = (
     <Text variant={wide ? 'row' : 'caption'} color="muted">
-      {format.dateTime(event.ts)}
+      {format.dayOf(event.ts) === format.today()
+        ? format.time(event.ts)
+        : format.dateTime(event.ts)}
     </Text>
   );
   return (
@@ -70,10 +72,10 @@ export const EventRow = memo(function EventRow({ event, wide }: Props) {
             )
           }
         >
-          {time}
           <Row wrap gap="xs" style={styles.badges}>
             <Badge {...severity} />
             <EventStateBadge event={event} />
+            {time}
           </Row>
         </ListRow>
       )}

@@ -100,7 +100,7 @@ export function InboxScreen() {
         renderItem={(event) => <EventRow event={event} wide={wide} />}
         header={
           <>
-            <PermissionBanner />
+            {online && <PermissionBanner />}
             {!online && waiting > 0 && (
               <Banner
                 icon="cloud-upload-outline"

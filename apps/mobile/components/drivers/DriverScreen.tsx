@@ -3,6 +3,7 @@ import type { Driver } from '@fleet/core/fleet';
 import { useLocalSearchParams } from 'expo-router';
 import { ComplianceCard } from '@/components/compliance/ComplianceCard';
 import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
+import { PersonalDataCard } from '@/components/operations/PersonalDataCard';
 import {
   Banner,
   Card,
@@ -26,24 +27,21 @@ function Record({ driver }: { driver: Driver }) {
     <Card title="Details" icon="id-card-outline">
       <Fact label="Licence number">{driver.licenseNo}</Fact>
       <Fact label="Licence expiry">{formatDay(driver.licenseExpiry)}</Fact>
+      <Fact label="Consent given">{driver.consentAt ? formatDay(driver.consentAt) : 'No'}</Fact>
       <Fact label="Vehicle">{driver.vehicleLabel ?? 'None'}</Fact>
     </Card>
   );
 }
 
-function Consent({ driver: { id, consentAt } }: { driver: Driver }) {
+function ConsentGap({ driverId }: { driverId: string }) {
   return (
     <Card flush>
       <ListRow
-        icon={consentAt ? 'eye-outline' : 'eye-off-outline'}
-        color={consentAt ? 'good' : 'warning'}
-        title={consentAt ? 'Monitoring consent' : 'No monitoring consent'}
-        subtitle={
-          consentAt
-            ? `Given on ${formatDay(consentAt)}`
-            : 'Fatigue, distraction and seat belt events are not linked to this driver.'
-        }
-        href={`/drivers/${id}/consent`}
+        icon="eye-off-outline"
+        color="warning"
+        title="No monitoring consent"
+        subtitle="Fatigue, distraction and seat belt events are not linked to this driver."
+        href={`/drivers/${driverId}/consent`}
       />
     </Card>
   );
@@ -78,6 +76,7 @@ export function DriverScreen() {
             {driver.archivedAt && (
               <Banner icon="archive" text={`Archived on ${format.date(driver.archivedAt)}.`} />
             )}
+            {!driver.consentAt && !driver.archivedAt && <ConsentGap driverId={id} />}
             <QueryState query={scorecard}>{(loaded) => <ScoreFigures card={loaded} />}</QueryState>
             <Grid>
               <Column>
@@ -92,9 +91,9 @@ export function DriverScreen() {
               </Column>
               <Column>
                 <Record driver={driver} />
-                <Consent driver={driver} />
                 <ComplianceCard subjectId={id} />
                 <AssignmentsCard driverId={id} />
+                <PersonalDataCard driver={driver} />
               </Column>
             </Grid>
           </>

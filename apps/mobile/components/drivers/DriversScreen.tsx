@@ -3,6 +3,8 @@ import type { DriverScore, scoreOrders } from '@fleet/core/safety';
 import { useState } from 'react';
 import {
   Button,
+  Chip,
+  ChipRow,
   Column,
   TitleAction,
   ListRow,
@@ -10,7 +12,7 @@ import {
   Row,
   Screen,
   SearchBox,
-  Segmented,
+  Select,
   Text,
 } from '@/components/ui';
 import { formatNumber, useFormat } from '@/lib/format';
@@ -21,9 +23,9 @@ import { Trend } from './Trend';
 import { formatRate } from './wording';
 
 const orders = [
-  { value: 'lowest', label: 'Lowest score' },
-  { value: 'highest', label: 'Highest score' },
-  { value: 'name', label: 'Name' },
+  { value: 'lowest', label: 'Lowest score first' },
+  { value: 'highest', label: 'Highest score first' },
+  { value: 'name', label: 'By name' },
 ] as const;
 
 function DriverRow({ driver }: { driver: DriverScore }) {
@@ -54,7 +56,8 @@ function DriverRow({ driver }: { driver: DriverScore }) {
 export function DriversScreen() {
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<(typeof scoreOrders)[number]>('lowest');
-  const drivers = useDriverScores({ search: useDebounced(search), order });
+  const [archived, setArchived] = useState(false);
+  const drivers = useDriverScores({ search: useDebounced(search), order, archived });
   const mayAdd = useCan('manageDrivers');
   const firstSteps = (
     <Row>
@@ -62,7 +65,7 @@ export function DriversScreen() {
       <Button kind="secondary" label="Import" href="/import?kind=drivers" />
     </Row>
   );
-  const isEmpty = drivers.items?.length === 0 && !search;
+  const isEmpty = drivers.items?.length === 0 && !search && !archived;
   return (
     <Screen
       title="Drivers"
@@ -80,16 +83,30 @@ export function DriversScreen() {
         keyOf={(driver) => driver.driverId}
         renderItem={(driver) => <DriverRow driver={driver} />}
         header={
-          !isEmpty && (
-            <>
-              <SearchBox label="Search drivers" value={search} onChange={setSearch} />
-              <Segmented label="Order" options={orders} value={order} onChange={setOrder} />
-            </>
-          )
+          <>
+            {!isEmpty && <SearchBox label="Search drivers" value={search} onChange={setSearch} />}
+            <ChipRow>
+              {!isEmpty && (
+                <Select
+                  chip
+                  label="Order"
+                  options={orders}
+                  value={order}
+                  onChange={(next) => next && setOrder(next)}
+                />
+              )}
+              <Chip
+                label="Archived"
+                icon="archive-outline"
+                selected={archived}
+                onPress={() => setArchived(!archived)}
+              />
+            </ChipRow>
+          </>
         }
         empty={
-          search
-            ? { icon: 'search', title: 'No drivers match' }
+          search || archived
+            ? { icon: 'search', title: search ? 'No drivers match' : 'No archived drivers' }
             : {
                 icon: 'people-outline',
                 title: 'No drivers yet',

@@ -105,9 +105,13 @@ export function ImportReview({ frame, kind, file, layout, onChooseFile, onRestar
         />
       )}
       {preview.isPending && <Skeleton height={size.header} />}
-      {result && !isAsking && <Counts result={result} />}
+      {result && !isAsking && (
+        <>
+          <Counts result={result} />
+          <SkippedRows errors={result.errors} />
+        </>
+      )}
       <ColumnChoices kind={kind} headers={layout.headers} columns={columns} onChange={setColumns} />
-      {result && !isAsking && <SkippedRows errors={result.errors} />}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button, Card, ListRow, Rows, StatStrip } from '@/components/ui';
 import { countOf, formatNumber } from '@/lib/format';
 
-const FIRST_SHOWN = 10;
+const FIRST_SHOWN = 5;
 const SHOWN_NEXT = 200;
 
 export function Counts({ result, done }: { result: ImportResult; done?: boolean }) {

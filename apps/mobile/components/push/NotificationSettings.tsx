@@ -10,7 +10,7 @@ import { PermissionBanner } from './PermissionBanner';
 
 const choices = {
   critical: { title: 'Critical only', subtitle: 'Such as collision warnings and fatigue' },
-  warning: { title: 'Critical and warning', subtitle: 'Also harsh braking, speeding and the like' },
+  warning: { title: 'Critical and warning', subtitle: 'Also harsh braking and speeding' },
   info: { title: 'Everything', subtitle: 'Also device and compliance notices' },
 };
 

@@ -5,7 +5,7 @@ const testMessage: PushMessage = {
   tag: 'test',
   severity: 'critical',
   title: 'Test alert',
-  body: 'This is how a critical alert reaches you.',
+  body: 'A critical alert arrives like this.',
   link: '/alerts',
 };
 

@@ -1,6 +1,6 @@
 // Drivers' scores as the Drivers list and Driver Detail show them.
 import { z } from 'zod';
-import { defineRoute, idParams, listOf, pageQuery } from '../common';
+import { defineRoute, flagSchema, idParams, listOf, pageQuery } from '../common';
 import { eventTypeSchema } from '../devices';
 
 export const driverScoreSchema = z.object({
@@ -42,6 +42,7 @@ export const scoreRoutes = {
     access: 'view',
     query: pageQuery.extend({
       search: z.string().max(100).optional(),
+      archived: flagSchema.optional(),
       order: z.enum(scoreOrders).default('lowest'),
     }),
     response: listOf(driverScoreSchema),

@@ -30,7 +30,7 @@ function whenAndHowFast({ timeZone, unit }: Organization, { ts, speedKmh }: NewE
     hourCycle: 'h23',
   });
   if (speedKmh === null) return when;
-  return `${when}, at ${Math.round(fromKm(speedKmh, unit))} ${unit === 'km' ? 'km/h' : 'mph'}`;
+  return `${when} · ${Math.round(fromKm(speedKmh, unit))} ${unit === 'km' ? 'km/h' : 'mph'}`;
 }
 
 export function createRaise(deps: SafetyDeps, scores: Scores) {
@@ -84,7 +84,7 @@ export function createRaise(deps: SafetyDeps, scores: Scores) {
         kind: 'event',
         severity,
         title: `${eventTypeLabels[type]}: ${vehicleLabel(await fleet.vehicles.get(orgId, vehicleId))}`,
-        body: `${severityLabels[severity]} alert on ${whenAndHowFast(org, event)}`,
+        body: `${severityLabels[severity]} · ${whenAndHowFast(org, event)}`,
         link: `/incidents/${eventId}`,
         dedupeKey: `event:${eventId}`,
         byMail: true,

@@ -102,7 +102,7 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
     const listed = fleet.drivers
       .select(db)
       .select(orders[query.order].as('rank'))
-      .where('drivers.archivedAt', 'is', null)
+      .where('drivers.archivedAt', query.archived ? 'is not' : 'is', null)
       .where(containsText(['drivers.name', 'licenseNo'], query.search ?? ''));
     const ranked = db
       .selectFrom(listed.as('ranked'))
