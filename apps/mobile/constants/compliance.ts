@@ -30,6 +30,7 @@ export const kindIcons = {
 
 export const complianceSize = {
   sparkline: 56,
+  button: 128,
   statusColumn: 104,
   actionColumn: 112,
   gridSubject: 220,

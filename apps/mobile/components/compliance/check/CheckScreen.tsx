@@ -6,7 +6,9 @@ import {
 } from '@fleet/core/compliance';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, confirm, Grid, NotFound, QueryState, Row, Screen } from '@/components/ui';
+import { complianceSize } from '@/constants/compliance';
 import { useApiMutation } from '@/lib/api';
 import { useComplianceItems, useRequirements, useSubjectFile } from '@/lib/hooks/compliance';
 import { goBack } from '@/lib/navigation';
@@ -32,7 +34,7 @@ function RemoveButton({ item }: { item: ComplianceItem }) {
     if (isSure)
       remove.mutate({ params: { id: item.id } }, { onSuccess: () => goBack('/compliance') });
   }
-  return <Button kind="danger" label="Remove" onPress={() => void press()} />;
+  return <Button kind="danger" label="Remove" style={styles.action} onPress={() => void press()} />;
 }
 
 export function CheckScreen() {
@@ -51,7 +53,7 @@ export function CheckScreen() {
   const isPending = check && check.status !== 'met' && check.status !== 'exempt';
   const onClose = () => setSheet(undefined);
   const opener = (label: string, opens: typeof sheet) => (
-    <Button kind="secondary" label={label} onPress={() => setSheet(opens)} />
+    <Button kind="secondary" label={label} style={styles.action} onPress={() => setSheet(opens)} />
   );
 
   return (
@@ -85,6 +87,7 @@ export function CheckScreen() {
                     <Button
                       kind="secondary"
                       label="End exemption"
+                      style={styles.action}
                       busy={endExemption.isPending}
                       onPress={() => endExemption.mutate({ params: { id: exemption.id } })}
                     />
@@ -108,3 +111,7 @@ export function CheckScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: complianceSize.button },
+});

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, cardSurface, IconButton, Row, Text, useScreenInsets } from '@/components/ui';
 import { colors, shadows, space } from '@/constants';
+import { useIsDesk } from '@/lib/layout';
 import { useCan } from '@/lib/session';
 import { bulkLabels, BulkSheet, SkippedSheet, type BulkAction } from './BulkSheet';
 import type { Selection } from './useSelection';
@@ -12,6 +13,7 @@ export function BulkBar({ selection }: { selection: Selection }) {
   const [opened, setOpened] = useState<{ action: BulkAction; checks: Selection['checks'] }>();
   const [result, setResult] = useState<BulkResult>();
   const { bottom } = useScreenInsets();
+  const isDesk = useIsDesk();
   const { checks, clear } = selection;
   const mayExempt = useCan('manageRules');
   const actions = (Object.keys(bulkLabels) as BulkAction[]).filter(
@@ -32,12 +34,13 @@ export function BulkBar({ selection }: { selection: Selection }) {
               {checks.length} selected
             </Text>
           </Row>
-          <Row wrap gap="xs" style={styles.actions}>
+          <Row wrap gap="xxs" style={[styles.actions, !isDesk && styles.wide]}>
             {actions.map((action) => (
               <Button
                 key={action}
                 kind={action === 'complete' ? 'primary' : 'plain'}
                 label={bulkLabels[action]}
+                style={styles.action}
                 onPress={() => setOpened({ action, checks })}
               />
             ))}
@@ -67,4 +70,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   actions: { flexShrink: 1 },
+  wide: { width: '100%' },
+  action: { flexGrow: 1, paddingHorizontal: space.md },
 });

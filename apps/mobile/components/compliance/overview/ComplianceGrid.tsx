@@ -80,12 +80,16 @@ const Line = memo(function Line({ row, columns }: { row: GridRow; columns: Colum
   );
 });
 
-function Sheet({ grid }: { grid: ReturnType<typeof useComplianceGrid> }) {
+function Table({ grid }: { grid: ReturnType<typeof useComplianceGrid> }) {
   const columns = grid.data?.pages[0]?.columns ?? [];
   const minWidth =
     complianceSize.gridSubject + columns.length * (complianceSize.gridCell + space.xxs) + space.sm;
   return (
-    <ScrollView horizontal style={cardSurface} contentContainerStyle={{ flex: 1, minWidth }}>
+    <ScrollView
+      horizontal
+      style={[cardSurface, styles.sheet]}
+      contentContainerStyle={{ flex: 1, minWidth }}
+    >
       <Column grow gap="none">
         <Row gap="xxs" style={[styles.line, styles.head]}>
           <View style={styles.subject} />
@@ -161,13 +165,14 @@ export function ComplianceGrid() {
           text: 'Change the search and filters, or add some under More.',
         }}
       >
-        {() => <Sheet grid={grid} />}
+        {() => <Table grid={grid} />}
       </QueryState>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  sheet: { flexGrow: 0 },
   frame: { padding: space.lg },
   line: { padding: space.xxs, borderBottomWidth: size.hairline, borderColor: colors.separator },
   head: { backgroundColor: colors.raised },

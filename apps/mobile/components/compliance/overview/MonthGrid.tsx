@@ -3,9 +3,20 @@ import { shiftDay } from '@fleet/core/common';
 import { addInterval } from '@fleet/core/compliance';
 import { getCalendars } from 'expo-localization';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { colors, radius, size, space, tint } from '@/constants';
 import { checkLooks, complianceSize } from '@/constants/compliance';
+import { messageOf } from '@/lib/api';
 import { countOf, formatDay, formatNumber } from '@/lib/format';
 import { useComplianceMonth } from '@/lib/hooks/compliance';
 import { useIsDesk } from '@/lib/layout';
@@ -31,7 +42,7 @@ interface Props {
 
 export function MonthGrid({ day: chosen, today, onChange }: Props) {
   const month = chosen.slice(0, 7);
-  const due = useComplianceMonth(month).data?.days;
+  const { data, error } = useComplianceMonth(month);
   const isDesk = useIsDesk();
   const weeks = weeksOf(month);
   const turn = (count: number) => onChange(addInterval(`${month}-01`, { count, unit: 'month' }));
@@ -39,7 +50,7 @@ export function MonthGrid({ day: chosen, today, onChange }: Props) {
 
   function cell(day: string) {
     if (!day.startsWith(month)) return <View key={day} style={styles.day} />;
-    const load = due?.find((each) => each.day === day);
+    const load = data?.days.find((each) => each.day === day);
     const look = load && checkLooks[load.status];
     return (
       <Touchable
@@ -49,7 +60,7 @@ export function MonthGrid({ day: chosen, today, onChange }: Props) {
         onPress={() => onChange(day)}
         style={[
           styles.day,
-          { minHeight },
+          { minHeight, backgroundColor: colors.bar },
           look && { backgroundColor: tint(look.color) },
           day === chosen && styles.chosen,
         ]}
@@ -84,6 +95,7 @@ export function MonthGrid({ day: chosen, today, onChange }: Props) {
       }
     >
       <Column gap="xxs" style={styles.month}>
+        {error && !data && <Banner tone="critical" text={messageOf(error)} />}
         <Row gap="xxs" aria-hidden>
           {weeks[0]?.map((day) => (
             <View key={day} style={styles.day}>

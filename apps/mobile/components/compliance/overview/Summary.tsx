@@ -3,8 +3,18 @@ import { daysBetween, roundTo } from '@fleet/core/common';
 import type { ComplianceSummary } from '@fleet/core/compliance';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Card, Column, Icon, ProgressBar, Row, StatStrip, Text } from '@/components/ui';
-import { colors, size, tint } from '@/constants';
+import {
+  Card,
+  Column,
+  Icon,
+  ProgressBar,
+  Row,
+  Separator,
+  StatStrip,
+  Text,
+  type Stat,
+} from '@/components/ui';
+import { colors, size, space, tint } from '@/constants';
 import { checkLooks, complianceSize, unfitLook } from '@/constants/compliance';
 import { countOf, formatNumber, formatShortDay } from '@/lib/format';
 import { useIsDesk } from '@/lib/layout';
@@ -59,20 +69,42 @@ function Change({ since, share }: { since: Trend[number]; share: number }) {
   );
 }
 
+/** The strip of figures, small enough to leave a phone's first screen to the list. */
+function Counts({ stats }: { stats: readonly Stat[] }) {
+  return (
+    <>
+      <Separator />
+      <Row wrap justify="space-between">
+        {stats.map(({ label, value, icon, color }) => (
+          <Column key={label} accessible gap="none">
+            <Row gap="xxs">
+              {icon && <Icon name={icon} color={color} size={size.iconSmall} />}
+              <Text variant="header">{value}</Text>
+            </Row>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </>
+  );
+}
+
 export function Summary({ summary }: { summary: ComplianceSummary }) {
   const { share, subjects, compliant, counts, unfit, trend, today } = summary;
   const isDesk = useIsDesk();
   const since = trend.length > 1 ? trend[0] : undefined;
-  if (share === null) return null;
+  if (share === null || Object.values(counts).every((count) => count === 0)) return null;
   const stats = [
-    { ...unfitLook, value: formatNumber(unfit) },
+    { ...unfitLook, label: isDesk ? unfitLook.label : 'Unfit', value: formatNumber(unfit) },
     ...(['overdue', 'missing', 'due_soon'] as const).map((status) => ({
       ...checkLooks[status],
       value: formatNumber(counts[status]),
     })),
   ];
   const shareCard = (
-    <Card style={isDesk && styles.share}>
+    <Card flush style={[styles.card, isDesk && styles.share]}>
       <Row gap="lg">
         <Column gap="none" style={styles.figures}>
           <Row align="baseline">
@@ -90,9 +122,9 @@ export function Summary({ summary }: { summary: ComplianceSummary }) {
         {since && <Sparkline {...{ trend, today }} />}
       </Row>
       {!since && <ProgressBar fraction={share / 100} label="Share compliant" color="good" />}
+      {!isDesk && <Counts stats={stats} />}
     </Card>
   );
-  // On a phone the counts are in the chips just below.
   if (!isDesk) return shareCard;
   return (
     <Row wrap gap="md" align="stretch">
@@ -105,6 +137,7 @@ export function Summary({ summary }: { summary: ComplianceSummary }) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.md },
   figures: { flexShrink: 1 },
   sparkline: { flex: 1, minWidth: size.header, height: complianceSize.sparkline },
   share: { flexGrow: 1, flexBasis: size.sidebar, justifyContent: 'center' },

@@ -75,7 +75,7 @@ const nothingYet: EmptyProps = {
   icon: 'shield-checkmark-outline',
   title: 'Nothing to track yet',
   text: 'Licences appear as you add drivers. Requirements add the rest for every vehicle and driver.',
-  action: <Button kind="secondary" label="Add item" href="/compliance/new" />,
+  action: <Button kind="secondary" label="Import due dates" href="/import?kind=compliance" />,
 };
 
 export function Worklist({ header }: { header: ReactNode }) {
@@ -96,6 +96,13 @@ export function Worklist({ header }: { header: ReactNode }) {
   const total = counts ? (status ? counts[status] : pendingCount(counts)) : 0;
   const hasTicks = isDesk || isSelecting;
   const isNarrowed = Object.values(chosen).some(Boolean);
+  const isFiltered = Object.values(filter).some(Boolean);
+  const isBlank =
+    !isFiltered &&
+    !search &&
+    !worklist.isPlaceholderData &&
+    counts &&
+    !Object.values(counts).some(Boolean);
   const exportAs = (format: 'csv' | 'xlsx') =>
     saveFile(
       complianceViewRoutes.exportWorklist,
@@ -105,7 +112,6 @@ export function Worklist({ header }: { header: ReactNode }) {
 
   const controls = (
     <>
-      {header}
       <StatusChips {...{ status, counts }} />
       <Row wrap>
         <View style={styles.search}>
@@ -161,9 +167,14 @@ export function Worklist({ header }: { header: ReactNode }) {
     <>
       <PagedList
         query={worklist}
-        header={controls}
+        header={
+          <>
+            {header}
+            {!isBlank && controls}
+          </>
+        }
         keyOf={checkId}
-        empty={Object.values(filter).some(Boolean) ? noMatch : nothingYet}
+        empty={isFiltered ? noMatch : nothingYet}
         renderItem={(check) => (
           <CheckRow
             {...{ check, today }}

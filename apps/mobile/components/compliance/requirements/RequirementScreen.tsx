@@ -6,7 +6,7 @@ import {
   type RequirementRule,
 } from '@fleet/core/compliance';
 import { useLocalSearchParams } from 'expo-router';
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
 import {
   Button,
   confirm,
@@ -20,7 +20,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { useApiMutation, useApiQuery } from '@/lib/api';
+import { callApi, useApiMutation, useApiQuery } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { goBack } from '@/lib/navigation';
 import { useOrg } from '@/lib/session';
@@ -28,7 +28,7 @@ import { toast } from '@/lib/toast';
 import { kindOptions } from '../check/ItemFields';
 import { subjectOptions } from '../wording';
 import { draftOf, ruleDraft, ruleOf, type RuleDraft } from './draft';
-import { PreviewCard } from './PreviewCard';
+import { PreviewSheet, type Proposal } from './PreviewSheet';
 import { RecurrenceFields, ScopeFields } from './RuleFields';
 
 const blank: RequirementRule = {
@@ -63,11 +63,22 @@ function RequirementForm({ existing }: { existing?: Requirement }) {
   const create = useApiMutation(requirementRoutes.create);
   const update = useApiMutation(requirementRoutes.update);
   const form = useZodForm(ruleDraft, draftOf(before, unit));
-  const draft = ruleDraft.safeParse(useWatch({ control: form.control })).data;
-  const showsPreview = form.formState.isDirty && draft;
+  const [review, setReview] = useState<Proposal & { onDecide: (isAccepted: boolean) => void }>();
+
+  async function isAccepted(body: RequirementRule) {
+    const changes = existing
+      ? await callApi(requirementRoutes.previewChange, { params: { id: existing.id }, body })
+      : await callApi(requirementRoutes.previewNew, { body });
+    const decision = new Promise<boolean>((onDecide) =>
+      setReview({ rule: body, changes, onDecide }),
+    );
+    return decision.finally(() => setReview(undefined));
+  }
 
   async function save(values: RuleDraft) {
     const body = ruleOf(values, before, unit);
+    // A blank error keeps the form counted as unsaved, so that leaving it still asks first.
+    if (!(await isAccepted(body))) return form.setError('root', {});
     if (existing) await update.mutateAsync({ params: { id: existing.id }, body });
     else await create.mutateAsync({ body });
     toast(`${body.title} saved`);
@@ -81,9 +92,10 @@ function RequirementForm({ existing }: { existing?: Requirement }) {
       needs="manageRules"
       form={form}
       onSubmit={save}
+      submitLabel="Review changes"
       after={
         <>
-          {showsPreview && <PreviewCard id={existing?.id} rule={ruleOf(draft, before, unit)} />}
+          {review && <PreviewSheet {...review} />}
           {existing && !existing.builtIn && <RemoveButton rule={existing} />}
         </>
       }

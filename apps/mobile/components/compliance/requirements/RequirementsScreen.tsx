@@ -3,19 +3,22 @@ import {
   Button,
   EmptyState,
   Grid,
-  IconButton,
+  ListRow,
   QueryState,
   RowGroup,
   Screen,
+  TitleAction,
 } from '@/components/ui';
 import { subjectIcons } from '@/constants/compliance';
 import { useRequirements } from '@/lib/hooks/compliance';
+import { useIsDesk } from '@/lib/layout';
 import { useCan } from '@/lib/session';
 import { subjectOptions } from '../wording';
 import { RequirementRow } from './RequirementRow';
 
 export function RequirementsScreen() {
   const requirements = useRequirements();
+  const isDesk = useIsDesk();
   const mayEdit = useCan('manageRules');
   return (
     <Screen
@@ -25,8 +28,12 @@ export function RequirementsScreen() {
       actions={
         mayEdit && (
           <>
-            <Button kind="plain" label="Presets" href="/requirements/presets" />
-            <IconButton icon="add" label="Add requirement" href="/requirements/new" />
+            <Button
+              kind={isDesk ? 'secondary' : 'plain'}
+              label="Presets"
+              href="/requirements/presets"
+            />
+            <TitleAction icon="add" label="Add requirement" href="/requirements/new" />
           </>
         )
       }
@@ -65,6 +72,14 @@ export function RequirementsScreen() {
           </Grid>
         )}
       </QueryState>
+      <RowGroup>
+        <ListRow
+          icon="cloud-upload-outline"
+          title="Import due dates"
+          subtitle="Fill the gaps from a spreadsheet, matched by requirement title"
+          href="/import?kind=compliance"
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -3,8 +3,7 @@ import type { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { dayBounds, toIso } from '@fleet/core/common';
 import { complianceRecordRoutes, countOf, type AuditPackQuery } from '@fleet/core/compliance';
-import { invalid, notFound } from '@fleet/server/platform';
-import { ZipFile } from 'yazl';
+import { invalid, notFound, zipStream } from '@fleet/server/platform';
 import { documentKey, safeName } from '../records/documents';
 import { loadAllRequirements } from '../rules/requirements';
 import { scopeOf, slicesOf, type Parts, type Scope } from '../scope';
@@ -114,27 +113,27 @@ export function serveAuditPack(parts: Parts): void {
     reply.raw.once('close', () => (isWanted = false));
     const { pdf, documents, print } = await createReport(scope, query, asOf, () => isWanted);
 
-    const zip = format === 'zip' ? new ZipFile() : undefined;
-    const content = (zip?.outputStream ?? pdf) as Readable;
-    // Breaking off the download is the only way left to say that it is not whole.
-    function abort(error: Error) {
-      log.error({ err: error }, 'Could not finish an audit pack');
-      content.destroy(error);
-    }
-    print().catch(abort);
-    zip?.on('error', abort).addReadStream(pdf, 'report.pdf');
-    for (const { id, path } of documents) {
-      zip?.addReadStreamLazy(path, { compress: false }, (give) => {
-        files
-          .get(documentKey(scope.org.id, id))
-          .then((stream) => give(null, stream.on('error', abort)), abort);
+    function openReport() {
+      print().catch((error: Error) => {
+        log.error({ err: error }, 'Could not finish an audit pack');
+        pdf.destroy(error);
       });
+      return pdf;
     }
-    zip?.addBuffer(
-      Buffer.from(documents.map(({ sha256, path }) => `${sha256}  ${path}\n`).join('')),
-      'SHA256SUMS',
-    );
-    zip?.end();
+    const content =
+      format === 'pdf'
+        ? openReport()
+        : zipStream([
+            { path: 'report.pdf', content: async () => openReport() },
+            ...documents.map(({ id, path }) => ({
+              path,
+              content: () => files.get(documentKey(scope.org.id, id)),
+            })),
+            {
+              path: 'SHA256SUMS',
+              content: documents.map(({ sha256, path }) => `${sha256}  ${path}\n`).join(''),
+            },
+          ]);
     return { content, filename: `audit-${asOf}.${format}`, contentType: `application/${format}` };
   });
 }

@@ -30,6 +30,7 @@ export async function worklistPage(scope: Scope, query: CheckFilter & PageQuery)
     sortDay: 'sortDay',
     subjectLabel: 'subjectLabel',
     subjectId: 'subjectId',
+    title: 'title',
     key: 'key',
   });
   return { items: await toLines(scope, items), next };

@@ -1,0 +1,114 @@
+// A compliance clerk's day, from an empty organization to a leaver's file.
+import { readFile } from 'node:fs/promises';
+import { MINUTE, shiftDay } from '@fleet/core/common';
+import { driverRoutes } from '@fleet/core/fleet';
+import { Journey } from '@fleet/core/testing';
+import type { Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
+import { samplePdf } from '../apps/server/src/compliance/testing/clerk';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  field,
+  photograph,
+  shown,
+  test,
+} from './support';
+
+async function attach(page: Page, name: string, mimeType: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose file').click();
+  await (await chooser).setFiles({ name, mimeType, buffer });
+}
+
+test("a clerk's day", async ({ page, server, org, open }) => {
+  const day = (days: number) => shiftDay(server.clock.today(org.timeZone), days);
+  const tab = (name: string) => page.getByRole('tab', { name }).click();
+  const rows = page.getByTestId('check-row').filter({ visible: true });
+  const { device } = await org.addPairedVehicle({ name: 'Truck 7', type: 'truck' });
+
+  await test.step('adopt the US set', async () => {
+    await open('/compliance');
+    await photograph(page, 'empty');
+    await button(page, 'Choose a preset').click();
+    await button(page, 'United States').click();
+    await expect(shown(page, /not legal advice/)).toBeVisible();
+    await expectAccessible(page);
+    await photograph(page, 'presets');
+    await button(page, 'Adopt 7 requirements').click();
+    await expect(rows).toHaveText([/Missing.*Truck 7.*Periodic inspection/]);
+  });
+
+  await test.step('import drivers', async () => {
+    await page.goto('/import?kind=drivers');
+    const list = `Name;License number;License expiry\nДарья Орлова;A1;${day(400)}\nSam Okafor;B2;${day(500)}\n`;
+    await attach(page, 'drivers.csv', 'text/csv', Buffer.from(list));
+    await button(page, 'Import 2 rows').click();
+    await expect(shown(page, 'Imported drivers.csv.')).toBeVisible();
+  });
+
+  await test.step('find who lacks a medical certificate, and record one with its PDF', async () => {
+    await tab('Compliance');
+    await button(page, /^Missing \d+$/).click();
+    await choose(page, 'Requirement', 'Medical certificate');
+    await expect(rows).toHaveText([/Sam Okafor/, /Дарья Орлова/]);
+    await button(page, 'Record Medical certificate for Дарья Орлова').click();
+    await field(page, 'New expiry date').fill(day(700));
+    await button(page, 'Save record').click();
+    await expect(page.getByRole('alert')).toHaveText('Attach the document');
+    await attach(page, 'medical.pdf', 'application/pdf', samplePdf('medical'));
+    await expect(shown(page, 'medical.pdf')).toBeVisible();
+    await expectAccessible(page);
+    await photograph(page, 'complete');
+    await button(page, 'Save record').click();
+    await expect(rows).toHaveText([/Sam Okafor/]);
+  });
+
+  await test.step('fail an inspection', async () => {
+    await button(page, 'Medical certificate').click();
+    await button(page, 'Any requirement').click();
+    await button(page, 'Record Periodic inspection for Truck 7').click();
+    await page.getByRole('radio', { name: 'Failed' }).click();
+    await field(page, 'Note').fill('Brake lining worn through');
+    await button(page, 'Save failure').click();
+    await button(page, /^Failed 1$/).click();
+    await expect(rows).toHaveText([/Failed.*Truck 7.*Unfit/]);
+  });
+
+  await test.step('see that truck flagged when it moves', async () => {
+    await tab('Map');
+    const { positions } = new Journey(Date.now() - MINUTE, { everyS: 5 }).drive(1, 50);
+    await device.api.send('POST', '/api/ingest/positions', { positions });
+    await page.getByLabel('Truck 7, Moving, unfit to drive').click();
+    await expect(
+      shown(page, 'Truck 7 is unfit to drive: Periodic inspection failed'),
+    ).toBeVisible();
+    await photograph(page, 'map-unfit');
+    await page.goto('/notices');
+    await expect(shown(page, 'Truck 7 started a trip while unfit to drive').first()).toBeVisible({
+      timeout: 15_000,
+    });
+  });
+
+  await test.step("export a leaver's file", async () => {
+    const [leaver] = (await org.admin.call(driverRoutes.list, { query: { search: 'A1' } })).items;
+    await org.admin.call(driverRoutes.remove, { params: { id: leaver?.id ?? '' } });
+    await tab('Compliance');
+    await button(page, 'Audit pack').click();
+    await page.getByRole('radio', { name: 'One file' }).click();
+    await choose(page, 'Vehicle or driver', 'Дарья Орлова');
+    await expectAccessible(page);
+    await photograph(page, 'audit-pack');
+    const saving = page.waitForEvent('download');
+    await button(page, 'Download ZIP').click();
+    const files = Object.entries(unzipSync(await readFile(await (await saving).path())));
+    expect(files.map(([name]) => name)).toEqual([
+      'report.pdf',
+      expect.stringMatching(/^drivers\/Дарья Орлова .* medical\.pdf$/),
+      'SHA256SUMS',
+    ]);
+    expect(Buffer.from(files[1]?.[1] ?? [])).toEqual(samplePdf('medical'));
+  });
+});
