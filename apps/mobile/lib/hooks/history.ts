@@ -2,9 +2,11 @@
 import { downtimeRoutes } from '@fleet/core/fleet';
 import { historyRoutes, type LatestPosition } from '@fleet/core/tracking';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { callApi, pollMs, queryKeyOf, useApiQuery, usePagedQuery } from '../api';
 
 const TRAIL_MINUTES = 15;
+const BEHIND_KM = 0.2;
 
 export const useTrips = (id: string) =>
   useApiQuery(historyRoutes.trips, { params: { id }, query: { limit: 1000 } });
@@ -18,15 +20,22 @@ export const useDrivingDays = (id: string, from: string, to: string) =>
 export const useDowntime = (vehicleId: string) =>
   usePagedQuery(downtimeRoutes.list, { query: { vehicleId, limit: 5 } });
 
-/** A day is large, so it is polled, and not fetched again whenever any vehicle moves. */
+/** A day is large, so it is fetched again when its own distance grows, not when any vehicle moves. */
 export function useDayHistory(id: string, day: string, isToday: boolean) {
   const input = { params: { id }, query: { day } };
-  return useQuery({
+  const query = useQuery({
     queryKey: queryKeyOf(historyRoutes.day, input),
     queryFn: ({ signal }) => callApi(historyRoutes.day, input, { signal }),
     meta: { reads: ['places', 'assignments'] },
     refetchInterval: isToday ? pollMs.alerts : pollMs.slow,
   });
+  const { data, refetch } = query;
+  const drivenKm = useDrivingDays(id, day, day).data?.items[0]?.distanceKm;
+  const isBehind = data && drivenKm && drivenKm - data.totals.distanceKm > BEHIND_KM;
+  useEffect(() => {
+    if (isBehind) void refetch({ cancelRefetch: false });
+  }, [isBehind, drivenKm, refetch]);
+  return query;
 }
 
 /** The way that led to a position, fetched anew with each fix of that vehicle. */
