@@ -1,10 +1,9 @@
 // An incident as one ZIP, streamed: summary, facts, track, clips, and the SHA-256 of each.
 import { createHash } from 'node:crypto';
-import { Readable, type PassThrough } from 'node:stream';
+import { Readable } from 'node:stream';
 import { roundTo, toIso } from '@fleet/core/common';
 import { clipFileName } from '@fleet/core/video';
-import { toCsv, type FileStore } from '@fleet/server/platform';
-import { ZipFile } from 'yazl';
+import { toCsv, zipStream, type FileStore } from '@fleet/server/platform';
 import type { Incident } from './gather';
 import { summaryPdf } from './summary';
 
@@ -44,10 +43,6 @@ function clipEntries(files: FileStore, { clips, originals }: Incident): Entry[] 
 }
 
 export function packIncident(files: FileStore, incident: Incident): Readable {
-  const zip = new ZipFile();
-  const output = zip.outputStream as PassThrough;
-  zip.on('error', (error: Error) => output.destroy(error));
-
   const sums: string[] = [];
   async function* hashed([name, open]: Entry) {
     const hash = createHash('sha256');
@@ -66,17 +61,10 @@ export function packIncident(files: FileStore, incident: Incident): Readable {
     // Entries are opened in turn, so by now every other one has been hashed.
     ['SHA256SUMS', () => [sums.join('')]],
   ];
-  const mtime = new Date(incident.exportedAt);
-  for (const entry of entries) {
-    const [name] = entry;
-    zip.addReadStreamLazy(name, { mtime, compress: !name.includes('/') }, (give) => {
-      const content = Readable.from(hashed(entry), { objectMode: false });
-      content.on('error', (error) => output.destroy(error));
-      output.once('close', () => content.destroy());
-      give(null, content);
-    });
-  }
-  output.setMaxListeners(0);
-  zip.end();
-  return output;
+  return zipStream(
+    entries.map((entry) => ({
+      path: entry[0],
+      content: async () => Readable.from(hashed(entry), { objectMode: false }),
+    })),
+  );
 }

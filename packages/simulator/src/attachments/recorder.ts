@@ -58,10 +58,7 @@ export function openRecorder({ utcOffsetMin = standardUtcOffsetMin } = {}) {
       return uploadClip(signal, target, await footageMp4(camera, span), from);
     }
     const source = { sim: target.terminal.phone, channel: target.channel };
-    // Playback has no acknowledgement: the server hangs up once it has enough, or asks again.
-    await playBack(dial(target), source, footageFrames(camera, span), PLAYBACK_SPEED).catch(
-      () => {},
-    );
+    await playBack(dial(target), source, footageFrames(camera, span), PLAYBACK_SPEED);
   }
 
   async function sendAttachments(command: Command<'attachments.upload'>, target: SocketTarget) {
