@@ -39,7 +39,7 @@ export const VehicleTile = memo(function VehicleTile({
         <Column justify="space-between" gap="xxs" style={styles.corners}>
           <Row wrap gap="xxs" justify="space-between">
             <PictureBadge {...status} />
-            {blockReason && <PictureBadge {...blockedLook} />}
+            {blockReason && <PictureBadge {...blockedLook} label="No consent" />}
           </Row>
           <Row>
             <PictureBadge

@@ -70,5 +70,5 @@ export function LivePicture({ watch, status, isBlocked }: Props) {
 }
 
 const styles = StyleSheet.create({
-  badges: { position: 'absolute', top: space.sm, left: space.sm },
+  badges: { position: 'absolute', bottom: space.xs, left: space.xs },
 });

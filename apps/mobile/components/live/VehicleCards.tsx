@@ -88,6 +88,6 @@ export function InsetMap({ vehicleId }: { vehicleId: string }) {
 
 const styles = StyleSheet.create({
   speed: { paddingHorizontal: space.lg, paddingVertical: space.gap },
-  inset: { position: 'absolute', left: space.gap, bottom: space.gap, pointerEvents: 'none' },
+  inset: { position: 'absolute', left: space.gap, top: space.gap, pointerEvents: 'none' },
   insetSpeed: { position: 'absolute', top: space.xs, left: space.xs },
 });

@@ -15,7 +15,7 @@ export interface Notice {
 export const blockedNotice: Notice = {
   icon: blockedLook.icon,
   title: 'Camera blocked',
-  text: 'The driver has not consented to monitoring.',
+  text: "It needs the driver's consent to monitoring.",
 };
 
 const endings: Record<StreamEndReason, Notice> = {

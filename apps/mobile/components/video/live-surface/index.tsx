@@ -7,6 +7,7 @@ export function LiveSurface({ stream, label, onPlaying, onFailure }: LiveSurface
   const [isPlain, setIsPlain] = useState(false);
   return (
     <VideoSurface
+      key={String(isPlain)}
       source={{ uri: isPlain ? stream.plainUrl : stream.url, contentType: 'hls' }}
       label={label}
       onPlayer={(player) => {
