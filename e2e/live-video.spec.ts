@@ -115,6 +115,7 @@ test('a tap shows the road live; all three play at once, full screen too; leavin
   await photograph(page, 'live-all');
   await button(page, 'Full screen').click();
   await expectMoving(page, 'Driver');
+  await expect(page.getByRole('dialog').getByText('62 km/h')).toBeVisible();
   await button(page, 'Leave full screen').click();
   await expectMoving(page, 'Road');
 

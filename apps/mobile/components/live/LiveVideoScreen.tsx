@@ -23,6 +23,7 @@ import { pictureShape } from '@/constants/cameras';
 import { haptics } from '@/lib/haptics';
 import { useVehicleCameras } from '@/lib/hooks/cameras';
 import { useIsDesk } from '@/lib/layout';
+import { useOnline } from '@/lib/online';
 import { useCan } from '@/lib/session';
 import { FullScreen } from './FullScreen';
 import { IdlePicture } from './IdlePicture';
@@ -58,6 +59,7 @@ function LiveVideo({ vehicle, wanted }: { vehicle: VehicleCameras; wanted?: stri
   const view = useLiveView(vehicle, choice);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const isDesk = useIsDesk();
+  const isConnected = useOnline();
   const hasSidebar = useWindowDimensions().width >= size.wideDesk;
 
   const choose = (camera: Choice) => {
@@ -75,10 +77,19 @@ function LiveVideo({ vehicle, wanted }: { vehicle: VehicleCameras; wanted?: stri
     <IdlePicture vehicle={vehicle} />
   );
 
+  const whereabouts = <Whereabouts vehicleId={vehicle.vehicleId} />;
+  const isMapFirst = !hasSidebar && view.pictures.some(({ isBlocked }) => !isBlocked);
+
   return (
     <Column style={hasSidebar && styles.besideSidebar}>
       <Column grow={hasSidebar}>
-        <View style={isDesk ? [cardSurface, styles.framed] : styles.bleeding}>
+        <View
+          style={
+            isDesk
+              ? [cardSurface, styles.framed]
+              : [styles.bleeding, isConnected && styles.underHeader]
+          }
+        >
           <Stage isWide={isDesk}>{!isFullScreen && pictures}</Stage>
           {isWatching && (
             <FloatingButton
@@ -101,13 +112,15 @@ function LiveVideo({ vehicle, wanted }: { vehicle: VehicleCameras; wanted?: stri
         </Text>
       </Column>
       <Column style={hasSidebar && styles.sidebar}>
+        {/* On a phone, whatever goes with the stage stands next to it. */}
+        {isMapFirst && whereabouts}
         <CameraBlockCard vehicleId={vehicle.vehicleId} />
         <CameraRows
           vehicle={vehicle}
           choice={choice}
           onChoose={view.isAvailable ? choose : undefined}
         />
-        <Whereabouts vehicleId={vehicle.vehicleId} />
+        {!isMapFirst && whereabouts}
       </Column>
       {isFullScreen && (
         <FullScreen
@@ -170,7 +183,8 @@ export function LiveVideoScreen() {
 
 const styles = StyleSheet.create({
   framed: { backgroundColor: colors.stage },
-  bleeding: { marginHorizontal: -space.lg, marginTop: -space.lg },
+  bleeding: { marginHorizontal: -space.lg },
+  underHeader: { marginTop: -space.lg },
   expand: { position: 'absolute', top: space.sm, right: space.sm },
   besideSidebar: { flexDirection: 'row', alignItems: 'flex-start' },
   sidebar: { width: size.sidebar },
