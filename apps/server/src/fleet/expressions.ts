@@ -1,5 +1,5 @@
 // SQL and checks that vehicles, devices and drivers share.
-import { found, invalid, type Db } from '@fleet/server/platform';
+import { invalid, isAnyOf, notFound, type Db } from '@fleet/server/platform';
 import { sql } from 'kysely';
 
 /** The name, or the plate, of the row joined as `vehicles`. */
@@ -18,13 +18,13 @@ export function checkSpan({ from, to }: { from: string; to?: string | null }): v
   if (to && to <= from) throw invalid({ to: 'The end must come after the start' });
 }
 
-/** A 404 unless the row is this organization's and not archived. */
-export async function requireListed(db: Db, table: 'vehicles' | 'drivers', id: string) {
-  const row = await db
+/** A 404 unless the rows are this organization's and not archived. */
+export async function requireListed(db: Db, table: 'vehicles' | 'drivers', ...ids: string[]) {
+  const rows = await db
     .selectFrom(table)
     .select('id')
-    .where('id', '=', id)
+    .where(isAnyOf('id', ids))
     .where('archivedAt', 'is', null)
-    .executeTakeFirst();
-  found(row, table === 'vehicles' ? 'Vehicle' : 'Driver');
+    .execute();
+  if (rows.length < new Set(ids).size) throw notFound(table === 'vehicles' ? 'Vehicle' : 'Driver');
 }

@@ -1,26 +1,19 @@
 // Who drove what and when. A vehicle has one driver at a time, and a driver one vehicle.
+import { randomUUID } from 'node:crypto';
 import { toIso } from '@fleet/core/common';
 import type { AssignmentForm, Span } from '@fleet/core/fleet';
 import { found, isAnyOf, type Db, type Platform } from '@fleet/server/platform';
 import { assignedAt, checkSpan, overlaps, requireListed, vehicleLabelSql } from '../expressions';
+import { fitIn, isSamePair, outside, type Stint } from './stints';
 
-interface Stint {
-  driverId: string;
-  vehicleId: string;
-  from: string;
-  to: string | null;
-}
-
-type Pair = Pick<Stint, 'driverId' | 'vehicleId'>;
-const isSamePair = (a: Pair, b: Pair) => a.driverId === b.driverId && a.vehicleId === b.vehicleId;
-
-/** The parts of `stint` that lie outside `taken`. */
-function outside(stint: Stint, taken: Pick<Stint, 'from' | 'to'>): Stint[] {
-  const before = stint.from < taken.from ? [{ ...stint, to: taken.from }] : [];
-  const after =
-    taken.to && (!stint.to || stint.to > taken.to) ? [{ ...stint, from: taken.to }] : [];
-  return [...before, ...after];
-}
+/** Ids are compared as text, in the lower case that the database gives them. */
+const stintOf = ({ driverId, vehicleId, from, to = null }: AssignmentForm, id: string): Stint => ({
+  id,
+  driverId: driverId.toLowerCase(),
+  vehicleId: vehicleId.toLowerCase(),
+  from,
+  to,
+});
 
 export function createAssignments({ database, clock, effects }: Platform) {
   const select = (db: Db) =>
@@ -51,49 +44,54 @@ export function createAssignments({ database, clock, effects }: Platform) {
       to,
     });
 
-  async function cutOut(
-    db: Db,
-    rivals: (Stint & { id: string })[],
-    taken: Pick<Stint, 'from' | 'to'>,
-  ) {
-    if (rivals.length === 0) return;
-    await db
-      .deleteFrom('assignments')
-      .where(
-        isAnyOf(
-          'id',
-          rivals.map(({ id }) => id),
-        ),
-      )
-      .execute();
-    const kept = rivals.flatMap(({ id, ...stint }) =>
-      outside(stint, taken).map((part, index) => (index === 0 ? { ...part, id } : part)),
-    );
-    if (kept.length > 0) await db.insertInto('assignments').values(kept).execute();
+  async function replace(db: Db, gone: Stint[], added: Stint[]) {
+    if (gone.length > 0)
+      await db
+        .deleteFrom('assignments')
+        .where(
+          isAnyOf(
+            'id',
+            gone.map(({ id }) => id),
+          ),
+        )
+        .execute();
+    if (added.length > 0) await db.insertInto('assignments').values(added).execute();
   }
 
-  /** With no end given, it runs until the next assignment begins, so later history is kept. */
-  async function place(orgId: number, db: Db, form: AssignmentForm, id?: string) {
-    const { driverId, vehicleId, from } = form;
-    checkSpan(form);
-    const touching = await db
+  /** Each takes its span from those before it, in order. */
+  async function place(orgId: number, db: Db, wanted: Stint[]) {
+    wanted.forEach(checkSpan);
+    const from = wanted.map((stint) => stint.from).sort()[0];
+    if (!from) return;
+    const before = await db
       .selectFrom('assignments')
-      .selectAll()
-      .where((is) => is.or([is('vehicleId', '=', vehicleId), is('driverId', '=', driverId)]))
-      .where(overlaps('assignments', from, form.to ?? null))
-      .orderBy('from')
+      .select(['id', 'driverId', 'vehicleId', 'from', 'to'])
+      .where(({ or }) =>
+        or(
+          (['vehicleId', 'driverId'] as const).map((column) =>
+            isAnyOf(
+              column,
+              wanted.map((stint) => stint[column]),
+            ),
+          ),
+        ),
+      )
+      .where(overlaps('assignments', from, null))
       .execute();
-    const next = touching.find((other) => other.from > from && !isSamePair(other, form));
-    const stint = { driverId, vehicleId, from, to: form.to ?? next?.from ?? null };
-    const rivals = touching.filter((other) => !stint.to || other.from < stint.to);
-    await cutOut(db, rivals, stint);
-    const placed = await db
-      .insertInto('assignments')
-      .values({ ...stint, id })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await announce(orgId, [stint, ...rivals], stint);
-    return placed.id;
+    const after = wanted.reduce(fitIn, before);
+    const [stored, kept] = [new Set(before), new Set(after)];
+    const [gone, added] = [
+      before.filter((stint) => !kept.has(stint)),
+      after.filter((stint) => !stored.has(stint)),
+    ];
+    await replace(db, gone, added);
+    const to = wanted.every((stint) => stint.to)
+      ? wanted
+          .map((stint) => stint.to)
+          .sort()
+          .at(-1)
+      : null;
+    await announce(orgId, [...gone, ...added], { from, to: to ?? null });
   }
 
   async function take(orgId: number, db: Db, id: string) {
@@ -105,17 +103,20 @@ export function createAssignments({ database, clock, effects }: Platform) {
   return {
     select,
     get,
-    add: (orgId: number, form: AssignmentForm) =>
+    /** Up to 1,000 at a time; gives their ids in order. */
+    add: (orgId: number, forms: AssignmentForm[]) =>
       exclusively(orgId, async (db) => {
-        await requireListed(db, 'vehicles', form.vehicleId);
-        await requireListed(db, 'drivers', form.driverId);
-        return place(orgId, db, form);
+        await requireListed(db, 'vehicles', ...forms.map((form) => form.vehicleId));
+        await requireListed(db, 'drivers', ...forms.map((form) => form.driverId));
+        const stints = forms.map((form) => stintOf(form, randomUUID()));
+        await place(orgId, db, stints);
+        return stints.map(({ id }) => id);
       }),
     correct: (orgId: number, id: string, form: Partial<AssignmentForm>) =>
       exclusively(orgId, async (db) => {
         const before = await take(orgId, db, id);
-        const after = { ...before, ...form };
-        await place(orgId, db, after, id);
+        const after = stintOf({ ...before, ...form }, before.id);
+        await place(orgId, db, [after]);
         if (!isSamePair(before, after))
           await effects.emit('assignmentRemoved', { ...before, orgId });
         await announce(orgId, [before], before);
@@ -137,7 +138,11 @@ export function createAssignments({ database, clock, effects }: Platform) {
           .where(column, '=', id)
           .where(overlaps('assignments', rest.from, rest.to))
           .execute();
-        await cutOut(db, ended, rest);
+        await replace(
+          db,
+          ended,
+          ended.flatMap((stint) => outside(stint, rest)),
+        );
         if (ended.length > 0) await announce(orgId, ended, rest);
       }),
 

@@ -92,6 +92,8 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
         .execute();
 
       const ids = rows.map(({ id }) => id);
+      const from = clock.iso();
+      const starting = [];
       for (const [index, driverId] of ids.entries()) {
         const vehicleId = saves[index]?.currentVehicleId;
         if (
@@ -99,9 +101,10 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
           vehicleId === (before.get(driverId)?.currentVehicleId ?? null)
         )
           continue;
-        if (vehicleId) await assignments.add(orgId, { driverId, vehicleId, from: clock.iso() });
+        if (vehicleId) starting.push({ driverId, vehicleId, from });
         else await assignments.endNow(orgId, 'driverId', driverId);
       }
+      if (starting.length > 0) await assignments.add(orgId, starting);
       await effects.emit('driverSaved', { orgId, ids });
       return ids;
     });

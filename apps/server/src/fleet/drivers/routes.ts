@@ -35,9 +35,10 @@ export function serveDrivers({ http }: Platform, drivers: Drivers, assignments: 
     return paginate(listed, query, { from: 'from', 'assignments.id': 'id' }, 'desc');
   });
   http.route(assignmentRoutes.read, ({ org, params }) => assignments.get(org.id, params.id));
-  http.route(assignmentRoutes.create, async ({ org, body }) =>
-    assignments.get(org.id, await assignments.add(org.id, body)),
-  );
+  http.route(assignmentRoutes.create, async ({ org, body }) => {
+    const [id = ''] = await assignments.add(org.id, [body]);
+    return assignments.get(org.id, id);
+  });
   http.route(assignmentRoutes.update, async ({ org, params, body }) => {
     await assignments.correct(org.id, params.id, body);
     return assignments.get(org.id, params.id);
