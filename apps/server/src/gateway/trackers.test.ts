@@ -58,7 +58,7 @@ describe('Teltonika', () => {
     const wire = await dialTeltonika(server.teltonikaPort);
     await wire.write(teltonika.encodeHandshake(tracker.serial));
     expect(await wire.take(1)).toEqual([1]);
-    for (const _ of counts(2)) {
+    for (let round = 0; round < 2; round++) {
       await wire.write(packet(2, 1, 0));
       expect(await wire.take(4)).toEqual([0, 0, 0, 3]);
       expect(await tracker.positions()).toMatchObject(counts(3).map(storedAt));

@@ -1,10 +1,14 @@
 // What an authenticated JT/T 808 device says, and how each message is answered.
 import { MINUTE } from '@fleet/core/common';
-import { attachmentMessageIds, decodeFileNotice, encodeFileEndReply } from '@fleet/protocols/attachments';
+import {
+  attachmentMessageIds,
+  decodeFileNotice,
+  encodeFileEndReply,
+} from '@fleet/protocols/attachments';
 import * as jt808 from '@fleet/protocols/jt808';
 import type { KnownDevice } from '@fleet/server/fleet';
 import { positionsPerStore } from '../intake/intake';
-import { noReadings } from '../intake/readings';
+import { noReadings, type Readings } from '../intake/readings';
 import { Courier, type Line } from './courier';
 import type { Jt808Gateway } from './gateway';
 import { PositionReader } from './readings';
@@ -23,7 +27,8 @@ export class Conversation {
   readonly #courier: Courier;
   readonly #positions: PositionReader;
   #joiner: jt808.PartJoiner | undefined;
-  #readings = noReadings();
+  /** Unset between chunks: what waits for a device's next report ends up in the old heap. */
+  #readings: Readings | undefined;
   #askFirmwareAt: number;
 
   constructor(gateway: Jt808Gateway, { device, code, ...line }: SignedIn & Line) {
@@ -39,26 +44,35 @@ export class Conversation {
   }
 
   get isFull() {
-    return this.#readings.positions.length >= positionsPerStore;
+    return (this.#readings?.positions.length ?? 0) >= positionsPerStore;
   }
 
   /** Queues the frame's answer. Positions and alarms wait for `settle`. */
   hear(frame: jt808.Frame, device: KnownDevice): Promise<unknown> | void {
     if (!frame.part) return this.#act(frame, device);
-    const joined = (this.#joiner ??= new jt808.PartJoiner()).add(frame, this.#gateway.platform.clock.now());
+    const joined = (this.#joiner ??= new jt808.PartJoiner()).add(
+      frame,
+      this.#gateway.platform.clock.now(),
+    );
     if (!joined) return this.#outbox.reply(frame, replyResults.malformed);
     if (joined.complete) return this.#act({ ...frame, body: joined.body }, device);
     this.#outbox.reply(frame);
-    if (frame.messageId !== messageIds.mediaUpload || frame.part.number !== frame.part.count) return;
+    if (frame.messageId !== messageIds.mediaUpload || frame.part.number !== frame.part.count)
+      return;
     const upload = jt808.decodeMediaUpload(joined.firstPart() ?? Buffer.of());
-    if (upload) this.#outbox.send(frame, messageIds.mediaReply, jt808.encodeMediaReply(upload.mediaId, joined.missing()));
+    if (upload)
+      this.#outbox.send(
+        frame,
+        messageIds.mediaReply,
+        jt808.encodeMediaReply(upload.mediaId, joined.missing()),
+      );
   }
 
   /** Stores what was heard, then lets its answers go. */
   async settle(device: KnownDevice) {
     const { intake, platform } = this.#gateway;
-    const readings = this.#readings;
-    this.#readings = noReadings();
+    const readings = this.#readings ?? noReadings();
+    this.#readings = undefined;
     await intake.store(device, readings);
     this.#courier.heardAt = platform.clock.now();
     if (this.#courier.heardAt >= this.#askFirmwareAt) {
@@ -77,7 +91,13 @@ export class Conversation {
     const { body } = frame;
     const outbox = this.#outbox;
     const read = (position: jt808.Position | null) => {
-      if (position) this.#positions.read(position, device, platform.clock.now(), this.#readings);
+      if (position)
+        this.#positions.read(
+          position,
+          device,
+          platform.clock.now(),
+          (this.#readings ??= noReadings()),
+        );
       return position ? replyResults.ok : replyResults.malformed;
     };
 
@@ -86,12 +106,17 @@ export class Conversation {
         return outbox.reply(frame, read(jt808.decodePosition(body, device.utcOffsetMin)));
       case messageIds.batch:
         // An undated report says nothing of the present when it comes from a backlog.
-        for (const position of jt808.decodeBatch(body, device.utcOffsetMin)) if (position.ts !== null) read(position);
+        for (const position of jt808.decodeBatch(body, device.utcOffsetMin))
+          if (position.ts !== null) read(position);
         return outbox.reply(frame);
       case messageIds.positionAnswer:
         return void read(jt808.decodePosition(body.subarray(2), device.utcOffsetMin));
       case messageIds.register: {
-        const accepted = jt808.encodeRegisterReply(frame.sequence, jt808.registerResults.accepted, this.#code);
+        const accepted = jt808.encodeRegisterReply(
+          frame.sequence,
+          jt808.registerResults.accepted,
+          this.#code,
+        );
         return void outbox.send(frame, messageIds.registerReply, accepted);
       }
       case messageIds.authenticate: {
@@ -99,15 +124,23 @@ export class Conversation {
         return outbox.reply(frame, isGenuine ? replyResults.ok : replyResults.failed);
       }
       case messageIds.timeRequest:
-        return void outbox.send(frame, messageIds.timeReply, jt808.writeTime(platform.clock.now(), 0));
+        return void outbox.send(
+          frame,
+          messageIds.timeReply,
+          jt808.writeTime(platform.clock.now(), 0),
+        );
       case messageIds.deviceReply: {
         const reply = jt808.decodeReply(body);
-        return reply ? this.#courier.answered(device, reply.sequence, reply.result === replyResults.ok) : undefined;
+        return reply
+          ? this.#courier.answered(device, reply.sequence, reply.result === replyResults.ok)
+          : undefined;
       }
       case messageIds.recordingList: {
         outbox.reply(frame);
         const list = jt808.decodeRecordingList(body, device.utcOffsetMin);
-        return list ? this.#courier.answered(device, list.sequence, list.recordings.length > 0) : undefined;
+        return list
+          ? this.#courier.answered(device, list.sequence, list.recordings.length > 0)
+          : undefined;
       }
       case messageIds.attributes:
         return fleet.devices.noteFirmware(device, jt808.decodeFirmware(frame) ?? '');
@@ -117,7 +150,11 @@ export class Conversation {
         // Alarm files are taken on their own port. This lets a device that tries here move on.
         const file = decodeFileNotice(body);
         if (!file) return outbox.reply(frame, replyResults.malformed);
-        return void outbox.send(frame, attachmentMessageIds.fileEndReply, encodeFileEndReply(file, []));
+        return void outbox.send(
+          frame,
+          attachmentMessageIds.fileEndReply,
+          encodeFileEndReply(file, []),
+        );
       }
       case messageIds.parameters:
       case messageIds.videoAttributes:
@@ -131,8 +168,10 @@ export class Conversation {
     const upload = jt808.decodeMediaUpload(frame.body);
     if (!upload) return this.#outbox.reply(frame, replyResults.malformed);
     // Pictures from the inward cameras are not kept: nobody asked for them, or checked consent.
-    const isOfRoad = upload.channel === device.channels.road || upload.channel === jt808.safetySources.adas;
-    if (upload.jpeg && isOfRoad) await this.#gateway.streaming.cameras.saveStill(device, upload.jpeg);
+    const isOfRoad =
+      upload.channel === device.channels.road || upload.channel === jt808.safetySources.adas;
+    if (upload.jpeg && isOfRoad)
+      await this.#gateway.streaming.cameras.saveStill(device, upload.jpeg);
     if (frame.part) this.#outbox.reply(frame);
     this.#outbox.send(frame, messageIds.mediaReply, jt808.encodeMediaReply(upload.mediaId));
   }

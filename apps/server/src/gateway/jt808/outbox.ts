@@ -1,12 +1,18 @@
 // Frames on their way to one JT/T 808 device, numbered and in order.
-import { encodeFrame, encodeReply, messageIds, type Frame, type Terminal } from '@fleet/protocols/jt808';
+import {
+  encodeFrame,
+  encodeReply,
+  messageIds,
+  type Frame,
+  type Terminal,
+} from '@fleet/protocols/jt808';
 import type { DeviceConnection } from '../tcp';
 
 export class Outbox {
   /** While set, frames wait for `flush`: no answer may leave before what it answers is stored. */
   isHeld = false;
   #sequence = 0;
-  #frames: Buffer[] = [];
+  #frames: Buffer[] | undefined;
 
   constructor(readonly connection: DeviceConnection) {}
 
@@ -14,7 +20,7 @@ export class Outbox {
   send({ phone, version }: Terminal, messageId: number, body: Buffer): number {
     const sequence = this.#sequence;
     this.#sequence = (sequence + 1) & 0xffff;
-    this.#frames.push(encodeFrame({ phone, version, messageId, sequence, body }));
+    (this.#frames ??= []).push(encodeFrame({ phone, version, messageId, sequence, body }));
     if (!this.isHeld) this.flush();
     return sequence;
   }
@@ -25,8 +31,8 @@ export class Outbox {
 
   flush() {
     const frames = this.#frames;
-    if (frames.length === 0) return;
-    this.#frames = [];
+    if (!frames) return;
+    this.#frames = undefined;
     this.connection.write(frames.length === 1 ? frames[0]! : Buffer.concat(frames));
   }
 }

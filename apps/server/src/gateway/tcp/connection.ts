@@ -121,6 +121,7 @@ export class Connection implements DeviceConnection {
     this.#paidUntil =
       Math.max(this.#paidUntil, now) + (chunk.length * 1000) / limits.bytesPerSecond;
     if (this.#paidUntil - now > burstMs) await sleep(this.#paidUntil - now - burstMs);
+    this.#receiving = undefined;
     this.#socket.resume();
   }
 }
