@@ -8,3 +8,4 @@ export * from './route';
 export { type Segment, segmentAt } from './segments';
 export type { PeriodAt, Tally } from './tally';
 export * from './visits';
+export * from './ignition';

@@ -111,6 +111,20 @@ describe('a trip', () => {
     expect(day.km).toBeCloseTo(10, 1);
   });
 
+  test('is the same when the ignition is sent only as it changes', () => {
+    const { reports } = new Journey(START).idle(4).drive(10).idle(8).park(10).drive(5).park(1);
+    const sparing = reports.map((report, index) =>
+      report.ignition === reports[index - 1]?.ignition ? { ...report, ignition: null } : report,
+    );
+    expect(derive(sparing)).toEqual(derive(reports));
+  });
+
+  test('is found when only "off" was ever sent', () => {
+    const { reports } = new Journey(START).park(1).drive(10);
+    const day = derive(reports.map((report) => ({ ...report, ignition: report.ignition && null })));
+    expect(day.km).toBeCloseTo(10, 1);
+  });
+
   test('crosses the antimeridian the short way', () => {
     const day = derive(new Journey(START, { at: { lat: -16.8, lon: 179.96 } }).drive(10).reports);
     expect(day.trips).toHaveLength(1);

@@ -16,7 +16,8 @@ import {
   stoodMs,
   STOP_AFTER_MS,
 } from './drive';
-import { type Fix, follow, type Follower, hasFix, NEVER, newFollower } from './follower';
+import { follow, type Follower, hasFix, NEVER, newFollower } from './follower';
+import { ignitionAt } from './ignition';
 import { type Segment, segmentAt, tripSegment } from './segments';
 import { addTallies, type PeriodAt, spread, type Tally, tallyFor } from './tally';
 
@@ -130,7 +131,7 @@ function firstMovement({ from, to, fromSpeedKmh }: Step): number {
   return Math.max(from.ts, to.ts - Math.round(metres / TOWN_M_PER_MS));
 }
 
-function takeStep(book: Logbook, step: Step, fix: Fix, leap: boolean, context: Context) {
+function takeStep(book: Logbook, step: Step, off: boolean, leap: boolean, context: Context) {
   const { periodAt, closed } = context;
   const { from, to } = step;
   const silent = to.ts - from.ts > SILENCE_MS;
@@ -144,7 +145,7 @@ function takeStep(book: Logbook, step: Step, fix: Fix, leap: boolean, context: C
     } else return driveOn(book, before, step, periodAt);
   }
   const stop = (book.stop ??= stopAt(to));
-  if (silent || leap || fix.ignition === false) return turnUp(book, stop, step, closed);
+  if (silent || leap || off) return turnUp(book, stop, step, closed);
   if (step.speedKmh <= MOVING_ABOVE_KMH && metresBetween(stop.spot, to) <= ONE_PLACE_M) return;
   const ts = Math.max(stop.start.ts, book.ignition === false ? to.ts : firstMovement(step));
   book.drive = startDrive({ ts, lat: stop.spot.lat, lon: stop.spot.lon }, periodAt);
@@ -173,8 +174,9 @@ export function logReport(book: Logbook, report: PositionReport, context: Contex
   const from = momentOf(follower);
   const fromSpeedKmh = follower.speedKmh;
   const verdict = hasFix(report) ? follow(follower, report) : 'doubted';
-  if (verdict !== 'doubted' && hasFix(report)) {
-    const to = momentOf(report);
+  const ignition = ignitionAt(report, book, follower.speedKmh);
+  if (verdict !== 'doubted') {
+    const to = momentOf(follower);
     const step: Step = {
       from: from.ts === NEVER ? to : from,
       to,
@@ -184,19 +186,19 @@ export function logReport(book: Logbook, report: PositionReport, context: Contex
       speedsReported: book.speedReported && report.speedKmh !== null,
       engineInferred: book.ignition === null,
     };
-    takeStep(book, step, report, verdict === 'leap', context);
+    takeStep(book, step, ignition === false, verdict === 'leap', context);
     book.speedReported = report.speedKmh !== null;
   } else if (report.ts - follower.ts > SILENCE_MS) endDriveInSilence(book, follower, closed);
 
   const here = { ts: report.ts, lat: follower.lat, lon: follower.lon };
-  if (report.ignition === false && book.drive) {
+  if (ignition === false && book.drive) {
     const stoodLong = report.ts - book.drive.halt.ts >= STOP_AFTER_MS;
     if (!stoodLong) haltAt(book.drive, here, false);
     endDrive(book, closed);
   }
-  if (!report.ignition || follower.speedKmh > MOVING_ABOVE_KMH) endIdling(book, report.ts, closed);
+  if (!ignition || follower.speedKmh > MOVING_ABOVE_KMH) endIdling(book, report.ts, closed);
   else if (follower.ts !== NEVER) book.idleFrom ??= here;
   book.ts = report.ts;
-  book.ignition = report.ignition;
+  book.ignition = ignition;
   return verdict !== 'doubted';
 }

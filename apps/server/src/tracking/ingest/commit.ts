@@ -1,14 +1,15 @@
 // One group commit: drops repeats, stores the rest, and moves the markers, all or nothing.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE } from '@fleet/core/common';
 import type { IngestResult } from '@fleet/core/tracking';
 import { NEVER } from '@fleet/core/trips';
-import type { Platform } from '@fleet/server/platform';
+import type { Database, Platform } from '@fleet/server/platform';
 import type { TrackId } from '../schema';
 import { forEachTrack, groupBy } from '../store/bulk';
 import { compareReports, packReports, type StoredReport } from '../store/packing';
 import { readRanges, type TrackRange, utcDayOf } from '../store/reading';
 import { createMarkerCache, type Head, takeHeads } from './heads';
-import { AHEAD_LIMIT_MS, type Marker, moveMarker, newMarker, packMarker } from './marker';
+import { AHEAD_LIMIT_MS, type Marker, moveMarker, packMarker } from './marker';
 
 /** Reports for one track from one sender. With none, it only brings the marker up to the time. */
 export interface Delivery extends TrackId {
@@ -83,11 +84,38 @@ function takeArrivals(change: Change, now: number) {
   }
 }
 
-function batchesOf({ orgId, track, seq, fresh }: Change) {
-  const days = [...groupBy(fresh, ({ ts }) => utcDayOf(ts)).values()];
-  return days.map((reports) => ({ orgId, track, seq, reports }));
+/** A row for each UTC day of a change. The first also carries the change's marker. */
+function rowsOf(change: Change) {
+  const { orgId, track, fresh } = change;
+  const isOneDay = utcDayOf(fresh[0]?.ts ?? 0) === utcDayOf(fresh.at(-1)?.ts ?? 0);
+  const days = isOneDay ? [fresh] : [...groupBy(fresh, ({ ts }) => utcDayOf(ts)).values()];
+  return days.map((reports, index) => ({ orgId, track, change, reports, isFirst: index === 0 }));
 }
-type Batch = ReturnType<typeof batchesOf>[number];
+
+const store = (database: Database, changes: Change[]) =>
+  forEachTrack(
+    database,
+    changes.flatMap(rowsOf),
+    {
+      seq: ['int8', ({ change }) => change.seq],
+      first_ts: ['int8', ({ reports }) => reports[0]?.ts ?? null],
+      last_ts: ['int8', ({ reports }) => reports.at(-1)?.ts ?? null],
+      count: ['int', ({ reports }) => reports.length],
+      data: ['bytea', ({ reports }) => packReports(reports)],
+      shown_seq: ['int8', ({ change }) => (change.shown ? change.seq : 0)],
+      due_ts: ['int8', ({ change }) => change.marker.dueTs],
+      marker: ['bytea', ({ change, isFirst }) => (isFirst ? packMarker(change.marker) : null)],
+    },
+    `, batches as (
+       insert into position_batches
+       select org_id, track, seq, first_ts, last_ts, count, data from given where count > 0
+     )
+     insert into tracks (org_id, track, seq, shown_seq, due_ts, marker)
+     select org_id, track, seq, shown_seq, nullif(due_ts, ${NEVER}), marker
+     from given where marker is not null
+     on conflict (org_id, track) do update set seq = excluded.seq, due_ts = excluded.due_ts,
+       shown_seq = greatest(tracks.shown_seq, excluded.shown_seq), marker = excluded.marker`,
+  );
 
 export function createCommitter({ database, clock, live }: Platform) {
   const cache = createMarkerCache(database);
@@ -99,7 +127,8 @@ export function createCommitter({ database, clock, live }: Platform) {
     const changes = heads.flatMap((head) =>
       [...groupBy(byOrg.get(head.orgId) ?? [], ({ track }) => track)].map(
         ([track, own]): Change => {
-          const marker = { ...(cache.get(track) ?? newMarker()) };
+          // Changed in place: a commit that fails empties the cache.
+          const marker = cache.get(track);
           return {
             orgId: head.orgId,
             track,
@@ -125,36 +154,7 @@ export function createCommitter({ database, clock, live }: Platform) {
     return { heads, changes };
   }
 
-  const storeBatches = (batches: Batch[]) =>
-    forEachTrack(
-      database,
-      batches,
-      {
-        seq: ['int8', ({ seq }) => seq],
-        first_ts: ['int8', ({ reports }) => reports[0].ts],
-        last_ts: ['int8', ({ reports }) => reports.at(-1)?.ts ?? NEVER],
-        count: ['int', ({ reports }) => reports.length],
-        data: ['bytea', ({ reports }) => packReports(reports)],
-      },
-      'insert into position_batches select * from given',
-    );
-
-  const storeMarkers = (changes: Change[]) =>
-    forEachTrack(
-      database,
-      changes,
-      {
-        seq: ['int8', ({ seq }) => seq],
-        shown_seq: ['int8', ({ seq, shown }) => (shown ? seq : 0)],
-        due_ts: ['int8', ({ marker }) => (marker.dueTs === NEVER ? null : marker.dueTs)],
-        marker: ['bytea', ({ marker }) => packMarker(marker)],
-      },
-      `insert into tracks (org_id, track, seq, shown_seq, due_ts, marker) select * from given
-       on conflict (org_id, track) do update set seq = excluded.seq, due_ts = excluded.due_ts,
-         shown_seq = greatest(tracks.shown_seq, excluded.shown_seq), marker = excluded.marker`,
-    );
-
-  async function write(deliveries: Delivery[]) {
+  async function write(deliveries: Delivery[], meanwhile: () => void) {
     const now = clock.now();
     const { heads, changes } = await plan(deliveries, now);
     for (const change of changes) {
@@ -162,16 +162,19 @@ export function createCommitter({ database, clock, live }: Platform) {
       takeArrivals(change, now);
     }
     const changed = changes.filter(({ fresh, isDue }) => fresh.length > 0 || isDue);
-    await Promise.all([storeBatches(changed.flatMap(batchesOf)), storeMarkers(changed)]);
+    await Promise.all([
+      store(database, changed),
+      nextTurn().then(() => database.detached(meanwhile)),
+    ]);
     const shownOrgs = new Set(changed.filter(({ shown }) => shown).map(({ orgId }) => orgId));
     for (const orgId of shownOrgs) live.changed(orgId, ['positions']);
-    database.afterCommit(() => cache.committed(heads, changed));
+    database.afterCommit(() => cache.committed(heads));
   }
 
-  /** Resolves once all of it is on disk. One call at a time. */
-  return (deliveries: Delivery[]) =>
+  /** Resolves once all of it is on disk. One call at a time. `meanwhile` runs as the database writes. */
+  return (deliveries: Delivery[], meanwhile: () => void) =>
     database
-      .transaction(() => write(deliveries))
+      .transaction(() => write(deliveries, meanwhile))
       .catch((error: unknown) => {
         cache.clear();
         throw error;

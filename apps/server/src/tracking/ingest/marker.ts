@@ -2,10 +2,12 @@
 import { MINUTE, toIso } from '@fleet/core/common';
 import type { PositionReport } from '@fleet/core/devices';
 import { type LatestPosition, MOVING_ABOVE_KMH, vehicleState } from '@fleet/core/tracking';
-import { follow, hasFix, NEVER, newFollower, STOP_AFTER_MS } from '@fleet/core/trips';
+import { follow, hasFix, ignitionAt, NEVER, newFollower, STOP_AFTER_MS } from '@fleet/core/trips';
 
 /** A report dated further ahead than this waits for its time. */
 export const AHEAD_LIMIT_MS = 5 * MINUTE;
+
+const signals = [null, false, true];
 
 export const newMarker = () => ({
   ...newFollower(),
@@ -13,6 +15,8 @@ export const newMarker = () => ({
   reportTs: NEVER,
   /** The newest report, dated by the earlier of its device and arrival times. */
   lastReportAt: NEVER,
+  /** An index into `signals`. */
+  signal: 0,
   movedTs: NEVER,
   /** NEVER while the ignition is on. */
   parkedSince: NEVER,
@@ -29,9 +33,12 @@ export function moveMarker(marker: Marker, report: PositionReport) {
   }
   if (report.ts < marker.reportTs) return;
   const movedLately = marker.movedTs !== NEVER && report.ts - marker.movedTs < STOP_AFTER_MS;
-  if (report.ignition ?? movedLately) marker.parkedSince = NEVER;
+  const last = { ts: marker.reportTs, ignition: signals[marker.signal] ?? null };
+  const ignition = ignitionAt(report, last, marker.speedKmh);
+  marker.signal = signals.indexOf(ignition);
+  if (ignition ?? movedLately) marker.parkedSince = NEVER;
   else if (marker.parkedSince === NEVER) {
-    const inferred = report.ignition === null && marker.movedTs !== NEVER;
+    const inferred = ignition === null && marker.movedTs !== NEVER;
     marker.parkedSince = inferred ? marker.movedTs : report.ts;
   }
   marker.reportTs = report.ts;
@@ -76,7 +83,8 @@ const fields = Object.keys(newMarker()) as (keyof Marker)[];
 
 export function packMarker(marker: Marker): Buffer {
   const data = Buffer.allocUnsafe(fields.length * 8);
-  Object.values(marker).forEach((value, index) => data.writeDoubleLE(value, index * 8));
+  let at = 0;
+  for (const field in marker) at = data.writeDoubleLE(marker[field as keyof Marker], at);
   return data;
 }
 

@@ -23,7 +23,7 @@ interface Waiting extends Parcel {
 const LIVE = { reports: 20, ageMs: 2 * MINUTE };
 const COMMIT_LIMITS = {
   live: { reports: 5000, turns: 1000 },
-  backlog: { reports: 10_000, turns: 250 },
+  backlog: { reports: 10_000, turns: 500 },
 };
 /** Reports waiting, above which senders are held back. */
 const BUSY_ABOVE = { device: 10_000, org: 200_000, all: 400_000 };
@@ -53,20 +53,32 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
     },
   });
 
+  let committed: Waiting[] = [];
+  function acknowledge() {
+    storedTotal.inc(committed.reduce((sum, { result }) => sum + result.stored, 0));
+    for (const { resolve, result } of committed) resolve(result);
+    committed = [];
+  }
+
   async function drain() {
     await nextTurn();
     while (waiting() > 0) {
       const startedAt = performance.now();
       const parcels = [...live.take(COMMIT_LIMITS.live), ...backlog.take(COMMIT_LIMITS.backlog)];
       try {
-        await commit(parcels.flatMap(({ deliveries }) => deliveries));
-        storedTotal.inc(parcels.reduce((sum, { result }) => sum + result.stored, 0));
-        for (const { resolve, result } of parcels) resolve(result);
+        await commit(
+          parcels.flatMap(({ deliveries }) => deliveries),
+          acknowledge,
+        );
+        committed = parcels;
       } catch (error) {
         for (const { reject } of parcels) reject(error);
       }
+      // With plenty waiting, answering is left until the database has its next work.
+      if (waiting() >= WORTH_A_COMMIT) continue;
+      acknowledge();
       const early = startedAt + COMMIT_EVERY_MS - performance.now();
-      if (early >= 1 && waiting() > 0 && waiting() < WORTH_A_COMMIT) await sleep(early);
+      if (early >= 1 && waiting() > 0) await sleep(early);
     }
     draining = undefined;
   }

@@ -4,25 +4,33 @@ import type { Database } from '@fleet/server/platform';
 type Value = number | string | boolean | null | Buffer;
 type Column<Item> = readonly [type: string, value: (item: Item) => Value];
 
-/** An array in the wire format of `bytea[]`, which spares both sides the trip through hex. */
-function byteaArray(values: readonly (Buffer | null)[]): Buffer {
-  const BYTEA = 17;
-  const header = [1, 1, BYTEA, values.length, 1];
-  const size = values.reduce((sum, value) => sum + 4 + (value?.length ?? 0), header.length * 4);
-  const array = Buffer.allocUnsafe(size);
-  let at = header.reduce((offset, word) => array.writeInt32BE(word, offset), 0);
-  for (const value of values) {
-    at = array.writeInt32BE(value?.length ?? -1, at);
-    if (value) array.set(value, at);
-    at += value?.length ?? 0;
-  }
-  return array;
-}
+/** PostgreSQL's ids of the types that go in its binary form, which neither side has to parse. */
+const binaryTypes: Record<string, { id: number; bytes: number }> = {
+  int: { id: 23, bytes: 4 },
+  int8: { id: 20, bytes: 8 },
+  bytea: { id: 17, bytes: 0 },
+};
 
 function parameter(type: string, values: Value[]) {
-  if (type === 'bytea') return byteaArray(values as (Buffer | null)[]);
-  // Only text needs the driver's quoting, which is slow.
-  return type === 'text' || type === 'json' ? values : `{${values.map(String).join()}}`;
+  const binary = binaryTypes[type];
+  if (!binary) return values;
+  const header = [1, 1, binary.id, values.length, 1];
+  const sizeOf = (value: Value) => (value instanceof Buffer ? value.length : binary.bytes);
+  const array = Buffer.allocUnsafe(
+    values.reduce<number>((sum, value) => sum + 4 + sizeOf(value), header.length * 4),
+  );
+  let at = header.reduce((offset, word) => array.writeInt32BE(word, offset), 0);
+  for (const value of values) {
+    at = array.writeInt32BE(value === null ? -1 : sizeOf(value), at);
+    if (value instanceof Buffer) {
+      array.set(value, at);
+      at += value.length;
+    } else if (typeof value === 'number') {
+      if (binary.bytes === 8) at = array.writeInt32BE(Math.floor(value / 2 ** 32), at);
+      at = array.writeInt32BE(value | 0, at);
+    }
+  }
+  return array.subarray(0, at);
 }
 
 /**
