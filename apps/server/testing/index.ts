@@ -7,7 +7,7 @@ export * from './live-connection';
 export * from './mailbox';
 export * from './object-store';
 export * from './organizations';
-export * from './ports';
+export { freePorts } from '@fleet/server/platform';
 export * from './postgres';
 export * from './programs';
 export * from './server-process';

@@ -3,8 +3,8 @@ import { execFileSync, spawn } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { freePorts } from '@fleet/server/platform';
 import pg from 'pg';
-import { freePorts } from './ports';
 import { endProcess, eventually } from './programs';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';

@@ -1,4 +1,12 @@
 // Simulated vehicles, the town that they drive in, and recorded tracks to replay.
 export * from './motion';
-export { type Site, TOWN_CENTRE, TOWN_NAME, townSites, townSketch } from './town';
+export {
+  type Random,
+  seededRandom,
+  type Site,
+  TOWN_CENTRE,
+  TOWN_NAME,
+  townSites,
+  townSketch,
+} from './town';
 export * from './tracks';

@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { OperatorError } from '@fleet/server/platform';
 import { Command } from 'commander';
+import { demo } from './demo';
 import { runMaintenance } from './maintenance';
 import { restore } from './restore';
 import { serve } from './serve';
@@ -17,6 +18,7 @@ const program = new Command('fleet')
   )
   .showHelpAfterError();
 program.command('serve').description('run the server').action(serve);
+program.command('demo').description('run a simulated fleet on throwaway data').action(demo);
 program.addCommand(simulateCommand());
 program
   .command('backup <file>')

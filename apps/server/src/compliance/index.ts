@@ -15,6 +15,7 @@ import { noteUnfitTrips } from './watch/trips';
 
 export type { DueDateOutcome, DueDateRow } from './items/due-dates';
 export { complianceMigrations } from './schema';
+export { ROUND_JOB } from './watch/rounds';
 
 export function createCompliance({ platform, accounts, notices, fleet, tracking }: Parts) {
   const parts = { platform, accounts, notices, fleet, tracking };

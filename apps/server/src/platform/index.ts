@@ -13,6 +13,7 @@ export { zipStream, type ZipEntry } from './documents/zip';
 export * from './errors';
 export type { ByteRange, FileContent, FileStore } from './files/file-store';
 export { isFolderInUse, withSocketPath } from './folder-lock';
+export { freePorts } from './free-ports';
 export { bearerToken } from './http/callers';
 export type { Download, Member, Organization, RouteContext, Session } from './http/context';
 export { explainListenFailure, toApiError } from './http/failures';
