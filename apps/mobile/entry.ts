@@ -1,4 +1,5 @@
 // The app's entry point.
+import './lib/timeZones';
 import { config } from 'zod';
 import 'expo-router/entry';
 

@@ -4,12 +4,12 @@ const project = (platform) => {
   return {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['./testing/phone-parts.ts'],
+    setupFiles: ['./testing/phone-parts.ts', './lib/timeZones.ts'],
     setupFilesAfterEnv: ['./testing/each-test.ts'],
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     // These come only as ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(supercluster|kdbush|@hookform|'),
+      pattern.replace('(?!(', '(?!(supercluster|kdbush|@hookform|@formatjs|'),
     ),
     moduleNameMapper: { '^axios$': require.resolve('axios') },
   };

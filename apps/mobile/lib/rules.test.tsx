@@ -1,4 +1,7 @@
 // The app's own small rules: typed numbers, addresses, zones, clocks and contrast.
+import { tzOffset } from '@date-fns/tz';
+import { dayBounds } from '@fleet/core/common';
+import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import fc from 'fast-check';
 import { colors } from '@/constants';
 import { clockTrouble } from './devices/health';
@@ -63,6 +66,15 @@ test("a time entered in the organization's zone reads back the same, across cloc
     }),
     seeded,
   );
+});
+
+test('every zone on offer has an offset, with the polyfills that a phone runs on', () => {
+  expect(Intl.DateTimeFormat.polyfilled).toBe(true);
+  expect(zoneNames.filter((zone) => Number.isNaN(tzOffset(zone, new Date())))).toEqual([]);
+  expect(dayBounds('2027-10-31', 'Europe/Berlin')).toEqual({
+    from: Date.parse('2027-10-30T22:00Z'),
+    to: Date.parse('2027-10-31T23:00Z'),
+  });
 });
 
 test('figures follow the unit, and durations round without showing 60', () => {

@@ -6,6 +6,7 @@ import { driverRoutes } from '@fleet/core/fleet';
 const PERSONAL = /Maria|Okafor|maria@example|secret-token|driver-42|127\.0\.0\.1/;
 
 function startApp(hasFirebaseFiles) {
+  jest.resetModules();
   const sent = [];
   const firebase = {
     getCrashlytics() {
@@ -24,11 +25,7 @@ function startApp(hasFirebaseFiles) {
     setGlobalHandler: (next) => (handler = next),
   });
   jest.replaceProperty(globalThis, '__DEV__', false);
-  let app;
-  jest.isolateModules(() => {
-    app = { ...jest.requireActual('.'), ...jest.requireActual('../api/client') };
-  });
-  return { ...app, sent, load };
+  return { ...jest.requireActual('.'), ...jest.requireActual('../api/client'), sent, load };
 }
 
 const everythingIn = (errors) =>

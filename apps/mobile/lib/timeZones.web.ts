@@ -1,0 +1,2 @@
+// Browsers know their time zones.
+export {};
