@@ -5,9 +5,19 @@ import { NEVER } from '@fleet/core/trips';
 import { type Db, invalid, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { takeHeads } from './ingest/heads';
-import { latestPosition, markerView, unpackMarker } from './ingest/marker';
+import {
+  latestPosition,
+  MARKER_BYTES,
+  markerView,
+  newMarker,
+  packMarker,
+  unpackMarker,
+} from './ingest/marker';
 
-async function changesSince(db: Db, cursor: string | undefined) {
+/** Without `allIds`, only a vehicle that is new since the cursor comes with its id. */
+type Entry = [key: number, vehicleId: string | null];
+
+async function changesSince(db: Db, cursor: string | undefined, { allIds = false } = {}) {
   if (cursor && !/^\d{1,15}$/.test(cursor)) {
     throw invalid({ since: 'Use the "cursor" of the previous answer' });
   }
@@ -15,25 +25,36 @@ async function changesSince(db: Db, cursor: string | undefined) {
   // A cursor from the future was given out before the data was restored from a backup.
   const whole = !cursor || Number(cursor) > head;
   const since = whole ? 0 : Number(cursor);
-  const rows = await db
+  // One row of aggregates: the driver spends more on a row of its own than all the rest costs.
+  const changed = await db
     .selectFrom('tracks')
-    .select(['track', 'listed', 'shownSeq', 'marker'])
-    .select(({ ref }) => ref('vehicleId').$notNull().as('vehicleId'))
-    .select(sql<boolean>`listed_seq > ${since}`.as('isNew'))
+    .select([
+      sql<number | null>`max(shown_seq)`.as('newest'),
+      sql<Entry[] | null>`json_agg(json_build_array(
+        track, case when ${allIds} or listed_seq > ${since} then vehicle_id end
+      ) order by track) filter (where listed)`.as('listed'),
+      sql<string | null>`encode(string_agg(
+        coalesce(marker, ${packMarker(newMarker())}), '' order by track
+      ) filter (where listed), 'base64')`.as('markers'),
+      sql<[number, string][] | null>`json_agg(json_build_array(track, vehicle_id) order by track)
+        filter (where not listed and listed_seq > ${since})`.as('removed'),
+    ])
     .where('shownSeq', '>', since)
-    .orderBy('track')
-    .execute();
+    .executeTakeFirstOrThrow();
+  const listed = changed.listed ?? [];
+  const packed = Buffer.from(changed.markers ?? '', 'base64');
   return {
     whole,
-    cursor: String(rows.reduce((newest, row) => Math.max(newest, row.shownSeq), head)),
-    listed: rows.filter((row) => row.listed),
-    removed: whole ? [] : rows.filter((row) => !row.listed && row.isNew),
+    cursor: String(Math.max(head, changed.newest ?? 0)),
+    listed,
+    markerAt: (row: number) => unpackMarker(packed, row * MARKER_BYTES),
+    removed: whole ? [] : (changed.removed ?? []),
   };
 }
 
 function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: number): Feed {
   const { listed } = changes;
-  const markers = listed.map((row) => unpackMarker(row.marker));
+  const markers = listed.map((_, row) => changes.markerAt(row));
   const views = markers.map(markerView);
   const column = (value: (view: NonNullable<(typeof views)[number]>) => number | null) =>
     views.map((view) => view && value(view));
@@ -41,11 +62,9 @@ function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: n
     cursor: changes.cursor,
     serverTime,
     whole: changes.whole,
-    ids: Object.fromEntries(
-      listed.filter((row) => row.isNew).map((row) => [row.track, row.vehicleId]),
-    ),
-    removed: changes.removed.map((row) => row.track),
-    key: listed.map((row) => row.track),
+    ids: Object.fromEntries(listed.filter((entry): entry is [number, string] => entry[1] !== null)),
+    removed: changes.removed.map(([key]) => key),
+    key: listed.map(([key]) => key),
     reportAge: markers.map(({ lastReportAt }) =>
       lastReportAt === NEVER ? null : serverTime - lastReportAt,
     ),
@@ -77,11 +96,12 @@ export function serveLatest({ http, database, clock, effects, live }: Platform) 
   http.route(
     positionRoutes.latest,
     async ({ db, query }) => {
-      const { listed, removed, cursor } = await changesSince(db, query.since);
+      const changes = await changesSince(db, query.since, { allIds: true });
+      const { listed, markerAt, removed, cursor } = changes;
       const now = clock.now();
       return {
-        items: listed.map((row) => latestPosition(row.vehicleId, unpackMarker(row.marker), now)),
-        removed: removed.map((row) => row.vehicleId),
+        items: listed.map(([, id], row) => latestPosition(id ?? '', markerAt(row), now)),
+        removed: removed.map(([, id]) => id),
         cursor,
         serverTime: toIso(now),
       };

@@ -109,8 +109,7 @@ export async function planTasks(database: Database, tracks: readonly TrackId[], 
   const tasks = (await load(database, tracks, horizon)).map((loaded): Task => {
     const head = loaded.logbook ?? newLogbook();
     const changedFrom = Math.max(loaded.changedFrom ?? head.ts + 1, loaded.keptFrom);
-    return {
-      ...loaded,
+    return Object.assign(loaded, {
       changedFrom,
       changedTo: loaded.changedTo ?? NEVER,
       head,
@@ -119,7 +118,7 @@ export async function planTasks(database: Database, tracks: readonly TrackId[], 
       to: Math.min(endOfUtcDay(changedFrom), Math.max(horizon, head.ts)),
       size: loaded.newReports,
       nextTs: null,
-    };
+    });
   });
   const isLate = (task: Task) => task.changedFrom <= task.head.ts;
   await rewind(database, tasks.filter(isLate));

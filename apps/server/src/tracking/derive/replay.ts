@@ -11,12 +11,13 @@ import {
   type Tally,
 } from '@fleet/core/trips';
 import type { DerivedFix, TrackId } from '../schema';
+import { jsonBytes } from '../store/bulk';
 import type { StoredReport } from '../store/packing';
 import type { Task } from './plan';
 
 export interface Checkpoint extends TrackId {
   ts: number;
-  logbook: string;
+  logbook: Buffer;
 }
 
 export interface ClosedSegment extends TrackId {
@@ -66,7 +67,7 @@ export function replay(
   function checkpoint() {
     tallies.push(...takeFinishedTallies(book));
     if (book.ts !== NEVER) {
-      checkpoints.push({ orgId, track, ts: book.ts, logbook: JSON.stringify(book) });
+      checkpoints.push({ orgId, track, ts: book.ts, logbook: jsonBytes(book) });
     }
   }
 

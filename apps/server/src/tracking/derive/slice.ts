@@ -5,7 +5,7 @@ import type { Fleet } from '@fleet/server/fleet';
 import type { Database, Platform } from '@fleet/server/platform';
 import { AHEAD_LIMIT_MS } from '../ingest/marker';
 import type { TrackId } from '../schema';
-import { forEachTrack, groupBy } from '../store/bulk';
+import { forEachTrack, groupBy, jsonBytes } from '../store/bulk';
 import { packDueTs } from '../store/closing';
 import { readRanges } from '../store/reading';
 import { assignmentsOf, planTasks, type Task } from './plan';
@@ -58,7 +58,7 @@ function saveProgress(
         ({ oldestNewTs }) => (oldestNewTs === null ? null : packDueTs(oldestNewTs, now)),
       ],
       loose_batches: ['int', (task) => task.newBatches],
-      logbook: ['json', (task) => JSON.stringify(task.head)],
+      logbook: ['json', (task) => jsonBytes(task.head)],
     },
     `insert into track_progress as progress (org_id, track, seq, reading_ts, metres_since_reading,
        engine_ms, pack_due_ts, loose_batches, logbook)
