@@ -79,7 +79,8 @@ declare module '@fleet/server/platform' {
       removedOn: string | null;
     };
     complianceItems: Tenant & Item;
-    complianceChecks: Tenant & StoredCheck;
+    /** `fingerprint` is a hash of the rest, so that an unchanged check is never written again. */
+    complianceChecks: Tenant & StoredCheck & { fingerprint: number };
     /** Rows are only ever added, but for erasing a driver. */
     complianceHistory: Tenant & Entry & { id: Generated<number> };
     /** `discardAt` is set while nothing refers to the document. */
@@ -165,9 +166,10 @@ export const complianceMigrations = {
       owner_id uuid,
       title text not null,
       kind text not null,
+      fingerprint bigint not null,
       primary key (org_id, subject_id, key)
     );
-    create index compliance_checks_due on compliance_checks (org_id, due_on);
+    create index compliance_checks_due on compliance_checks (org_id, due_on) where due_on is not null;
     create table compliance_history (
       org_id integer not null,
       id bigserial,

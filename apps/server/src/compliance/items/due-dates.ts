@@ -31,13 +31,9 @@ const LICENCE_TITLE = /^(driving |driver'?s? )?licen[cs]e( expiry)?$/;
 const occasionOf = (item: Pick<Item, 'subjectId' | 'title' | 'dueDate'>) =>
   item.subjectId + item.dueDate + titleKey(item.title);
 
-function ruleFor({ title, kind }: DueDateRow, { who }: Dossier, rules: Requirement[]) {
-  const own = rules.filter(({ subject }) => subject === who.subject);
+function isNamedBy({ title, kind }: DueDateRow, rule: Requirement) {
   const key = titleKey(title ?? kind ?? '');
-  return (
-    own.find((rule) => titleKey(rule.title) === key) ??
-    own.find((rule) => rule.builtIn && LICENCE_TITLE.test(key))
-  );
+  return titleKey(rule.title) === key || (rule.builtIn && LICENCE_TITLE.test(key));
 }
 
 function planRow(
@@ -49,7 +45,7 @@ function planRow(
   if (!dossier || dossier.who.archivedAt) return { error: 'This vehicle or driver is archived.' };
   const { who, items, exemptFrom } = dossier;
   const { kind, dueDate } = row;
-  const rule = ruleFor(row, dossier, rules);
+  const rule = rules.findLast((each) => each.subject === who.subject && isNamedBy(row, each));
   if (rule && !appliesTo(rule, who))
     return { error: `${rule.title} does not apply to ${who.label}.` };
   if (rule && exemptFrom.includes(rule.id))
@@ -78,7 +74,9 @@ export const importDueDates = (scope: Scope, rows: readonly DueDateRow[], dryRun
   scope.platform.database.transaction(async () => {
     const ids = [...new Set(rows.map(({ subjectId }) => subjectId))];
     if (!dryRun) await lockSubjects(scope, ids);
-    const rules = await loadRequirements(scope.db);
+    const rules = (await loadRequirements(scope.db)).filter((rule) =>
+      rows.some((row) => isNamedBy(row, rule)),
+    );
     const dossiers = new Map(
       (await loadDossiers(scope, ids, rules)).map((each) => [each.who.id, each]),
     );

@@ -46,19 +46,16 @@ export function edited(before: Requirement, changes: Partial<RequirementRule>): 
   return after;
 }
 
-export function checkRule(rule: Requirement): Requirement {
-  const problems = requirementProblems(rule);
-  if (Object.keys(problems).length > 0) throw invalid(problems);
-  return rule;
-}
-
-async function checkDrivers({ db }: Scope, driverIds: string[]) {
+export async function checkRule({ db }: Scope, rule: Requirement) {
+  const { driverIds } = rule;
   const known = await db
     .selectFrom('drivers')
     .select('id')
     .where(isAnyOf('id', driverIds))
     .execute();
   if (known.length < new Set(driverIds).size) throw notFound('Driver');
+  const problems = requirementProblems(rule);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
 }
 
 /** `change` gives the requirements that it touched. A crash midway is mended by the next round. */
@@ -86,7 +83,7 @@ async function changeRules(
 /** Stores the new or edited requirements that `choose` gives. */
 export const saveRules = (scope: Scope, choose: (existing: Requirement[]) => Requirement[]) =>
   changeRules(scope, async (existing) => {
-    const rules = choose(existing).map(checkRule);
+    const rules = choose(existing);
     if (new Set([...existing, ...rules].map(({ id }) => id)).size > MAX_REQUIREMENTS) {
       throw conflict(`An organization can have ${MAX_REQUIREMENTS} requirements`);
     }
@@ -94,7 +91,7 @@ export const saveRules = (scope: Scope, choose: (existing: Requirement[]) => Req
       if (existing.some((other) => other.id !== rule.id && isSameTitle(other, rule))) {
         throw invalid({ title: 'Another requirement already has this title' });
       }
-      await checkDrivers(scope, rule.driverIds);
+      await checkRule(scope, rule);
       await scope.db
         .insertInto('requirements')
         .values({

@@ -3,9 +3,10 @@ import { makesUnfit, statusOn, type ChangePreview, type Requirement } from '@fle
 import { slicesOf, type Scope } from '../scope';
 import { planSubject, type Dossier } from '../standing/plan';
 import { activeSubjectIds, loadDossiers } from '../standing/reconcile';
+import { checkRule } from './changes';
 
 const EXAMPLES = 3;
-const READ_SLICE = 1000;
+const READ_SLICE = 500;
 
 function standingUnder(rule: Requirement | undefined, dossier: Dossier, today: string) {
   if (!rule) return undefined;
@@ -28,6 +29,7 @@ export async function previewRule(
   rule: Requirement,
   before?: Requirement,
 ): Promise<ChangePreview> {
+  await checkRule(scope, rule);
   const pairs: { label: string; was: Standing; will: Standing }[] = [];
   for (const ids of slicesOf(await activeSubjectIds(scope, [rule.subject]), READ_SLICE)) {
     for (const dossier of await loadDossiers(scope, ids, before ? [before, rule] : [rule])) {

@@ -8,7 +8,7 @@ import {
 import { found, invalid } from '@fleet/server/platform';
 import { changeSubject } from '../items/lookup';
 import { scopeOf, type Parts } from '../scope';
-import { checkRule, drafted, edited, isSameTitle, removeRule, saveRules } from './changes';
+import { drafted, edited, isSameTitle, removeRule, saveRules } from './changes';
 import { endExemption, exempt } from './exemptions';
 import { previewRule } from './preview';
 import { loadRequirements, requirementById } from './requirements';
@@ -77,14 +77,14 @@ export function serveRules(parts: Parts): void {
   );
   http.route(
     routes.previewNew,
-    (call) => previewRule(scopeOf(parts, call), checkRule(drafted(call.body))),
+    (call) => previewRule(scopeOf(parts, call), drafted(call.body)),
     sliced,
   );
   http.route(
     routes.previewChange,
     async (call) => {
       const before = await requirementById(call.db, call.params.id);
-      return previewRule(scopeOf(parts, call), checkRule(edited(before, call.body)), before);
+      return previewRule(scopeOf(parts, call), edited(before, call.body), before);
     },
     sliced,
   );

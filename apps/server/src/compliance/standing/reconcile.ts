@@ -10,7 +10,7 @@ import { loadSubjects, selectSubjects } from './subjects';
 import { usageOf } from './usage';
 
 /** Subjects per transaction, so that the embedded database stays free for positions. */
-export const SLICE = 150;
+export const SLICE = 100;
 
 export async function loadDossiers(
   scope: Scope,

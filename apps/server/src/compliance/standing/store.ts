@@ -1,5 +1,5 @@
 // Writing many items, checks or history entries in one statement each.
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { isAnyOf } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import type { Entry, Item, StoredCheck } from '../schema';
@@ -7,26 +7,35 @@ import type { Scope } from '../scope';
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-/** All rows have the first one's fields. With a `key`, a row that differs replaces the stored one. */
-async function put({ platform, org }: Scope, table: string, rows: readonly object[], key?: string) {
+/** All rows have the first one's fields. With `replaces`, each takes the place of any with its id. */
+async function put(
+  { platform, org }: Scope,
+  table: string,
+  rows: readonly object[],
+  replaces = false,
+) {
   const fields = Object.keys(rows[0] ?? {}).filter((field) => field !== 'orgId');
   if (fields.length === 0) return;
   const names = fields.map(snakeCase);
-  const list = (prefix: string) => names.map((name) => `${prefix}"${name}"`).join();
-  const replace = `on conflict (org_id, ${key}) do update set (${list('')}) = (${list('excluded.')})
-    where (${list('stored.')}) is distinct from (${list('excluded.')})`;
-  const records = rows.map((row) =>
-    Object.fromEntries(fields.map((field, index) => [names[index], Reflect.get(row, field)])),
-  );
+  const list = (prefix = '') => names.map((name) => `${prefix}"${name}"`).join();
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    // Nulls are left out: parsing the JSON is most of what this statement costs.
+    names.forEach(
+      (name, index) => (record[name] = Reflect.get(row, fields[index] ?? '') ?? undefined),
+    );
+    return record;
+  });
   await platform.database.query(
-    `insert into ${table} as stored (org_id, ${list('')})
-     select $1, ${list('')} from json_populate_recordset(null::${table}, $2) ${key ? replace : ''}`,
+    `insert into ${table} (org_id, ${list()})
+     select $1, ${list()} from json_populate_recordset(null::${table}, $2)
+     ${replaces ? `on conflict (org_id, id) do update set (${list()}) = (${list('excluded.')})` : ''}`,
     [org.id, JSON.stringify(records)],
   );
 }
 
 export const putItems = (scope: Scope, items: readonly Item[]) =>
-  put(scope, 'compliance_items', items, 'id');
+  put(scope, 'compliance_items', items, true);
 
 type Essentials = 'subject' | 'subjectId' | 'title' | 'kind' | 'dueDate' | 'openedOn';
 
@@ -99,6 +108,9 @@ export function appendHistory(scope: Scope, entries: readonly NewEntry[]) {
   return put(scope, 'compliance_history', rows);
 }
 
+const fingerprintOf = (check: StoredCheck) =>
+  parseInt(hash('sha1', JSON.stringify(Object.values(check))).slice(0, 13), 16);
+
 /** Leaves these subjects exactly the given checks, among those of the requirements in `only`. */
 export async function replaceChecks(
   scope: Scope,
@@ -106,14 +118,21 @@ export async function replaceChecks(
   checks: readonly StoredCheck[],
   only?: readonly string[],
 ) {
-  const named = (check: StoredCheck) => check.subjectId + check.key;
-  let stale = scope.db
-    .deleteFrom('complianceChecks')
-    .where(isAnyOf('subjectId', subjectIds))
-    .where(sql<boolean>`subject_id || key not in (select unnest(${checks.map(named)}::text[]))`);
-  if (only) stale = stale.where(isAmong(only));
-  await stale.execute();
-  await put(scope, 'compliance_checks', checks, 'subject_id, key');
+  const ofSubjects = isAnyOf('subjectId', subjectIds);
+  let stored = scope.db.selectFrom('complianceChecks').select('fingerprint').where(ofSubjects);
+  if (only) stored = stored.where(isAmong(only));
+  const stale = new Set((await stored.execute()).map(({ fingerprint }) => fingerprint));
+  const fresh = checks
+    .map((check) => ({ ...check, fingerprint: fingerprintOf(check) }))
+    .filter(({ fingerprint }) => !stale.delete(fingerprint));
+  if (stale.size > 0) {
+    await scope.db
+      .deleteFrom('complianceChecks')
+      .where(ofSubjects)
+      .where(isAnyOf('fingerprint', [...stale]))
+      .execute();
+  }
+  await put(scope, 'compliance_checks', fresh);
 }
 
 /** Rows of these requirements, and of none: a one-off item may be about to join one. */

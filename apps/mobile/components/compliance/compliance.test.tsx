@@ -1,0 +1,70 @@
+// Compliance on a phone: the licence item, and an inspection photographed with the camera.
+import { dayOf, shiftDay } from '@fleet/core/common';
+import { complianceRecordRoutes, requirementRoutes } from '@fleet/core/compliance';
+import { screen } from '@testing-library/react-native';
+import { answerNextAlert, newOrg, openApp, press } from '@/testing';
+
+jest.mock('expo-image-picker', () => ({
+  UIImagePickerPreferredAssetRepresentationMode: {},
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: async () => ({
+    assets: [{ uri: 'ffd8ffe000104a46494600010100000100010000ffd9' }],
+  }),
+}));
+
+// The stand-in file's address is its content in hex.
+jest.mock('expo-file-system', () => ({
+  File: function File(uri) {
+    this.upload = async (url, { httpMethod, headers }) => {
+      const { status, data } = await jest.requireActual('axios').request({
+        url,
+        headers,
+        method: httpMethod,
+        data: Buffer.from(uri, 'hex'),
+        adapter: 'http',
+        responseType: 'text',
+      });
+      return { status, body: data };
+    };
+  },
+}));
+
+test('Check 10: a licence that expires in 20 days is due soon, in the list and the calendar', async () => {
+  const org = await newOrg();
+  await org.addDriver({
+    name: 'Dana Reyes',
+    licenseExpiry: shiftDay(dayOf(Date.now(), 'UTC'), 20),
+  });
+  await openApp('/compliance', org.admin);
+  expect(
+    await screen.findByRole('button', {
+      name: /Dana Reyes.*Driving licence.*Due soon.*Due in 20 days/,
+    }),
+  ).toBeTruthy();
+  await press('Calendar', 'radio');
+  expect(await screen.findByText('Nothing due on this day')).toBeTruthy();
+});
+
+test('a failed inspection with a photo grounds the truck until it is undone', async () => {
+  const org = await newOrg();
+  const truck = await org.addVehicle({ name: 'Truck 7', type: 'truck' });
+  await org.admin.call(requirementRoutes.adopt, { body: { set: 'us' } });
+  await openApp(`/compliance/${truck.id}`, org.admin);
+  await press(/Periodic inspection/);
+  await press('Add record');
+  await press('Failed', 'radio');
+  await press('Take photo');
+  await screen.findByText('photo.jpg');
+  await press('Save failure');
+  await screen.findByText('Truck 7 is unfit to drive until this is put right.');
+  const history = await org.admin.call(complianceRecordRoutes.history, {
+    query: { subjectId: truck.id },
+  });
+  expect(history.items).toMatchObject([
+    { action: 'failed', documents: [{ mediaType: 'image/jpeg' }] },
+  ]);
+
+  answerNextAlert('Undo record');
+  await press('Undo');
+  expect(await screen.findByText('No record')).toBeTruthy();
+});
