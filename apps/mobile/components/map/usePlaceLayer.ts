@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { mapZoom } from '@/constants/map';
 import { usePlaces } from '@/lib/hooks/places';
 import { isInView } from './surface/camera';
+import { withRoomyCaptions } from './surface/captions';
 import type { MapPin, MapViewport } from './surface/scene';
 
 const MOST_NAMES = 40;
@@ -11,9 +12,16 @@ const MOST_NAMES = 40;
 /** The names of the places in view, unless they are too many to read. */
 export function placeNames(places: readonly Place[], viewport?: MapViewport): MapPin[] {
   const pins = places
-    .map(({ id, name, shape }): MapPin => ({ id, ...shapeCentre(shape), look: { kind: 'name' }, label: name, caption: name }))
+    .map(({ id, name, shape }): MapPin => ({
+      id,
+      ...shapeCentre(shape),
+      look: { kind: 'name' },
+      label: name,
+      caption: name,
+    }))
     .filter((pin) => viewport && isInView(viewport.box, pin));
-  return pins.length > MOST_NAMES ? [] : pins;
+  if (!viewport || pins.length > MOST_NAMES) return [];
+  return withRoomyCaptions(pins, viewport.zoom).filter((pin) => pin.caption);
 }
 
 export function usePlaceLayer(viewport?: MapViewport, exceptId?: string) {

@@ -8,7 +8,7 @@ import { useTrail } from '@/lib/hooks/history';
 import { usePlaces } from '@/lib/hooks/places';
 import { isLocated, useLatestPositions } from '@/lib/hooks/positions';
 import { useIsDesk } from '@/lib/layout';
-import { restartAt } from '@/lib/navigation';
+
 import { PositionFacts } from '../map/PositionFacts';
 import { RouteMap } from '../map/RouteMap';
 import { coordinatesText, parkedText } from '../map/wording';
@@ -20,7 +20,7 @@ export function PositionCard({ vehicleId }: { vehicleId: string }) {
   const trail = useTrail(position);
   const places = usePlaces().items ?? [];
   const height = useIsDesk() ? mapSize.card : mapSize.small;
-  const openMap = () => restartAt(`/map?vehicle=${vehicleId}`);
+
   return (
     <Card
       flush
@@ -28,18 +28,33 @@ export function PositionCard({ vehicleId }: { vehicleId: string }) {
       icon="location-outline"
       live={query}
       poll="positions"
-      action={isLocated(position) && <Button kind="plain" label="Open map" onPress={openMap} />}
+      action={
+        isLocated(position) && (
+          <Button kind="plain" label="Open map" href={`/map?vehicle=${vehicleId}`} />
+        )
+      }
     >
       <QueryState query={{ ...query, data: positions }}>
         {() =>
           isLocated(position) ? (
             <>
-              <RouteMap follow label="Position" vehicle={position} route={trail} style={{ height }} />
+              <RouteMap
+                follow
+                label="Position"
+                vehicle={position}
+                route={trail}
+                style={{ height }}
+              />
               <Column style={{ padding: space.lg }}>
                 <Row wrap>
                   <Badge {...vehicleStateLooks[position.state]} />
                   <Text selectable variant="row" color="muted">
-                    {[placeFinder(places)(position)?.name ?? coordinatesText(position), parkedText(position, format)].filter(Boolean).join(' · ')}
+                    {[
+                      placeFinder(places)(position)?.name ?? coordinatesText(position),
+                      parkedText(position, format),
+                    ]
+                      .filter(Boolean)
+                      .join(' · ')}
                   </Text>
                 </Row>
                 <PositionFacts position={position} />
@@ -50,7 +65,11 @@ export function PositionCard({ vehicleId }: { vehicleId: string }) {
               icon="radio-outline"
               color="neutral"
               title={position ? 'No position yet' : 'Not on the map'}
-              text={position ? 'It appears when its device first reports.' : 'Retired and archived vehicles are not tracked.'}
+              text={
+                position
+                  ? 'It appears when its device first reports.'
+                  : 'Retired and archived vehicles are not tracked.'
+              }
             />
           )
         }

@@ -2,7 +2,7 @@
 import type { BaseMap } from '@fleet/core/basemap';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { QueryState, Screen, Segmented } from '@/components/ui';
+import { FieldFrame, QueryState, Screen, Segmented } from '@/components/ui';
 import { space } from '@/constants';
 import { useBaseMap } from '@/lib/hooks/baseMap';
 import { FleetAreaMap } from '../FleetAreaMap';
@@ -25,14 +25,19 @@ export function BaseMapScreen() {
   return (
     <Screen
       title="Base map"
-      subtitle={inUse && `In use: ${inUse.label}. The phone app always shows Google Maps.`}
+      subtitle={inUse && `In use: ${inUse.label}`}
       layout="fill"
       width="full"
       needs="manageOrg"
     >
       <MapLayout map={<FleetAreaMap label="Preview" />}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: space.lg, gap: space.lg }}>
-          <Segmented label="Source" options={kinds} value={value} onChange={setViewed} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ padding: space.lg, gap: space.lg }}
+        >
+          <FieldFrame hint="For the web map. The phone app always shows Google Maps.">
+            <Segmented label="Source" options={kinds} value={value} onChange={setViewed} />
+          </FieldFrame>
           <QueryState query={query}>{(saved) => <Form saved={saved} />}</QueryState>
         </ScrollView>
       </MapLayout>

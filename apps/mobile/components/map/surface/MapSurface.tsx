@@ -67,7 +67,7 @@ export function MapSurface(props: MapSurfaceProps) {
     } else if ('centre' in to) {
       map.current?.animateCamera(
         { center: toLatLng(to.centre), ...((to.zoom ?? 0) > current && { zoom: to.zoom }) },
-        { duration: to.glides ? mapMs.glide : motionMs.camera },
+        { duration: to.glides && current > mapZoom.least ? mapMs.glide : motionMs.camera },
       );
     } else map.current?.animateCamera({ zoom: current + to.zoomBy }, { duration: motionMs.camera });
   });

@@ -23,12 +23,17 @@ export function withRoomyCaptions(pins: MapPin[], zoom: number): MapPin[] {
     const { x, y } = offsetFrom(origin, pin);
     return { x: x / scale, y: -y / scale, width: size.marker, height: size.marker };
   });
-  const taken = [...discs];
+  const taken = discs.filter((_, index) => pins[index]!.look.kind !== 'name');
   return pins.map((pin, index) => {
     if (!pin.caption) return pin;
     const { x, y } = discs[index]!;
     const width = Math.min(mapSize.caption, pin.caption.length * LETTER_WIDTH);
-    const patch = { x, y: y + CAPTION_DROP, width, height: lineHeight };
+    const patch = {
+      x,
+      y: y + (pin.look.kind === 'name' ? -CAPTION_DROP : CAPTION_DROP),
+      width,
+      height: lineHeight,
+    };
     if (!pin.selected && taken.some((other) => overlap(patch, other))) {
       return { ...pin, caption: undefined };
     }

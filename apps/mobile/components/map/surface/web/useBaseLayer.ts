@@ -44,7 +44,10 @@ export function useBaseLayer(map: L.Map | undefined): string | undefined {
         if (!isCurrent) return;
         // A server that covers one region refuses the rest, so one good tile is proof enough.
         layer.on('tileerror', () => hasLoaded || say('its server sent no tiles.'));
-        layer.once('tileload', () => (hasLoaded = true) && say());
+        layer.once('tileload', () => {
+          hasLoaded = true;
+          say();
+        });
         shown = layer.addTo(map);
       },
       (error: Error) => say(error.message),
