@@ -1,5 +1,6 @@
 // Gets a stream's media from wherever it is: this server's own feed, or the server that owns it.
 import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import type { Platform } from '@fleet/server/platform';
 import { answerFrom, PLAYLIST, type MediaAnswer, type MediaRequest } from './hls/answer';
 import { LONGEST_WAIT_MS } from './hls/timing';
@@ -31,7 +32,10 @@ export function createMediaSource(platform: Platform, receiver: Receiver) {
     const type = headers.get('content-type') ?? '';
     return {
       type,
-      body: type === PLAYLIST ? Buffer.from(await response.arrayBuffer()) : Readable.fromWeb(body),
+      body:
+        type === PLAYLIST
+          ? Buffer.from(await response.arrayBuffer())
+          : Readable.fromWeb(body as ReadableStream),
       startTs: Number(headers.get(START_HEADER)) || undefined,
     };
   }
