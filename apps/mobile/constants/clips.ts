@@ -10,6 +10,7 @@ export const replaySize = {
   thumb: 14,
   mark: 18,
   thumbnail: 88,
+  deskThumbnail: 128,
 } as const;
 
 export const clipStatusLooks = {

@@ -1,4 +1,5 @@
 // One clip of a replay: how far it has come, and its download or another try.
+import { SECOND } from '@fleet/core/common';
 import { cameraLabels } from '@fleet/core/devices';
 import { clipFileName, clipRoutes, type Clip } from '@fleet/core/video';
 import { StyleSheet, View } from 'react-native';
@@ -7,16 +8,16 @@ import { space } from '@/constants';
 import { blockedLook, clipStatusLooks } from '@/constants/clips';
 import { useApiMutation } from '@/lib/api';
 import { saveFile } from '@/lib/files';
-import { formatBytes } from '@/lib/format';
+import { formatBytes, formatDuration } from '@/lib/format';
 import { toast } from '@/lib/toast';
-import { cameraAndLength, progressOf } from './clipText';
+import { progressOf } from './clipText';
 import { DownloadButton } from './DownloadButton';
 
 export function ClipFileRow({ clip }: { clip: Clip }) {
   const retry = useApiMutation(clipRoutes.retry);
   const { file } = clip;
   const params = { id: clip.id };
-  const title = cameraAndLength(clip);
+  const title = `${cameraLabels[clip.camera]} · ${formatDuration(clip.durationS * SECOND)}`;
   const name = `${cameraLabels[clip.camera].toLowerCase()} clip`;
   if (clip.blocked) {
     return <ListRow {...blockedLook} title={title} subtitle="Blocked for lack of consent" />;

@@ -10,7 +10,7 @@ import { heldLook } from '@/constants/clips';
 import { useClipLibrary } from '@/lib/hooks/clips';
 import { useIsDesk } from '@/lib/layout';
 import { DayRangeChip } from './DayRangeChip';
-import { LibraryRow } from './LibraryRow';
+import { LibraryRow, recordingsOf } from './LibraryRow';
 
 const cameraOptions = cameras.map((value) => ({ value, label: cameraLabels[value] }));
 const typeOptions = [
@@ -43,8 +43,9 @@ export function ClipLibraryScreen() {
       actions={<RequestButton icon="add" {...request} />}
     >
       <PagedList
-        query={clips}
-        renderItem={(clip) => <LibraryRow clip={clip} />}
+        query={{ ...clips, items: clips.items && recordingsOf(clips.items) }}
+        keyOf={(recording) => recording.batchId}
+        renderItem={(recording) => <LibraryRow recording={recording} />}
         header={
           <ChipRow>
             <VehiclePicker label="Vehicle" noneLabel="All vehicles" {...chip('vehicleId')} />

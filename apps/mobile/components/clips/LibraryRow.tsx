@@ -1,47 +1,70 @@
-// A clip in the library. Only road clips show a picture: browsing reveals no inward footage.
+// One recording in the library, with a badge for each camera. Its picture is only ever the road's,
+// so browsing reveals no inward footage.
+import { SECOND } from '@fleet/core/common';
+import { cameraLabels, cameras } from '@fleet/core/devices';
 import type { Clip } from '@fleet/core/video';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, ListRow, Row } from '@/components/ui';
 import { ClipPoster } from '@/components/video/ClipPoster';
 import { colors, radius, size, space } from '@/constants';
 import { blockedLook, clipStatusLooks, heldLook, replaySize } from '@/constants/clips';
-import { useFormat } from '@/lib/format';
-import { cameraAndLength, titleOf } from './clipText';
+import { formatDuration, useFormat } from '@/lib/format';
+import { useIsDesk } from '@/lib/layout';
+import { titleOf } from './clipText';
 
-const cameraIcons = {
-  road: 'videocam-outline',
-  cabin: 'people-outline',
-  dms: 'person-outline',
-} as const;
+/** The clips of one request. It goes by the first that was listed. */
+export type Recording = Clip & { clips: Clip[] };
 
-export function LibraryRow({ clip }: { clip: Clip }) {
+export function recordingsOf(clips: readonly Clip[]): Recording[] {
+  const byBatch = new Map<string, Recording>();
+  for (const clip of clips) {
+    const recording = byBatch.get(clip.batchId) ?? { ...clip, clips: [] };
+    recording.clips.push(clip);
+    byBatch.set(clip.batchId, recording);
+  }
+  return [...byBatch.values()];
+}
+
+function CameraBadge({ clip }: { clip: Clip }) {
+  const name = cameraLabels[clip.camera];
+  if (clip.status === 'ready' && !clip.blocked)
+    return <Badge label={name} color="neutral" icon="play" />;
+  const look = clip.blocked ? blockedLook : clipStatusLooks[clip.status];
+  const state =
+    look === clipStatusLooks.uploading
+      ? `${Math.floor(clip.progress * 100)}%`
+      : look.label.toLowerCase();
+  return <Badge {...look} label={`${name} ${state}`} />;
+}
+
+export function LibraryRow({ recording }: { recording: Recording }) {
   const format = useFormat();
-  const look = clipStatusLooks[clip.status];
-  const percent = clip.status === 'uploading' ? ` ${Math.floor(clip.progress * 100)}%` : '';
+  const isDesk = useIsDesk();
+  const clips = cameras.flatMap((camera) =>
+    recording.clips.filter((clip) => clip.camera === camera),
+  );
+  const first = clips[0] ?? recording;
+  const facts = [first.vehicleLabel, first.driverName, formatDuration(first.durationS * SECOND)];
+  const when = format.dateTime(first.startTs);
   return (
     <ListRow
-      title={`${titleOf(clip)} · ${format.dateTime(clip.startTs)}`}
-      subtitle={[clip.vehicleLabel, clip.driverName, cameraAndLength(clip)]
-        .filter(Boolean)
-        .join(' · ')}
-      href={`/clips/${clip.id}`}
+      title={titleOf(first)}
+      subtitle={[!isDesk && when, ...facts].filter(Boolean).join(' · ')}
+      value={isDesk ? when : null}
+      href={`/clips/${first.id}`}
       leading={
-        <View style={styles.thumbnail}>
-          <Icon name={cameraIcons[clip.camera]} size={size.iconLarge} />
-          {clip.posterUrl && <ClipPoster url={clip.posterUrl} />}
+        <View style={[styles.thumbnail, isDesk && styles.large]}>
+          <Icon name="film-outline" size={size.iconLarge} />
+          {first.posterUrl && <ClipPoster url={first.posterUrl} />}
         </View>
       }
     >
-      {(clip.blocked || clip.held || clip.status !== 'ready') && (
-        <Row wrap gap="xs" style={styles.badges}>
-          {clip.blocked ? (
-            <Badge {...blockedLook} />
-          ) : (
-            clip.status !== 'ready' && <Badge {...look} label={look.label + percent} />
-          )}
-          {clip.held && <Badge {...heldLook} />}
-        </Row>
-      )}
+      <Row wrap gap="xxs" style={styles.badges}>
+        {clips.map((clip) => (
+          <CameraBadge key={clip.id} clip={clip} />
+        ))}
+        {clips.some((clip) => clip.held) && <Badge {...heldLook} />}
+      </Row>
     </ListRow>
   );
 }
@@ -56,5 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: colors.raised,
   },
-  badges: { marginTop: space.xxs },
+  large: { width: replaySize.deskThumbnail },
+  badges: { marginTop: space.xs },
 });

@@ -48,7 +48,7 @@ function Entry({ entry }: { entry: ViewLogEntry }) {
       }
     >
       {entry.note && <Text variant="row">“{entry.note}”</Text>}
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {format.date(entry.at)}, {format.timeWithSeconds(entry.at)} · {entry.userEmail}
       </Text>
     </ListRow>

@@ -1,15 +1,9 @@
 // The words that screens use for a clip.
-import { SECOND } from '@fleet/core/common';
-import { cameraLabels } from '@fleet/core/devices';
 import { eventTypeLabels } from '@fleet/core/safety';
 import { clipKindLabels, type Clip } from '@fleet/core/video';
-import { formatDuration } from '@/lib/format';
 
 export const titleOf = (clip: Clip) =>
   clip.eventType ? eventTypeLabels[clip.eventType] : clipKindLabels[clip.kind];
-
-export const cameraAndLength = (clip: Clip) =>
-  `${cameraLabels[clip.camera]} · ${formatDuration(clip.durationS * SECOND)}`;
 
 /** Where a clip that has not arrived stands. */
 export function progressOf(clip: Clip): string {

@@ -52,9 +52,9 @@ function Incident({ event, evidence }: { event: SafetyEvent; evidence: Evidence 
         />
       }
       notice={block && <Banner icon={blockedLook.icon} text={blockExplanations[block]} />}
+      actions={<IncidentActions event={event} />}
       aside={
         <>
-          <IncidentActions event={event} />
           <SensorCard event={event} />
           <Card flush>
             <WhoAndWhere {...event} at={event.ts} />

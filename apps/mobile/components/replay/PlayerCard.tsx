@@ -1,6 +1,7 @@
 // The stage with its timeline, its controls and the switch between cameras.
 import { cameraLabels, type Camera } from '@fleet/core/devices';
 import type { Span } from '@fleet/core/fleet';
+import type { RoutePoint } from '@fleet/core/tracking';
 import type { Clip } from '@fleet/core/video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,7 @@ interface Props {
   replay: Replay;
   /** At most one per camera. */
   clips: readonly Clip[];
+  track: readonly RoutePoint[];
   bounds: Span;
   markAt?: number;
   /** The camera that starts out large. */
@@ -24,7 +26,7 @@ interface Props {
   empty: ReactNode;
 }
 
-export function PlayerCard({ replay, clips, bounds, markAt, featured, empty }: Props) {
+export function PlayerCard({ replay, clips, track, bounds, markAt, featured, empty }: Props) {
   const [only, setOnly] = useState<Camera | null>(null);
   const [enlarged, setEnlarged] = useState<Camera>();
   if (clips.length === 0) return <Card flush>{empty}</Card>;
@@ -43,7 +45,7 @@ export function PlayerCard({ replay, clips, bounds, markAt, featured, empty }: P
     <Card flush>
       <Stage
         clips={chosen.length > 0 ? chosen : clips}
-        {...{ replay, main }}
+        {...{ replay, track, main }}
         onEnlarge={setEnlarged}
       />
       {(footage || clips.length > 1) && (

@@ -24,6 +24,8 @@ interface Props {
   empty: ReactNode;
   /** Right under the player. */
   notice?: ReactNode;
+  /** Kept in the first screenful: under the player on a phone, under the map at a desk. */
+  actions?: ReactNode;
   /** At a desk, beside the player and under the map. */
   aside: ReactNode;
   below: ReactNode;
@@ -38,7 +40,8 @@ export function ReplayLayout(props: Props) {
   const isWide = useWindowDimensions().width >= size.wideDesk;
   const side = (
     <>
-      <TrackMap {...{ replay, track, pin }} />
+      <TrackMap {...{ replay, track, bounds, markAt, pin }} />
+      {isWide && props.actions}
       {props.aside}
     </>
   );
@@ -46,8 +49,9 @@ export function ReplayLayout(props: Props) {
   return (
     <Row gap="gap" align="flex-start">
       <Column grow>
-        <PlayerCard {...{ replay, clips, bounds, markAt, featured, empty }} />
+        <PlayerCard {...{ replay, clips, track, bounds, markAt, featured, empty }} />
         {props.notice}
+        {!isWide && props.actions}
         <SpeedCard {...{ replay, track, bounds, markAt }} />
         {!isWide && side}
         {props.below}

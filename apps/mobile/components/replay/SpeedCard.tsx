@@ -4,22 +4,16 @@ import type { RoutePoint } from '@fleet/core/tracking';
 import type { Span } from '@fleet/core/fleet';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { routePointAt } from '@/components/map/route';
 import { Card, Text } from '@/components/ui';
 import { LineChart } from '@/components/ui/LineChart';
 import { space } from '@/constants';
 import { formatNumber, useFormat } from '@/lib/format';
 import type { Replay } from '@/lib/replay/replay';
 import { useReplayTime } from '@/lib/replay/useReplay';
+import { speedAt } from './speedAt';
 
 const MAX_POINTS = 300;
 const FINEST_STEP_MS = 200;
-
-/** Null before the first fix, after the last, and in a gap. */
-function speedAt(track: readonly RoutePoint[], ts: number): number | null {
-  const point = routePointAt(track, ts);
-  return point?.ts === ts ? point.speedKmh : null;
-}
 
 interface Props {
   replay: Replay;
@@ -53,9 +47,9 @@ export function SpeedCard({ replay, track, bounds: { from, to }, markAt }: Props
   const speeds = points.flatMap((point) => point.y ?? []);
   const range = [Math.min(...speeds), Math.max(...speeds)].map((speed) => formatNumber(speed));
   const kmh = speedAt(track, at);
-  const figure = (
+  const figure = kmh !== null && (
     <Text variant="figure" testID="replay-speed" style={styles.figure}>
-      {kmh === null ? '–' : format.speed(kmh)}
+      {format.speed(kmh)}
     </Text>
   );
   return (
@@ -70,7 +64,7 @@ export function SpeedCard({ replay, track, bounds: { from, to }, markAt }: Props
           onScrub={(x) => replay.seek(x)}
         />
       ) : (
-        <Text color="muted">The vehicle has reported no positions for this time.</Text>
+        <Text color="muted">Too few positions were reported to draw a trace.</Text>
       )}
     </Card>
   );

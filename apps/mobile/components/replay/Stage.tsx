@@ -1,15 +1,19 @@
 // The black stage: one camera large, and the others beside or below it.
 import { cameraLabels, type Camera } from '@fleet/core/devices';
+import type { RoutePoint } from '@fleet/core/tracking';
 import { clipStatusLabels, type Clip } from '@fleet/core/video';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ProgressBar, Text, Touchable } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants';
 import { clipStatusLooks, replaySize } from '@/constants/clips';
+import { useFormat } from '@/lib/format';
 import type { Replay } from '@/lib/replay/replay';
+import { useReplayValue } from '@/lib/replay/useReplay';
 import { progressOf } from '../clips/clipText';
 import { ClipPicture } from './ClipPicture';
 import { PaneNotice } from './PaneNotice';
+import { speedAt } from './speedAt';
 
 /** Each pane's left, top, width and height in percent, and the stage's height in pictures. */
 type Layout = { panes: number[][]; height: number };
@@ -52,14 +56,31 @@ function Awaited({ clip, small }: { clip: Clip; small: boolean }) {
   );
 }
 
+/** On a phone the speed trace is out of sight while the video is in it. */
+function SpeedTag({ replay, track }: Pick<Props, 'replay' | 'track'>) {
+  const format = useFormat();
+  const speed = useReplayValue(replay, ({ at }) => {
+    const kmh = speedAt(track, at);
+    return kmh === null ? null : format.speed(kmh);
+  });
+  return (
+    speed && (
+      <Text aria-hidden variant="pill" style={[styles.tag, styles.speed]}>
+        {speed}
+      </Text>
+    )
+  );
+}
+
 interface Props {
   clips: readonly Clip[];
   replay: Replay;
+  track: readonly RoutePoint[];
   main: Camera | undefined;
   onEnlarge: (camera: Camera) => void;
 }
 
-export function Stage({ clips, replay, main, onEnlarge }: Props) {
+export function Stage({ clips, replay, track, main, onEnlarge }: Props) {
   const [width, setWidth] = useState(0);
   const { panes, height } =
     layouts[width > size.dialog ? 'wide' : 'narrow'][clips.length - 1] ?? alone;
@@ -82,9 +103,10 @@ export function Stage({ clips, replay, main, onEnlarge }: Props) {
             ) : (
               <Awaited {...{ clip, small }} />
             )}
-            <Text variant="pill" style={styles.name}>
+            <Text variant="pill" style={[styles.tag, styles.name]}>
               {name}
             </Text>
+            {clip === order[0] && clip.status === 'ready' && <SpeedTag {...{ replay, track }} />}
             {isLesser && (
               <Touchable
                 aria-label={`Enlarge the ${name.toLowerCase()} camera`}
@@ -108,10 +130,11 @@ const styles = StyleSheet.create({
     borderWidth: size.hairline,
     borderColor: colors.stage,
   },
-  name: {
+  name: { left: space.xs },
+  speed: { right: space.xs, fontVariant: ['tabular-nums'] },
+  tag: {
     position: 'absolute',
     top: space.xs,
-    left: space.xs,
     overflow: 'hidden',
     paddingHorizontal: space.xs,
     paddingVertical: space.xxs,

@@ -13,7 +13,7 @@ import { useEffect } from 'react';
 import { callApi, queryKeyOf, statusOf, useApiQuery, usePagedQuery } from '../api';
 
 export const useClipLibrary = (filter: ClipFilter) =>
-  usePagedQuery(clipRoutes.list, { query: { ...filter, limit: 30 } });
+  usePagedQuery(clipRoutes.list, { query: { ...filter, limit: 60 } });
 
 export const useClipReplay = (id: string) =>
   useApiQuery(clipRoutes.replay, { params: { id } }, { poll: 'alerts' });

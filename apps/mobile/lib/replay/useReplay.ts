@@ -2,6 +2,7 @@
 import type { Span } from '@fleet/core/fleet';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import './interrupted-play';
 import { Replay, TICK_MS, type ReplayState } from './replay';
 
 /** Only the parts that read a changed value draw again. */

@@ -37,6 +37,8 @@ export const clipKindLabels: Record<ClipKind, string> = {
 
 export const clipSchema = z.object({
   id: z.string(),
+  /** Shared by the cameras of one request. */
+  batchId: z.string(),
   kind: clipKindSchema,
   eventId: z.string().nullable(),
   eventType: eventTypeSchema.nullable(),

@@ -2,4 +2,5 @@
 export * from './camera-block';
 export * from './clip-routes';
 export * from './clips';
+export * from './track';
 export * from './view-log';

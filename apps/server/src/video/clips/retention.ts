@@ -1,4 +1,5 @@
 // Removes clips together with their files, in small batches. A held clip is never removed.
+import type { Fleet } from '@fleet/server/fleet';
 import { isAnyOf, type Platform, type Tables } from '@fleet/server/platform';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Parts } from '../uploads/parts';
@@ -42,6 +43,7 @@ const shows =
 
 interface Deps {
   platform: Platform;
+  fleet: Fleet;
   vault: Vault;
   parts: Parts;
   holds: Holds;
@@ -50,6 +52,7 @@ interface Deps {
 /** Call these outside a transaction: they return once the files are gone. */
 export function createRetention({
   platform: { database, lifecycle, live },
+  fleet,
   vault,
   parts,
   holds,
@@ -58,13 +61,16 @@ export function createRetention({
     const db = await holds.locked(orgId);
     const clips = await db
       .selectFrom('clips')
-      .select(['id', 'storageKey', 'playKey', 'posterKey'])
+      .select(['id', 'deviceId', 'askAt', 'storageKey', 'playKey', 'posterKey'])
       .where(chosen)
       .where((is) => is.not(isHeld(is)))
       .limit(BATCH)
       .forUpdate()
       .execute();
     const ids = clips.map(({ id }) => id);
+    for (const { id: clipId, deviceId, askAt } of clips) {
+      if (askAt) await fleet.commands.cancel({ id: deviceId, orgId }, { clipId });
+    }
     await parts.drop(orgId, ids);
     await db.deleteFrom('clips').where(isAnyOf('id', ids)).execute();
     const keys = clips.flatMap((clip) => [clip.storageKey, clip.playKey, clip.posterKey]);
