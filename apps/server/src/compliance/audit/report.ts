@@ -43,7 +43,7 @@ function detailsOf(entry: FullEntry, unit: DistanceUnit): string {
 
 export function writeFile(sheet: Sheet, file: AuditFile, unit: DistanceUnit): void {
   const { who, leftOn, checks, history } = file;
-  sheet.heading(flat(who.label), 14);
+  sheet.startSection(flat(who.label));
   sheet.line(`${who.subject === 'vehicle' ? 'Vehicle' : 'Driver'} · ${flat(who.detail)}`);
   if (leftOn) sheet.line(`Left the fleet on ${leftOn}. The status is that of that day.`);
   if (!file.wasKnown) return sheet.line('Was not yet on record on this date.');

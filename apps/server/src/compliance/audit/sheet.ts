@@ -15,11 +15,13 @@ export async function createSheet(title: string) {
   const { left, right } = pdf.page.margins;
   const width = pdf.page.width - left - right;
   let pages = 0;
+  let section: string | undefined;
 
   function footer() {
     const { x, y } = pdf;
     pdf.font('regular').fontSize(8).fillColor(inks.muted);
     pdf.text(`${title} · page ${++pages}`, left, pdf.page.maxY() + 16, { lineBreak: false });
+    if (section) pdf.text(`${section}, continued`, left, y - 20, { lineBreak: false });
     Object.assign(pdf, { x, y });
   }
   function newPage() {
@@ -34,6 +36,13 @@ export async function createSheet(title: string) {
   function write(text: string, size: number, font: string, ink: keyof typeof inks) {
     needRoom(pdf.font(font).fontSize(size).heightOfString(text, { width }));
     pdf.font(font).fontSize(size).fillColor(inks[ink]).text(text, left, pdf.y, { width });
+  }
+
+  function heading(text: string, size: number) {
+    // A heading never stands alone at the foot of a page.
+    if (needRoom(7 * size)) pdf.y += size;
+    write(text, size, 'bold', 'text');
+    pdf.y += ROW_PADDING;
   }
 
   /** `columns` maps each title to its share of the width. */
@@ -70,11 +79,12 @@ export async function createSheet(title: string) {
   return {
     pdf,
     table,
-    heading(text: string, size: number) {
-      // A heading never stands alone at the foot of a page.
-      if (needRoom(7 * size)) pdf.y += size;
-      write(text, size, 'bold', 'text');
-      pdf.y += ROW_PADDING;
+    heading,
+    /** A heading that is repeated atop each further page that its section runs onto. */
+    startSection(name: string) {
+      section = undefined;
+      heading(name, 14);
+      section = name;
     },
     line: (text: string, ink: keyof typeof inks = 'muted') => write(text, 10, 'regular', ink),
   };
