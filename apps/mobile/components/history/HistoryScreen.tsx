@@ -22,19 +22,30 @@ export function HistoryScreen() {
   const query = useDayHistory(vehicleId, day, day === format.today());
   const history = query.data;
   const hasRoute = history && history.route.length + history.timeline.length > 0;
-  const head = <DayChips {...{ vehicleId, day }} onChange={(chosen) => router.setParams({ day: chosen, at: undefined })} />;
+  const head = (
+    <DayChips
+      {...{ vehicleId, day }}
+      onChange={(chosen) => router.setParams({ day: chosen, at: undefined })}
+    />
+  );
   return (
     <Screen
       title="Route history"
-      subtitle={[vehicle && vehicleLabel(vehicle), formatDay(day)].filter(Boolean).join(' · ')}
+      subtitle={[formatDay(day), vehicle && vehicleLabel(vehicle)].filter(Boolean).join(' · ')}
       layout="fill"
       width="full"
       backTo={`/vehicles/${vehicleId}`}
       dataFrom={query.dataUpdatedAt}
-      actions={vehicle && hasRoute && <ExportAction {...{ vehicleId, day }} plate={vehicle.plate} />}
+      actions={
+        vehicle && hasRoute && <ExportAction {...{ vehicleId, day }} plate={vehicle.plate} />
+      }
     >
       {hasRoute ? (
-        <DayView key={`${day} ${at}`} {...{ vehicleId, history, head }} openAt={at && format.dayOf(at) === day ? at : undefined} />
+        <DayView
+          key={`${day} ${at}`}
+          {...{ vehicleId, history, head }}
+          openAt={at && format.dayOf(at) === day ? at : undefined}
+        />
       ) : (
         <MapLayout head={head} map={<FleetAreaMap label="Route" />}>
           <QueryState query={query}>
@@ -42,7 +53,11 @@ export function HistoryScreen() {
               <EmptyState
                 icon="trail-sign-outline"
                 title="No route on this day"
-                text={purged ? 'Its positions have been deleted under the retention period.' : 'Choose a day that is marked with an arrow.'}
+                text={
+                  purged
+                    ? 'Its positions have been deleted under the retention period.'
+                    : 'Choose a day that is marked with an arrow.'
+                }
               />
             )}
           </QueryState>

@@ -42,6 +42,7 @@ export function useFleetCamera(
 
   return {
     camera,
+    subject,
     isFollowing,
     letGo: useCallback(() => setFollowing(false), []),
     follow() {

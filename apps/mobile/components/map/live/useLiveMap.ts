@@ -31,7 +31,10 @@ export function useLiveMap() {
     router.setParams({ vehicle });
   }, []);
 
-  const { shown, counts } = useMemo(() => filterFleet(fleet.items ?? [], filter), [fleet.items, filter]);
+  const { shown, counts } = useMemo(
+    () => filterFleet(fleet.items ?? [], filter),
+    [fleet.items, filter],
+  );
   const vehicles = useMemo(() => shown.filter(isOnMap), [shown]);
   const selected = fleet.items?.find(({ vehicle }) => vehicle.id === selectedId);
   const selectedOnMap = selected && isOnMap(selected) ? selected : undefined;
@@ -49,9 +52,15 @@ export function useLiveMap() {
     [move, isClosest],
   );
 
-  const markers = useFleetPins({ vehicles, selected: selectedOnMap, viewport, onSelect: select, onOpenCluster });
+  const markers = useFleetPins({
+    vehicles,
+    selected: selectedOnMap,
+    viewport,
+    onSelect: select,
+    onOpenCluster,
+  });
   const { areas, names } = usePlaceLayer(viewport);
-  const trail = useTrail(selectedOnMap?.position);
+  const trail = useTrail(view.subject);
   return {
     fleet,
     filters: { filter, counts, onChange: setFilter },
