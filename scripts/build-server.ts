@@ -1,11 +1,30 @@
-// Bundles the server and the workspaces that it uses into dist/server. Libraries stay outside.
-import { readFileSync, rmSync } from 'node:fs';
+// Builds dist/server: the bundled program, and the blank database that a first start unpacks.
+import { copyFileSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { PGlite } from '@electric-sql/pglite';
 import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
-  dependencies: object;
+  dependencies: Record<string, string>;
 };
 
+/** These read files of their own. The rest are bundled, which halves the time to start. */
+const LEFT_OUTSIDE = ['@electric-sql/pglite', '@node-rs/argon2', 'pdfkit'];
+
+async function blankDatabase(): Promise<string> {
+  const file = `.cache/blank-database-${dependencies['@electric-sql/pglite']}.tgz`;
+  if (existsSync(file)) return file;
+  const engine = await PGlite.create();
+  // Two thirds of the files, and only `create database` reads them.
+  await engine.exec('update pg_database set datistemplate = false');
+  for (const name of ['template0', 'template1']) await engine.exec(`drop database ${name}`);
+  const archive = await engine.dumpDataDir('gzip');
+  await engine.close();
+  mkdirSync('.cache', { recursive: true });
+  writeFileSync(file, new Uint8Array(await archive.arrayBuffer()));
+  return file;
+}
+
+const blank = await blankDatabase();
 rmSync('dist/server', { recursive: true, force: true });
 await build({
   entryPoints: {
@@ -18,6 +37,11 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  external: Object.keys(dependencies),
+  external: LEFT_OUTSIDE,
+  // For the bundled CommonJS libraries, which `require` Node's own modules.
+  banner: {
+    js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);`,
+  },
   logLevel: 'warning',
 });
+copyFileSync(blank, 'dist/server/blank-database.tgz');

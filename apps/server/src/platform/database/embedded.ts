@@ -2,7 +2,6 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { Duplex } from 'node:stream';
-import { pathToFileURL } from 'node:url';
 import { Worker } from 'node:worker_threads';
 import type { Logger } from 'pino';
 import { ApiError } from '../errors';
@@ -12,17 +11,8 @@ import { createPool } from './pool';
 /** First bytes of the messages that expect an answer: start-up, Query and Sync. */
 const REQUEST_ENDS = new Set([0x00, 0x51, 0x53]);
 
-function startWorker(folder: string | undefined): Worker {
-  const options = { workerData: { folder }, execArgv: [] };
-  if (!import.meta.url.endsWith('.ts')) {
-    return new Worker(new URL('./embedded-worker.js', import.meta.url), options);
-  }
-  // Run from source, as the tests do, the worker needs a TypeScript loader of its own.
-  const source = JSON.stringify(new URL('./embedded-worker.ts', import.meta.url).href);
-  const loader = join(packageRoot, 'node_modules/tsx/dist/esm/api/index.mjs');
-  const load = `import(${JSON.stringify(pathToFileURL(loader))}).then((tsx) => tsx.tsImport(${source}, ${source}))`;
-  return new Worker(load, { ...options, eval: true });
-}
+/** The built one, also when the rest runs from source. */
+const workerFile = join(packageRoot, 'dist/server/embedded-worker.js');
 
 class WorkerSocket extends Duplex {
   private request: Buffer[] = [];
@@ -74,7 +64,7 @@ export async function openEmbedded(folder: string | undefined, log: Logger) {
   /** After a crash, the next query starts the engine again, which recovers from its log. */
   const runningWorker = () =>
     (running ??= new Promise((resolve, reject) => {
-      const worker = startWorker(folder);
+      const worker = new Worker(workerFile, { workerData: { folder }, execArgv: [] });
       worker.once('message', () => resolve(worker));
       worker.on('error', (error) => log.error({ err: error }, 'The embedded database failed'));
       worker.once('exit', () => {
