@@ -11,7 +11,7 @@ export interface DeviceConnection {
 }
 
 export interface Session {
-  /** The socket is not read while a returned promise is pending. An error drops the connection. */
+  /** No chunk follows while a returned promise is pending. An error drops the connection. */
   receive(chunk: Buffer): Promise<void> | void;
   /** Called once, after the last `receive` has settled. */
   closed?(): Promise<void> | void;
@@ -101,8 +101,9 @@ export class Connection implements DeviceConnection {
 
   #onData(chunk: Buffer) {
     if (this.#socket.writableEnded || this.#socket.destroyed) return;
-    this.#socket.pause();
-    this.#receiving = this.#receive(chunk);
+    // Pausing costs more than a small frame does, and most peers wait for their answer anyway.
+    if (this.#receiving) this.#socket.pause().unshift(chunk);
+    else this.#receiving = this.#receive(chunk);
   }
 
   async #receive(chunk: Buffer) {
@@ -122,6 +123,6 @@ export class Connection implements DeviceConnection {
       Math.max(this.#paidUntil, now) + (chunk.length * 1000) / limits.bytesPerSecond;
     if (this.#paidUntil - now > burstMs) await sleep(this.#paidUntil - now - burstMs);
     this.#receiving = undefined;
-    this.#socket.resume();
+    if (this.#socket.isPaused()) this.#socket.resume();
   }
 }
