@@ -21,7 +21,7 @@ export function apiClient(origin: string, token?: string) {
     const isRaw = body instanceof Uint8Array || typeof body === 'string';
     return fetch(new URL(path, origin), {
       method,
-      body: isRaw ? body : JSON.stringify(body),
+      body: isRaw ? (body as string | Uint8Array<ArrayBuffer>) : JSON.stringify(body),
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && !isRaw && { 'content-type': 'application/json' }),

@@ -11,6 +11,12 @@ export function stopOnSignal({ lifecycle }: Platform): void {
     void lifecycle.stop().then(() => process.exit(0));
   }
   for (const signal of signals) process.on(signal, stop);
+
+  // npm passes a signal to the shell that it started us in, which dies without passing it on.
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  const watch = setInterval(() => process.ppid === shell || stop(), 250);
+  lifecycle.onStop(() => clearInterval(watch));
 }
 
 export async function serve(): Promise<void> {
