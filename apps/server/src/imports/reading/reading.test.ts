@@ -29,7 +29,7 @@ describe('CSV', () => {
     ['other headers', clean.replace('plate,name,group', ' LICENCE PLATE # ,Unit_Number,Depot')],
     ['a title with commas', `Fleet list, March, 2027\n\n${semicolons}`],
     ['empty rows', clean.replace('\nCD', '\n\n,,\n  \nCD')],
-    ['a total and a repeated header', `${clean}plate,name,group\nTotal,2,\n`],
+    ['a repeated header, a total and a comment', `${clean}plate,name,group\nTotal,2,\n# End`],
     ['spaces after commas', clean.replace('Zoë,', ' Zoë, ')],
     ['text kept from Excel', clean.replace('007', '="007"')],
   ])('reads %s', async (_, file) => {

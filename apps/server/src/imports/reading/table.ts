@@ -34,8 +34,8 @@ const tidy = (cell: string) =>
 
 const filled = (cells: readonly string[]) => cells.filter(Boolean).length;
 
-const isTotal = (cells: readonly string[]) =>
-  /^(grand |sub)?totals?:?$/i.test(cells.find(Boolean) ?? '');
+const isTotalOrComment = (cells: readonly string[]) =>
+  /^(grand |sub)?totals?:?$|^# \p{L}/iu.test(cells.find(Boolean) ?? '');
 
 const tooManyRows = () =>
   new FileProblem(`Import at most ${MAX_IMPORT_ROWS.toLocaleString('en')} rows at a time.`);
@@ -73,7 +73,7 @@ export async function readTable(bytes: Buffer, kind: ImportKind): Promise<Table>
   const rows = sheet
     .map((cells, at) => ({ number: at + 1, cells: cells.map(tidy) }))
     .slice(index + 1)
-    .filter(({ cells }) => filled(cells) && !isTotal(cells) && cells.join() !== headerLine);
+    .filter(({ cells }) => filled(cells) && !isTotalOrComment(cells) && cells.join() !== headerLine);
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   return { headers, columns, rows };
 }

@@ -5,7 +5,7 @@ import { quoted, RowProblem } from './problems';
 
 /** What people type, and spreadsheets leave, in a cell that has no value. */
 export const isBlank = (text: string) =>
-  /^([-–—?]*|#?n\/a|none|null|unknown|tb[acd]|#(ref|value|div\/0)!|#name\?)$/i.test(text);
+  /^([^\p{L}\p{N}]*|#?n\/a|none|null|unknown|tb[acd]|#(ref|value|div\/0)!|#name\?)$/iu.test(text);
 
 /** A plate or licence number. Spreadsheets round long ones, and the lost digits never return. */
 export function readCode(text: string): string {
