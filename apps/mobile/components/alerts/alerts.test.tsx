@@ -4,7 +4,6 @@ import { eventRoutes } from '@fleet/core/safety';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createLocalChannel, usePush } from '@/lib/push';
 import { syncQueue } from '@/lib/queue';
 import {
@@ -83,7 +82,7 @@ test('Check 11: an alert swiped in airplane mode is acknowledged on the server a
   const { org, params, history } = await inboxWithAlert();
   await stored('cache.inbox');
   setAirplaneMode(true);
-  fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpen');
+  fireEvent(screen.getByTestId('event-row'), 'swipeableOpen');
   await screen.findByText('Pending');
 
   await openApp('/alerts');

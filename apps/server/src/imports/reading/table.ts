@@ -73,7 +73,9 @@ export async function readTable(bytes: Buffer, kind: ImportKind): Promise<Table>
   const rows = sheet
     .map((cells, at) => ({ number: at + 1, cells: cells.map(tidy) }))
     .slice(index + 1)
-    .filter(({ cells }) => filled(cells) && !isTotalOrComment(cells) && cells.join() !== headerLine);
+    .filter(
+      ({ cells }) => filled(cells) && !isTotalOrComment(cells) && cells.join() !== headerLine,
+    );
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   return { headers, columns, rows };
 }
