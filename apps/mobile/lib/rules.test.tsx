@@ -2,7 +2,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { dayBounds } from '@fleet/core/common';
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { colors } from '@/constants';
 import { clockTrouble } from './devices/health';
 import { formatDuration, formatsFor } from './format';
