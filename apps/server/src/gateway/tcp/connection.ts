@@ -37,6 +37,8 @@ interface Owner {
 
 /** A peer may run this far ahead of its rate before it is slowed. */
 const burstMs = 10_000;
+/** The socket is not read while this much is waiting for the session. */
+const earlyBytes = 2048;
 const hangUpMs = 5_000;
 const ignore = () => {};
 
@@ -46,6 +48,8 @@ export class Connection implements DeviceConnection {
   readonly #session: Session;
   #deadline: NodeJS.Timeout | undefined;
   #receiving: Promise<void> | undefined;
+  /** What came meanwhile, joined: a server that falls behind then does less work for each frame. */
+  #early: Buffer | undefined;
   #finishing: Promise<void> | undefined;
   #unidentifiedBytes = 0;
   /** When the bytes so far would have arrived at the permitted rate. */
@@ -99,30 +103,38 @@ export class Connection implements DeviceConnection {
       .finally(() => this.#owner.connections.delete(this)));
   }
 
-  #onData(chunk: Buffer) {
-    if (this.#socket.writableEnded || this.#socket.destroyed) return;
-    // Pausing costs more than a small frame does, and most peers wait for their answer anyway.
-    if (this.#receiving) this.#socket.pause().unshift(chunk);
-    else this.#receiving = this.#receive(chunk);
+  get #isOpen() {
+    return !this.#socket.writableEnded && !this.#socket.destroyed;
   }
 
-  async #receive(chunk: Buffer) {
+  #onData(chunk: Buffer) {
+    if (!this.#isOpen) return;
+    if (!this.#receiving) return void (this.#receiving = this.#receive(chunk));
+    this.#early = this.#early ? Buffer.concat([this.#early, chunk]) : chunk;
+    if (this.#early.length >= earlyBytes) this.#socket.pause();
+  }
+
+  async #receive(first: Buffer) {
     const { limits, unidentified, onError } = this.#owner;
-    try {
-      await this.#session.receive(chunk);
-    } catch (error) {
-      onError(error);
-      return this.destroy();
+    for (let chunk: Buffer | undefined = first; chunk && this.#isOpen;) {
+      try {
+        await this.#session.receive(chunk);
+      } catch (error) {
+        onError(error);
+        return this.destroy();
+      }
+      if (unidentified.has(this)) {
+        this.#unidentifiedBytes += chunk.length;
+        if (this.#unidentifiedBytes > limits.unidentifiedBytes) return this.destroy();
+      }
+      const now = performance.now();
+      this.#paidUntil =
+        Math.max(this.#paidUntil, now) + (chunk.length * 1000) / limits.bytesPerSecond;
+      if (this.#paidUntil - now > burstMs) await sleep(this.#paidUntil - now - burstMs);
+      chunk = this.#early;
+      this.#early = undefined;
+      if (this.#socket.isPaused()) this.#socket.resume();
     }
-    if (unidentified.has(this)) {
-      this.#unidentifiedBytes += chunk.length;
-      if (this.#unidentifiedBytes > limits.unidentifiedBytes) return this.destroy();
-    }
-    const now = performance.now();
-    this.#paidUntil =
-      Math.max(this.#paidUntil, now) + (chunk.length * 1000) / limits.bytesPerSecond;
-    if (this.#paidUntil - now > burstMs) await sleep(this.#paidUntil - now - burstMs);
     this.#receiving = undefined;
-    if (this.#socket.isPaused()) this.#socket.resume();
   }
 }
