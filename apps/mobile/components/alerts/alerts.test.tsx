@@ -18,6 +18,11 @@ import {
 } from '@/testing';
 import { staffedVehicle } from '../../../server/src/safety/testing/scenes';
 
+// The build that phones get. In the one that Jest would pick, the gesture has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 const stored = (key: string) =>
   waitFor(async () => expect(await AsyncStorage.getItem(key)).not.toBeNull());
 
@@ -55,7 +60,9 @@ test('Check 4: a fatigue event is pushed, shows as critical and open, and its no
 
   await report({ type: 'harsh_brake' });
   await report({ type: 'fatigue' });
-  await screen.findByRole('button', { name: /^Fatigue.*Critical.*Open/ });
+  await waitFor(() =>
+    expect(screen.getAllByTestId('event-row')[0]).toHaveTextContent(/Fatigue.*Critical.*Open/),
+  );
   const shown = jest.mocked(Notifications.scheduleNotificationAsync);
   await waitFor(() => expect(shown).toHaveBeenCalled());
   const [[request], ...others] = shown.mock.calls;

@@ -25,8 +25,8 @@ import { EventCounts, ScoreFigures, ScoreHistory } from './ScoreCards';
 function Record({ driver }: { driver: Driver }) {
   return (
     <Card title="Details" icon="id-card-outline">
-      <Fact label="Licence number">{driver.licenseNo}</Fact>
-      <Fact label="Licence expiry">{formatDay(driver.licenseExpiry)}</Fact>
+      <Fact label="License number">{driver.licenseNo}</Fact>
+      <Fact label="License expiry">{formatDay(driver.licenseExpiry)}</Fact>
       <Fact label="Consent given">{driver.consentAt ? formatDay(driver.consentAt) : 'No'}</Fact>
       <Fact label="Vehicle">{driver.vehicleLabel ?? 'None'}</Fact>
     </Card>

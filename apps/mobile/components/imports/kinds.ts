@@ -9,7 +9,7 @@ export const kindLooks = {
   drivers: {
     label: 'Drivers',
     icon: 'people-outline',
-    needs: 'Each row needs a name, a licence number and its expiry date.',
+    needs: 'Each row needs a name, a license number and its expiry date.',
     href: '/drivers',
   },
   compliance: {

@@ -6,14 +6,14 @@ export const templateHeaders = (unit: DistanceUnit): Record<ImportKind, string[]
   vehicles: ['Plate', 'Name', 'Type (car, van, truck, bus, other)', 'Group', `Odometer (${unit})`],
   drivers: [
     'Name',
-    'Licence number',
-    'Licence expiry (YYYY-MM-DD)',
+    'License number',
+    'License expiry (YYYY-MM-DD)',
     'Consent date (YYYY-MM-DD)',
     'Vehicle (plate or name)',
   ],
   compliance: [
     'Vehicle (plate or name)',
-    'Driver (licence number or name)',
+    'Driver (license number or name)',
     'Title',
     'Kind (license, inspection, service, coaching)',
     'Due date (YYYY-MM-DD)',

@@ -61,7 +61,7 @@ describe('score', () => {
     );
   });
 
-  it('names the behaviour that costs most points, not the most frequent', () => {
+  it('names the behavior that costs most points, not the most frequent', () => {
     const braking = { type: 'harsh_brake', events: 4, weight: 8 } as const;
     const fatigue = { type: 'fatigue', events: 2, weight: 10 } as const;
     const fleet = { km: 10_000, tallies: [{ ...fatigue, events: 5 }] };

@@ -30,7 +30,7 @@ export interface DrivingRecord {
   tallies: readonly TypeTally[];
 }
 
-/** The behaviour that costs a driver most points, beside the fleet's rate of it. */
+/** The behavior that costs a driver most points, beside the fleet's rate of it. */
 export function costliestBehaviour(driver: DrivingRecord, fleet: DrivingRecord) {
   const [worst] = [...driver.tallies].sort(
     (a, b) => b.weight - a.weight || a.type.localeCompare(b.type),

@@ -1,4 +1,4 @@
-// Works out what a driver list would add and change. The licence number identifies a driver.
+// Works out what a driver list would add and change. The license number identifies a driver.
 import { driverForm, plateKey, type DriverForm } from '@fleet/core/fleet';
 import { quoted } from '../reading/problems';
 import { passForm, readRows, repeatGuard, required, type Source } from '../reading/rows';
@@ -22,7 +22,7 @@ export function planDrivers(
   const refuseRepeat = repeatGuard();
 
   return readRows(layout, source, (row): { row: number; change: Change<DriverForm> } => {
-    const licenseNo = required(row.get('licenseNo', readCode), 'licence number');
+    const licenseNo = required(row.get('licenseNo', readCode), 'license number');
     const current = byLicense.find(licenseNo);
     const vehicle = row.get('vehicle', fleet.read);
     const joinedName = [row.get('firstName'), row.get('lastName')].join(' ').trim() || undefined;
@@ -31,12 +31,12 @@ export function planDrivers(
       licenseNo: current?.licenseNo ?? licenseNo,
       licenseExpiry: required(
         row.date('licenseExpiry') ?? current?.licenseExpiry,
-        'licence expiry',
+        'license expiry',
       ),
       consentAt: row.date('consentAt'),
       currentVehicleId: vehicle?.id,
     });
-    refuseRepeat(plateKey(licenseNo), row.number, `Licence number ${quoted(licenseNo)}`);
+    refuseRepeat(plateKey(licenseNo), row.number, `License number ${quoted(licenseNo)}`);
     if (vehicle) refuseRepeat(vehicle.id, row.number, `Vehicle ${quoted(vehicle.plate)}`);
     return current
       ? { row: row.number, change: { ...differences(form, current), id: current.id } }

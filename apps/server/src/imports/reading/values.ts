@@ -7,7 +7,7 @@ import { quoted, RowProblem } from './problems';
 export const isBlank = (text: string) =>
   /^([^\p{L}\p{N}]*|#?n\/a|none|null|unknown|tb[acd]|#(ref|value|div\/0)!|#name\?)$/iu.test(text);
 
-/** A plate or licence number. Spreadsheets round long ones, and the lost digits never return. */
+/** A plate or license number. Spreadsheets round long ones, and the lost digits never return. */
 export function readCode(text: string): string {
   if (/^\d[.,]\d+e\+\d+$/i.test(text)) {
     throw new RowProblem(`${quoted(text)} was rounded by a spreadsheet. Format it as text.`);
@@ -37,7 +37,7 @@ export function unitNamedIn(text: string): DistanceUnit | undefined {
   return /(mi|miles)$/.test(wordKey(text)) ? 'mi' : undefined;
 }
 
-/** Kilometres, from a reading in `unit` or with a unit of its own. */
+/** Kilometers, from a reading in `unit` or with a unit of its own. */
 export function readDistance(text: string, unit: DistanceUnit): number {
   const digits = text
     .normalize('NFKC')
