@@ -92,6 +92,7 @@ test('an incident is extended, held and exported, and the view log tells', async
 
   await page.getByRole('switch', { name: 'Hold' }).click();
   await expect(page.getByRole('switch', { name: 'Hold' })).toBeChecked();
+  await page.setViewportSize(viewports.phone);
   await button(page, 'Download ZIP').scrollIntoViewIfNeeded();
   await photograph(page, 'incident-evidence');
   await button(page, 'Download ZIP').click();

@@ -1,7 +1,7 @@
 // A clip, played together with the other cameras of its request.
 import { toIso } from '@fleet/core/common';
 import type { RoutePoint } from '@fleet/core/tracking';
-import { clipRoutes, clipSpan, type Clip } from '@fleet/core/video';
+import { clipRoutes, clipSpan, type LinkedClip } from '@fleet/core/video';
 import { useLocalSearchParams } from 'expo-router';
 import { ReplayLayout } from '@/components/replay/ReplayLayout';
 import { ReplaySkeleton } from '@/components/replay/ReplaySkeleton';
@@ -16,7 +16,7 @@ import { titleOf } from './clipText';
 import { HoldRow } from './HoldRow';
 import { WhoAndWhere } from './WhoAndWhere';
 
-function ClipHold({ clips }: { clips: Clip[] }) {
+function ClipHold({ clips }: { clips: LinkedClip[] }) {
   const hold = useApiMutation(clipRoutes.hold);
   const release = useApiMutation(clipRoutes.release);
   const change = (held: boolean) =>
@@ -31,7 +31,15 @@ function ClipHold({ clips }: { clips: Clip[] }) {
   );
 }
 
-function ClipReplay({ clip, clips, track }: { clip: Clip; clips: Clip[]; track: RoutePoint[] }) {
+function ClipReplay({
+  clip,
+  clips,
+  track,
+}: {
+  clip: LinkedClip;
+  clips: LinkedClip[];
+  track: RoutePoint[];
+}) {
   const span = spanOfAll(clips.map(clipSpan));
   return (
     <ReplayLayout

@@ -45,6 +45,7 @@ export function LibraryRow({ recording }: { recording: Recording }) {
   );
   const first = clips[0] ?? recording;
   const facts = [first.vehicleLabel, first.driverName, formatDuration(first.durationS * SECOND)];
+  const allWait = clips.every((clip) => clip.status === 'pending' && !clip.blocked);
   const when = format.dateTime(first.startTs);
   return (
     <ListRow
@@ -60,9 +61,11 @@ export function LibraryRow({ recording }: { recording: Recording }) {
       }
     >
       <Row wrap gap="xxs" style={styles.badges}>
-        {clips.map((clip) => (
-          <CameraBadge key={clip.id} clip={clip} />
-        ))}
+        {allWait ? (
+          <Badge {...clipStatusLooks.pending} />
+        ) : (
+          clips.map((clip) => <CameraBadge key={clip.id} clip={clip} />)
+        )}
         {clips.some((clip) => clip.held) && <Badge {...heldLook} />}
       </Row>
     </ListRow>

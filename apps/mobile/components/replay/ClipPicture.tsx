@@ -1,6 +1,6 @@
 // A ready clip's player, steered by the replay clock.
 import { SECOND } from '@fleet/core/common';
-import { clipSpan, type Clip } from '@fleet/core/video';
+import { clipSpan, type LinkedClip } from '@fleet/core/video';
 import type { VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui';
@@ -17,14 +17,14 @@ const EDGE_MS = 500;
 const H265_HELP = 'It is H.265, which this player may lack. Download it, or try another browser.';
 
 interface Props {
-  clip: Clip;
+  clip: LinkedClip;
   replay: Replay;
   label: string;
   small: boolean;
 }
 
 export function ClipPicture({ clip, replay, label, small }: Props) {
-  const { data, error, refetch } = useClipLink(clip.id);
+  const { data, error, refetch } = useClipLink(clip);
   const url = data?.url;
   const [attached, setAttached] = useState(false);
   const [failedUrl, setFailedUrl] = useState<string | null>();

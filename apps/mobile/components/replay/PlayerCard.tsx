@@ -2,7 +2,7 @@
 import { cameraLabels, type Camera } from '@fleet/core/devices';
 import type { Span } from '@fleet/core/fleet';
 import type { RoutePoint } from '@fleet/core/tracking';
-import type { Clip } from '@fleet/core/video';
+import type { LinkedClip } from '@fleet/core/video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Segmented } from '@/components/ui';
@@ -16,7 +16,7 @@ import { Transport } from './Transport';
 interface Props {
   replay: Replay;
   /** At most one per camera. */
-  clips: readonly Clip[];
+  clips: readonly LinkedClip[];
   track: readonly RoutePoint[];
   bounds: Span;
   markAt?: number;

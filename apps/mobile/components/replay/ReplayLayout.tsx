@@ -2,8 +2,8 @@
 import type { Camera } from '@fleet/core/devices';
 import type { RoutePoint } from '@fleet/core/tracking';
 import type { Span } from '@fleet/core/fleet';
-import type { Clip } from '@fleet/core/video';
-import type { ReactNode } from 'react';
+import type { LinkedClip } from '@fleet/core/video';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '@/components/ui';
 import { size } from '@/constants';
@@ -14,7 +14,7 @@ import { SpeedCard } from './SpeedCard';
 import { TrackMap, type EventPin } from './TrackMap';
 
 interface Props {
-  clips: readonly Clip[];
+  clips: readonly LinkedClip[];
   track: readonly RoutePoint[];
   /** The least that the timeline covers. */
   span: Span;
@@ -38,9 +38,11 @@ export function ReplayLayout(props: Props) {
   const bounds = spanOfAll(footage ? [span, footage] : [span]);
   const replay = useReplay(bounds, footage, markAt ?? span.from);
   const isWide = useWindowDimensions().width >= size.wideDesk;
+  // The chart and the map are slow to draw, and must not hold up the video's first request.
+  const isSettled = useDeferredValue(true, false);
   const side = (
     <>
-      <TrackMap {...{ replay, track, bounds, markAt, pin }} />
+      {isSettled && <TrackMap {...{ replay, track, bounds, markAt, pin }} />}
       {isWide && props.actions}
       {props.aside}
     </>
@@ -52,7 +54,7 @@ export function ReplayLayout(props: Props) {
         <PlayerCard {...{ replay, clips, track, bounds, markAt, featured, empty }} />
         {props.notice}
         {!isWide && props.actions}
-        <SpeedCard {...{ replay, track, bounds, markAt }} />
+        {isSettled && <SpeedCard {...{ replay, track, bounds, markAt }} />}
         {!isWide && side}
         {props.below}
       </Column>

@@ -1,7 +1,7 @@
 // The black stage: one camera large, and the others beside or below it.
 import { cameraLabels, type Camera } from '@fleet/core/devices';
 import type { RoutePoint } from '@fleet/core/tracking';
-import { clipStatusLabels, type Clip } from '@fleet/core/video';
+import { clipStatusLabels, type LinkedClip } from '@fleet/core/video';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ProgressBar, Text, Touchable } from '@/components/ui';
@@ -41,7 +41,7 @@ const boxOf = ([left = 0, top = 0, width = 0, height = 0]: number[]): ViewStyle 
   height: `${height}%`,
 });
 
-function Awaited({ clip, small }: { clip: Clip; small: boolean }) {
+function Awaited({ clip, small }: { clip: LinkedClip; small: boolean }) {
   const { icon, color } = clipStatusLooks[clip.status];
   return (
     <PaneNotice
@@ -73,7 +73,7 @@ function SpeedTag({ replay, track }: Pick<Props, 'replay' | 'track'>) {
 }
 
 interface Props {
-  clips: readonly Clip[];
+  clips: readonly LinkedClip[];
   replay: Replay;
   track: readonly RoutePoint[];
   main: Camera | undefined;

@@ -7,10 +7,12 @@ import {
   clipRoutes,
   viewLogRoutes,
   type ClipFilter,
+  type LinkedClip,
 } from '@fleet/core/video';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { callApi, queryKeyOf, statusOf, useApiQuery, usePagedQuery } from '../api';
+import { serverNow } from '../clock';
 
 export const useClipLibrary = (filter: ClipFilter) =>
   usePagedQuery(clipRoutes.list, { query: { ...filter, limit: 60 } });
@@ -31,12 +33,23 @@ export const useCameraBlock = (id?: string | null, query: { from?: string; to?: 
 export const useViewLog = (query: RouteInput<typeof viewLogRoutes.list>['query']) =>
   usePagedQuery(viewLogRoutes.list, { query });
 
+const usedLinks = new WeakSet<LinkedClip>();
+
+/** The link that came with a clip saves a request, once: each play gets its own log entry. */
+function takeLink(clip: LinkedClip): LinkedClip | undefined {
+  const leftMs = Date.parse(clip.expiresAt ?? '') - serverNow();
+  if (usedLinks.has(clip) || !(leftMs > CLIP_LINK_LIFETIME / 2)) return undefined;
+  usedLinks.add(clip);
+  return clip;
+}
+
 /** The address is kept alive rather than replaced, so the player never has to reload. */
-export function useClipLink(id: string) {
-  const input = { params: { id } };
+export function useClipLink(clip: LinkedClip) {
+  const input = { params: { id: clip.id } };
   const link = useQuery({
     queryKey: queryKeyOf(clipRoutes.read, input),
     queryFn: ({ signal }) => callApi(clipRoutes.read, input, { signal }),
+    initialData: () => takeLink(clip),
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -28,9 +28,11 @@ export function createEvidence(deps: EvidenceDeps): void {
     return { ...event, clips: await video.clips.ofEvent(org, event.id), held: held.size > 0 };
   }
 
-  http.route(evidenceRoutes.read, async ({ org, params }) =>
-    gatherEvidence(deps, org, await safety.events.read(org.id, params.id)),
-  );
+  http.route(evidenceRoutes.read, async (member) => {
+    const { org, params } = member;
+    const evidence = await gatherEvidence(deps, org, await safety.events.read(org.id, params.id));
+    return { ...evidence, clips: evidence.clips.map((clip) => video.clips.withLink(member, clip)) };
+  });
 
   http.route(evidenceRoutes.requestExtra, async (member) => {
     const { org, params } = member;

@@ -43,8 +43,9 @@ export function createVideo(lower: {
   const dispatcher = createDispatcher(base);
   const requests = createRequests({ ...base, dispatcher });
   const receiver = createReceiver({ ...base, dispatcher, shelf: createShelf(platform, vault) });
+  const links = createLinks(platform, blocks, viewLog);
 
-  serveClips({ ...base, requests, links: createLinks(platform, blocks, viewLog) });
+  serveClips({ ...base, requests, links });
   serveCameraBlocks(base);
 
   return {
@@ -52,6 +53,7 @@ export function createVideo(lower: {
       requestForEvent: requests.forEvent,
       requestExtra: requests.extra,
       deviceAt: requests.deviceAt,
+      withLink: links.withLink,
       ofEvent: catalog.ofEvent,
       ofEvents: catalog.ofEvents,
       latestPosters: catalog.latestPosters,

@@ -104,7 +104,10 @@ test('a corrected assignment shuts every way to footage that had already arrived
   ).toBe(403);
   expect((await van.put(waiting.ids.cabin, await shortMp4())).status).toBe(403);
   const { clips } = await admin.call(clipRoutes.replay, { params });
-  expect(clips.map(({ blocked }) => blocked)).toEqual([false, true, true]);
+  const evidence = await admin.call(evidenceRoutes.read, { params: { id: eventId } });
+  const shut = { blocked: true, url: null };
+  for (const listed of [clips, evidence.clips])
+    expect(listed).toMatchObject([{ blocked: false }, shut, shut]);
   const zip = await admin.send('GET', routeUrl(evidenceRoutes.export, { params: { id: eventId } }));
   expect(
     Object.keys(unzipSync(await bytesOf(zip))).filter((name) => name.endsWith('.mp4')),

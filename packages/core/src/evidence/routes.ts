@@ -4,13 +4,13 @@ import { defineRoute, flagSchema, idParams, SECOND } from '../common';
 import { cameraSchema } from '../devices';
 import { safetyEventSchema, type SafetyEvent } from '../safety';
 import { routePointSchema } from '../tracking';
-import { blockReasons, clipSchema, fileStem } from '../video';
+import { blockReasons, clipSchema, fileStem, linkedClipSchema } from '../video';
 
 /** The speed trace covers at least this much on each side of an event. */
 export const TRACE_MARGIN = 30 * SECOND;
 
 export const evidenceSchema = z.object({
-  clips: z.array(clipSchema),
+  clips: z.array(linkedClipSchema),
   held: z.boolean(),
   /** The cameras of the device that was in the vehicle. */
   cameras: z.array(cameraSchema),
@@ -31,7 +31,7 @@ const eventAction = (name: string, summary: string) =>
     summary,
     access: 'requestVideo',
     params: idParams,
-    response: safetyEventSchema.extend(evidenceSchema.pick({ clips: true, held: true }).shape),
+    response: safetyEventSchema.extend({ clips: z.array(clipSchema), held: z.boolean() }),
     changes: ['clips', 'events', 'viewLog'],
   });
 

@@ -17,6 +17,7 @@ import {
   clipSchema,
   clipStatusSchema,
   footageRequestForm,
+  linkedClipSchema,
   MAX_CLIP_BYTES,
 } from './clips';
 
@@ -66,11 +67,7 @@ export const clipRoutes = {
     summary: 'Read a clip, with a short-lived address that plays it',
     access: 'view',
     params: idParams,
-    response: clipSchema.extend({
-      url: z.string().nullable(),
-      linkId: z.string().nullable(),
-      expiresAt: z.string().nullable(),
-    }),
+    response: linkedClipSchema,
   }),
   renewLink: defineRoute({
     method: 'POST',
@@ -86,7 +83,7 @@ export const clipRoutes = {
     summary: "A clip with the other cameras' clips of its request, and the vehicle's track",
     access: 'view',
     params: idParams,
-    response: z.object({ clips: z.array(clipSchema), track: z.array(routePointSchema) }),
+    response: z.object({ clips: z.array(linkedClipSchema), track: z.array(routePointSchema) }),
     reads,
   }),
   request: defineRoute({

@@ -83,6 +83,14 @@ export const clipSchema = z.object({
 });
 export type Clip = z.infer<typeof clipSchema>;
 
+/** With a short-lived address that plays it, if it is ready and not blocked. */
+export const linkedClipSchema = clipSchema.extend({
+  url: z.string().nullable(),
+  linkId: z.string().nullable(),
+  expiresAt: z.string().nullable(),
+});
+export type LinkedClip = z.infer<typeof linkedClipSchema>;
+
 export const clipSpan = (clip: Pick<Clip, 'startTs' | 'durationS'>) => {
   const from = Date.parse(clip.startTs);
   return { from, to: from + Math.round(clip.durationS * SECOND) };

@@ -6,7 +6,7 @@ import { CLIP_LINK_LIFETIME, clipRoutes, clipSpan } from '@fleet/core/video';
 import { found, notFound, rangedContent, type Member, type Platform } from '@fleet/server/platform';
 import type { Blocks } from '../privacy/blocks';
 import { aboutClip, type ViewLog } from '../privacy/view-log';
-import { POSTER_PERIOD_MS, POSTER_PURPOSE } from './catalog';
+import { POSTER_PERIOD_MS, POSTER_PURPOSE, type StoredClip } from './catalog';
 
 const PURPOSE = 'clip-play';
 /** However often it is renewed. */
@@ -90,12 +90,16 @@ export function createLinks(platform: Platform, blocks: Blocks, viewLog: ViewLog
   });
 
   return {
-    issue({ org, sessionId }: Member, id: string) {
+    /** Costs nothing until the address is opened. */
+    withLink({ org, sessionId }: Member, clip: StoredClip) {
+      const { id } = clip;
+      if (!clip.playKey || clip.blocked)
+        return { ...clip, url: null, linkId: null, expiresAt: null };
       const [linkId, until] = [randomUUID(), clock.now() + CLIP_LINK_LIFETIME];
       const link: Link = { orgId: org.id, id, sessionId, linkId, until };
       const token = signer.sign(PURPOSE, link, clock.now() + LONGEST_LIFE_MS);
       const path = routeUrl(clipRoutes.media, { params: { id }, query: { token } });
-      return { url: platform.publicUrl() + path, linkId, expiresAt: toIso(until) };
+      return { ...clip, url: platform.publicUrl() + path, linkId, expiresAt: toIso(until) };
     },
   };
 }

@@ -52,19 +52,18 @@ export function serveClips(deps: Deps): void {
     return { items: await catalog.present(org, items), next };
   });
 
-  http.route(clipRoutes.read, async (member) => {
-    const clip = await visibleClip(member, member.params.id);
-    const noLink = { url: null, linkId: null, expiresAt: null };
-    return { ...clip, ...(clip.playKey ? links.issue(member, clip.id) : noLink) };
-  });
+  http.route(clipRoutes.read, async (member) =>
+    links.withLink(member, await visibleClip(member, member.params.id)),
+  );
 
-  http.route(clipRoutes.replay, async ({ org, params }) => {
+  http.route(clipRoutes.replay, async (member) => {
+    const { org, params } = member;
     const clip = await catalog.get(org, params.id);
     const [clips, track] = await Promise.all([
       catalog.ofBatch(org, clip.batchId),
       trackDuring(deps.tracking, org.id, clip.vehicleId, clipSpan(clip)),
     ]);
-    return { clips, track };
+    return { clips: clips.map((each) => links.withLink(member, each)), track };
   });
 
   http.route(clipRoutes.request, async ({ org, body }) => {
