@@ -125,6 +125,11 @@ test('editing a requirement shows what will change before it is saved', async ({
   await expect(shown(page, '2 vehicles will no longer be covered')).toBeVisible();
   await photograph(page, 'preview');
   expect(await clerk.statuses(clerk.truck)).toMatchObject({ 'Annual inspection': 'open' });
+  await button(page, 'Keep editing').click();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Discard changes?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Review changes').click();
   await button(page, 'Save requirement').click();
   await expect(shown(page, 'All vehicles in South · Every 6 months')).toBeVisible();
   expect(await clerk.statuses(clerk.truck)).toMatchObject({ 'Annual inspection': 'overdue' });
@@ -140,7 +145,9 @@ test('on a small phone, an item is added and edited, and consent is given and wi
   await button(page, 'Add item').click();
   await choose(page, 'Vehicle or driver', 'Dana Reyes');
   await field(page, 'Title').fill('Winter driving');
+  await expect(page.getByRole('switch')).toBeChecked();
   await page.getByRole('radio', { name: 'Coaching' }).click();
+  await expect(page.getByRole('switch')).not.toBeChecked();
   await field(page, 'Due date').fill(clerk.day(60));
   await photograph(page, 'new-item');
   await button(page, 'Save').click();
@@ -166,4 +173,37 @@ test('on a small phone, an item is added and edited, and consent is given and wi
   await button(page, 'Record withdrawal').click();
   await button(page, 'Save').click();
   await expect(shown(page, 'No consent')).toBeVisible();
+});
+
+test('a long grid scrolls under its heading, and a record made offline is kept for a retry', async ({
+  page,
+  context,
+  server,
+}) => {
+  const clerk = await newClerk(server);
+  await clerk.require();
+  const plates = Array.from({ length: 70 }, (_, n) => `V-${100 + n}`);
+  await server.fleet.vehicles.save(
+    clerk.orgId,
+    plates.map((plate) => ({ plate, type: 'van' })),
+  );
+  await signIn(page, clerk.admin, '/compliance?view=grid');
+  await shown(page, 'V-100').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(shown(page, 'V-169')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await expect(shown(page, 'Inspection')).toBeInViewport();
+
+  await button(page, 'Inspection for V-169: Missing').click();
+  await button(page, 'Add record').click();
+  await field(page, 'Note').fill('Checked in the yard');
+  await context.setOffline(true);
+  await button(page, 'Save record').click();
+  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await photograph(page, 'offline');
+  await context.setOffline(false);
+  await button(page, 'Save record').click();
+  await expect(shown(page, /^Completed /)).toBeVisible();
+  await expect(shown(page, 'Checked in the yard')).toBeVisible();
 });

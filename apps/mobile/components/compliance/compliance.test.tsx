@@ -36,11 +36,8 @@ test('Check 10: a licence that expires in 20 days is due soon, in the list and t
     licenseExpiry: shiftDay(dayOf(Date.now(), 'UTC'), 20),
   });
   await openApp('/compliance', org.admin);
-  expect(
-    await screen.findByRole('button', {
-      name: /Dana Reyes.*Driving licence.*Due soon.*Due in 20 days/,
-    }),
-  ).toBeTruthy();
+  const [, licence] = await screen.findAllByTestId('check-row');
+  expect(licence).toHaveTextContent(/Dana Reyes.*Driving licence.*Due soon.*Due in 20 days/);
   await press('Calendar', 'radio');
   expect(await screen.findByText('Nothing due on this day')).toBeTruthy();
 });

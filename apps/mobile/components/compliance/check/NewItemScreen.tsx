@@ -1,6 +1,7 @@
 // Adding an item: a due date for one of the subject's gaps, or a one-off.
 import { checkLink, complianceRoutes, itemForm, itemKindSchema } from '@fleet/core/compliance';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { Field, FormScreen, SelectField } from '@/components/ui';
@@ -21,12 +22,18 @@ export function NewItemScreen() {
     subjectId: params.subjectId ?? '',
     kind: itemKindSchema.safeParse(params.kind).data ?? 'inspection',
     title: '',
-    blocksDriving: false,
   });
   const [subjectId, chosen] = useWatch({
     control: form.control,
     name: ['subjectId', 'requirementId'],
   });
+  const isInspection = useWatch({ control: form.control, name: 'kind' }) === 'inspection';
+  useEffect(() => {
+    // Until the user decides, the switch shows the server's default for the kind.
+    if (!form.getFieldState('blocksDriving').isDirty) {
+      form.resetField('blocksDriving', { defaultValue: isInspection });
+    }
+  }, [form, isInspection]);
   const file = useSubjectFile(subjectId).data;
   const subject = file?.subject ?? 'vehicle';
   const gaps = (file?.checks ?? []).flatMap(({ status, requirementId, title }) =>

@@ -18,12 +18,11 @@ async function put(
   if (fields.length === 0) return;
   const names = fields.map(snakeCase);
   const list = (prefix = '') => names.map((name) => `${prefix}"${name}"`).join();
+  const columnOf = new Map(fields.map((field) => [field, snakeCase(field)]));
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
     // Nulls are left out: parsing the JSON is most of what this statement costs.
-    names.forEach(
-      (name, index) => (record[name] = Reflect.get(row, fields[index] ?? '') ?? undefined),
-    );
+    for (const [field, column] of columnOf) record[column] = Reflect.get(row, field) ?? undefined;
     return record;
   });
   await platform.database.query(
