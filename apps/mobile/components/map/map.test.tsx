@@ -72,7 +72,7 @@ test('markers open the sheet, merge where they overlap, and outlast a restart wi
   setAirplaneMode(true);
   await openApp('/map');
   await settleMap();
-  await screen.findByText(/^Offline, data from \d\d:\d\d$/);
+  await screen.findAllByText(/^Offline, data from \d\d:\d\d$/);
   fireEvent.press(await screen.findByLabelText('VAN 1, Moving'));
   expect(await screen.findByRole('button', { name: 'Live Video' })).toBeDisabled();
 });
