@@ -1,6 +1,7 @@
 // Session tokens. Each request looks its token up, so a revocation holds at once on every server.
 import { DAY, HOUR } from '@fleet/core/common';
 import { found, hashToken, randomToken, type Platform, type Session } from '@fleet/server/platform';
+import { sql } from 'kysely';
 import { selectUsers, userById } from './user-queries';
 
 /** A session ends after this long without use. */
@@ -14,6 +15,15 @@ export function createSessions({ database, clock, bus, jobs }: Platform) {
     }
   });
 
+  const lookUp = database.prepare(
+    selectUsers(db)
+      .innerJoin('sessions', 'sessions.userId', 'users.id')
+      .leftJoin('orgs', 'orgs.id', 'users.orgId')
+      .select(['sessions.id as sessionId', 'expiresAt', 'orgs.name as orgName'])
+      .select(['timeZone', 'unit', 'createdAt'])
+      .where(sql<boolean>`token_hash = $1 and expires_at > $2`),
+  );
+
   return {
     async open(userId: string) {
       const token = randomToken();
@@ -25,14 +35,7 @@ export function createSessions({ database, clock, bus, jobs }: Platform) {
     },
 
     async find(token: string): Promise<Session | undefined> {
-      const row = await selectUsers(db)
-        .innerJoin('sessions', 'sessions.userId', 'users.id')
-        .leftJoin('orgs', 'orgs.id', 'users.orgId')
-        .select(['sessions.id as sessionId', 'expiresAt', 'orgs.name as orgName'])
-        .select(['timeZone', 'unit', 'createdAt'])
-        .where('tokenHash', '=', hashToken(token))
-        .where('expiresAt', '>', clock.iso())
-        .executeTakeFirst();
+      const row = await lookUp(hashToken(token), clock.iso());
       if (!row) return undefined;
       const { sessionId, expiresAt, orgName, timeZone, unit, createdAt, ...user } = row;
       if (expiresAt < clock.iso(IDLE_LIMIT_MS - DAY)) {

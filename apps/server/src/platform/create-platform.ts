@@ -1,7 +1,6 @@
 // Puts together what every feature stands on.
 import { randomUUID } from 'node:crypto';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { hostname } from 'node:os';
 import { SECOND, type Resource } from '@fleet/core/common';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
@@ -19,6 +18,7 @@ import { createRouter } from './http/router';
 import { createHttpServer } from './http/server';
 import { serveWebApp } from './http/web-app';
 import { createJobs } from './jobs';
+import { lanAddress } from './lan-address';
 import type { Lifecycle } from './lifecycle';
 import { createMail } from './mail';
 import { openStorage } from './open-storage';
@@ -62,7 +62,7 @@ export async function createPlatform(parts: PlatformParts) {
   await serveWebApp(app);
 
   function ownUrl(): string {
-    const host = ['0.0.0.0', '::'].includes(config.host) ? hostname() : config.host;
+    const host = ['0.0.0.0', '::'].includes(config.host) ? lanAddress() : config.host;
     const port = (app.server.address() as AddressInfo | null)?.port ?? config.port;
     return `${certificate ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`;
   }

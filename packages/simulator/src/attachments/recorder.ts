@@ -8,7 +8,7 @@ import type { DeviceCommand } from '@fleet/core/devices';
 import { EVENT_CLIP_MARGIN } from '@fleet/core/video';
 import { attachmentTypes, safetyChannels } from '@fleet/protocols/attachments';
 import { decodeAlarmIdentification, standardUtcOffsetMin } from '@fleet/protocols/jt808';
-import { footageFrames, footageMp4, footageStill } from '../footage';
+import { footageFrames, footageMp4, footageStill, type Scenery } from '../footage';
 import { RefusedError, type MediaTarget } from '../links';
 import { untilAcknowledged } from '../links/retry';
 import { sendAlarmFiles, type AlarmFile } from './alarm-files';
@@ -22,15 +22,19 @@ const PLAYBACK_SPEED = 8;
 type Command<Type> = Extract<DeviceCommand, { type: Type }>;
 type SocketTarget = Extract<MediaTarget, { via: 'jt808' }>;
 
-function filesOfAlarm(ts: number, ticket: string): AlarmFile[] {
-  const span = { fromMs: ts - EVENT_CLIP_MARGIN, durationS: (2 * EVENT_CLIP_MARGIN) / SECOND };
+function filesOfAlarm(ts: number, ticket: string, scenery?: Scenery): AlarmFile[] {
+  const span = {
+    fromMs: ts - EVENT_CLIP_MARGIN,
+    durationS: (2 * EVENT_CLIP_MARGIN) / SECOND,
+    scenery,
+  };
   const file = (type: number, channel: number, extension: string, bytes: Buffer) => ({
     name: `0${type}_${channel}_6501_0_${ticket}.${extension}`,
     type,
     bytes,
   });
   return [
-    file(attachmentTypes.image, safetyChannels.road, 'jpg', footageStill('road')),
+    file(attachmentTypes.image, safetyChannels.road, 'jpg', footageStill('road', scenery)),
     ...(['road', 'dms'] as const).map((camera) => {
       const bare = Buffer.concat([...footageFrames(camera, span)].map((frame) => frame.data));
       return file(attachmentTypes.video, safetyChannels[camera], 'h264', bare);
@@ -38,7 +42,10 @@ function filesOfAlarm(ts: number, ticket: string): AlarmFile[] {
   ];
 }
 
-export function openRecorder({ utcOffsetMin = standardUtcOffsetMin } = {}) {
+export function openRecorder({
+  utcOffsetMin = standardUtcOffsetMin,
+  scenery,
+}: { utcOffsetMin?: number; scenery?: Scenery } = {}) {
   const life = new AbortController();
   const { signal } = life;
   setMaxListeners(0, signal);
@@ -52,7 +59,7 @@ export function openRecorder({ utcOffsetMin = standardUtcOffsetMin } = {}) {
 
   async function sendClip({ camera, from, to }: Command<'clip.upload'>, target: MediaTarget) {
     const fromMs = Date.parse(from);
-    const span = { fromMs, durationS: (Date.parse(to) - fromMs) / SECOND };
+    const span = { fromMs, durationS: (Date.parse(to) - fromMs) / SECOND, scenery };
     await untilRecorded(Date.parse(to));
     if (target.via === 'http') {
       return uploadClip(signal, target, await footageMp4(camera, span), from);
@@ -70,7 +77,7 @@ export function openRecorder({ utcOffsetMin = standardUtcOffsetMin } = {}) {
       terminal: target.terminal,
       identification,
       ticket,
-      files: filesOfAlarm(ts, ticket),
+      files: filesOfAlarm(ts, ticket, scenery),
       loses: (chunkIndex: number) => chunkIndex === 1,
     };
     await untilAcknowledged(signal, () => sendAlarmFiles(dial(target), upload));

@@ -2,7 +2,7 @@
 import { routeUrl } from '@fleet/core/common';
 import { cameraRoutes } from '@fleet/core/streaming';
 import { ATTACHMENTS_PER_ALARM, openRecorder } from '../attachments';
-import { footageStill } from '../footage';
+import { footageStill, type Scenery } from '../footage';
 import { openLink, type DeviceLink, type LinkOptions } from '../links';
 import { requestUntilAcknowledged } from '../links/retry';
 import { openLiveCameras } from './live';
@@ -14,9 +14,12 @@ export interface Dashcam extends DeviceLink {
   sendStill(): Promise<void>;
 }
 
-export function openDashcam(protocol: 'http' | 'jt808', options: LinkOptions): Dashcam {
+export function openDashcam(
+  protocol: 'http' | 'jt808',
+  options: LinkOptions & { scenery?: Scenery },
+): Dashcam {
   const life = new AbortController();
-  const cameras = openLiveCameras();
+  const cameras = openLiveCameras(options.scenery);
   const recorder = openRecorder(options);
   const link = openLink(protocol, {
     ...options,
@@ -36,7 +39,7 @@ export function openDashcam(protocol: 'http' | 'jt808', options: LinkOptions): D
         {
           method: 'PUT',
           headers: { authorization: `Bearer ${options.key}`, 'content-type': 'image/jpeg' },
-          body: footageStill('road'),
+          body: footageStill('road', options.scenery),
         },
       );
     },

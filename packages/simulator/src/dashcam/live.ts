@@ -9,7 +9,7 @@ import type { Camera, DeviceCommand } from '@fleet/core/devices';
 import type { VideoFrame } from '@fleet/protocols/h26x';
 import { MediaPacketWriter } from '@fleet/protocols/jt1078';
 import { TransportStreamWriter } from '@fleet/protocols/mpegts';
-import { footageFrames, paced } from '../footage';
+import { footageFrames, paced, type Scenery } from '../footage';
 import type { MediaTarget } from '../links';
 
 function open(target: MediaTarget): {
@@ -42,7 +42,7 @@ export async function pushLive(
   await pipeline(packets, sink, { signal: stop }).catch(() => {});
 }
 
-export function openLiveCameras() {
+export function openLiveCameras(scenery?: Scenery) {
   const running = new Map<Camera, AbortController>();
   return {
     obey(command: DeviceCommand, target: MediaTarget | null) {
@@ -51,7 +51,7 @@ export function openLiveCameras() {
       if (command.type === 'stream.stop' || !target) return;
       const uplink = new AbortController();
       running.set(command.camera, uplink);
-      const frames = paced(footageFrames(command.camera, { fromMs: Date.now() }));
+      const frames = paced(footageFrames(command.camera, { fromMs: Date.now(), scenery }));
       void pushLive(target, frames, uplink.signal);
     },
     close() {

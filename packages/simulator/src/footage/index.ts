@@ -24,30 +24,40 @@ function assetsAbove(folder: string): string {
   return assetsAbove(dirname(folder));
 }
 
-export const footagePath = (camera: Camera, extension: 'h264' | 'jpg') =>
-  join(assetsAbove(dirname(fileURLToPath(import.meta.url))), `${camera}.${extension}`);
+/** Where the road camera is. The cameras inside the cab see the same everywhere. */
+export const sceneries = ['motorway', 'town', 'country', 'rain', 'estate'] as const;
+export type Scenery = (typeof sceneries)[number];
+
+export function footagePath(
+  camera: Camera,
+  extension: 'h264' | 'jpg',
+  scenery: Scenery = 'motorway',
+) {
+  const name = camera === 'road' && scenery !== 'motorway' ? `road-${scenery}` : camera;
+  return join(assetsAbove(dirname(fileURLToPath(import.meta.url))), `${name}.${extension}`);
+}
 
 /** A JPEG. */
-export const footageStill = (camera: Camera) => readFileSync(footagePath(camera, 'jpg'));
+export const footageStill = (camera: Camera, scenery?: Scenery) =>
+  readFileSync(footagePath(camera, 'jpg', scenery));
 
-const loops: Partial<Record<Camera, Buffer[]>> = {};
+const loops: Record<string, Buffer[]> = {};
 
 export interface FootageSpan {
   /** Epoch milliseconds. The same second shows the same moment on every camera. */
   fromMs?: number;
   /** Endless if left out. */
   durationS?: number;
+  scenery?: Scenery;
 }
 
 /** Starts with a key frame at `fromMs`. */
 export function* footageFrames(
   camera: Camera,
-  { fromMs = 0, durationS = Infinity }: FootageSpan = {},
+  { fromMs = 0, durationS = Infinity, scenery }: FootageSpan = {},
 ): Generator<VideoFrame> {
-  const loop = (loops[camera] ??= splitAccessUnits(
-    'avc',
-    readFileSync(footagePath(camera, 'h264')),
-  ));
+  const path = footagePath(camera, 'h264', scenery);
+  const loop = (loops[path] ??= splitAccessUnits('avc', readFileSync(path)));
   const first = Math.floor(fromMs / 1000) * FOOTAGE_FPS;
   for (let index = 0; index < durationS * FOOTAGE_FPS; index++) {
     const data = loop[(first + index) % loop.length];

@@ -24,25 +24,44 @@ export interface Drive {
 const headingOf = (from: Point, to: Point) =>
   ((Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI + 360) % 360;
 
+const waypoint = ({ x, y }: Point, speed: number): Waypoint => ({
+  x,
+  y,
+  speed,
+  second: 0,
+  metres: 0,
+  waitS: 0,
+});
+
+/** The index of the first point that is reached after `second`, or of the last one. */
+function pointAhead(points: Waypoint[], second: number): number {
+  let [low, high] = [1, points.length - 1];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (points[middle]!.second > second) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** Points along the way, each with the most that its road, bend or traffic light allows. */
 function speedLimits(from: Site, to: Site, variant: number): Waypoint[] {
   const random = seededRandom(townSites.indexOf(from), townSites.indexOf(to), variant);
   const stretches = [
     { from: from.yard, to: from.gate as Point, speed: YARD_SPEED, lights: false },
     ...quickestWay(from.gate, to.gate).map((leg) => ({
-      ...leg,
+      from: leg.from,
+      to: leg.to,
       speed: CRUISE[leg.roadClass] * random.between(0.88, 1.08),
       lights: leg.to.roads.length > 2 && leg.roadClass === 'avenue',
     })),
     { from: to.gate, to: to.yard, speed: YARD_SPEED, lights: false },
   ];
-  const blank = { second: 0, metres: 0, waitS: 0 };
-  const points: Waypoint[] = [{ ...from.yard, ...blank, speed: 0 }];
+  const points = [waypoint(from.yard, 0)];
   stretches.forEach((stretch, index) => {
     const count = Math.max(2, Math.ceil(lengthBetween(stretch.from, stretch.to) / STEP_M));
     for (let step = 1; step <= count; step++) {
-      const point = between(stretch.from, stretch.to, step / count);
-      points.push({ ...point, ...blank, speed: stretch.speed });
+      points.push(waypoint(between(stretch.from, stretch.to, step / count), stretch.speed));
     }
     const end = points.at(-1)!;
     const next = stretches[index + 1];
@@ -77,8 +96,7 @@ function timeDrive(points: Waypoint[]): Drive {
     seconds: end.second,
     metres: end.metres,
     at(second) {
-      const reached = points.findIndex((point) => point.second > second);
-      const index = reached < 0 ? points.length - 1 : Math.max(1, reached);
+      const index = pointAhead(points, second);
       const [from, to] = [points[index - 1]!, points[index]!];
       const leaves = from.second + from.waitS;
       const share = Math.min(1, Math.max(0, (second - leaves) / (to.second - leaves)));

@@ -1,6 +1,12 @@
 // The database handle: one driver for both engines, with transactions that follow the async call.
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Compilable,
+  type PostgresPool,
+} from 'kysely';
 import type pg from 'pg';
 import type { Tables } from '../registry';
 import { orgScope } from './org-scope';
@@ -18,6 +24,7 @@ interface Transaction {
 export function createDatabase(pool: pg.Pool, engine: 'embedded' | 'postgres') {
   const ambient = new AsyncLocalStorage<Transaction | undefined>();
   const tenantTables = new Set<string>();
+  const preparedNames = new Map<string, string>();
   const current = () => {
     const transaction = ambient.getStore();
     return transaction?.open ? transaction : undefined;
@@ -68,7 +75,8 @@ export function createDatabase(pool: pg.Pool, engine: 'embedded' | 'postgres') {
   const connection = {
     query(text: string, values: unknown[]) {
       if (text === 'begin') throw new Error('Use database.transaction()');
-      return query(text, values);
+      const name = preparedNames.get(text);
+      return query(name ? { name, text } : text, values);
     },
     release() {},
   };
@@ -85,6 +93,16 @@ export function createDatabase(pool: pg.Pool, engine: 'embedded' | 'postgres') {
     /** Sees every organization: for the pipeline, jobs and sign-in. */
     unscoped,
     forOrg: (orgId: number): Db => unscoped.withPlugin(orgScope(orgId, tenantTables)),
+    /**
+     * Compiles and plans a query once; its values are `$1`, `$2` in raw SQL. Only for lookups by
+     * key: one plan must suit every value.
+     */
+    prepare<Row>(lookup: Compilable<Row>) {
+      const compiled = lookup.compile();
+      preparedNames.set(compiled.sql, `lookup-${preparedNames.size}`);
+      return async (...parameters: unknown[]) =>
+        (await unscoped.executeQuery<Row>({ ...compiled, parameters })).rows[0];
+    },
     /** Runs once the current transaction has committed, or now if there is none. */
     afterCommit(callback: () => void) {
       const open = current();

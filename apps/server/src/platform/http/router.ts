@@ -86,8 +86,10 @@ export function createRouter(parts: {
       const context = { ...caller, params, query, body, request, reply };
       const answer: unknown = await handle(context as RouteContext<Route>);
       const orgId = caller.org?.id ?? caller.device?.orgId;
-      if (changes && orgId !== undefined) bus.publish('changed', { orgId, resources: changes });
-      if ((method !== 'GET' || download) && caller.org && caller.db) {
+      const isPreview = (query as { dryRun?: unknown }).dryRun === true;
+      if (changes && !isPreview && orgId !== undefined)
+        bus.publish('changed', { orgId, resources: changes });
+      if ((method !== 'GET' || download) && !isPreview && caller.org && caller.db) {
         const change = { route: definition, member: caller as Member, request, answer };
         for (const listener of changeListeners) await listener(change);
       }
