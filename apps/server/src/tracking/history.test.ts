@@ -1,22 +1,17 @@
-// Trips, totals, history, places and retention, through the API.
+// Trips, totals, history and retention, through the API.
 import { orgRoutes } from '@fleet/core/accounts';
 import { DAY, HOUR, MINUTE, toIso } from '@fleet/core/common';
 import { assignmentRoutes, downtimeRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import { Journey } from '@fleet/core/testing';
-import { displace, historyRoutes, placeRoutes } from '@fleet/core/tracking';
+import { historyRoutes, placeRoutes } from '@fleet/core/tracking';
 import { startTestServer } from '@fleet/server/testing';
 import polylines from '@googlemaps/polyline-codec';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { XMLParser } from 'fast-xml-parser';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { at, clockOf, delivery, east, HOME, MONDAY } from './testing/scenes';
 import { addTracked, anonymous } from './testing/tracked';
-
-const HOME = { lat: 48.2, lon: 11.5 };
-const MONDAY = '2026-10-19';
-const at = (time, day = MONDAY) => `${day}T${time}:00.000Z`;
-const clockOf = (iso) => iso && toIso(Math.round(Date.parse(iso) / MINUTE) * MINUTE).slice(11, 16);
-const east = (km) => displace(HOME, km * 1000, 0);
 
 let server, org, van;
 beforeAll(async () => void (server = await startTestServer({ startAt: '2026-10-28T12:00:00Z' })));
@@ -26,8 +21,6 @@ beforeEach(async () => {
   van = await addTracked(server, org);
 });
 
-const delivery = () =>
-  new Journey(at('07:50')).park(10).drive(20).park(15).idle(5).drive(10).park(10);
 const kmOn = async (day, vehicle = van) =>
   Math.round((await vehicle.history(day)).totals.distanceKm);
 const addPlace = (name, shape) => org.admin.call(placeRoutes.create, { body: { name, shape } });
@@ -276,7 +269,7 @@ test("a vehicle's summary has its utilization and downtime", async () => {
     vehicleId: van.id,
     from: at('00:00', '2026-10-26'),
     to: at('05:30', '2026-10-26'),
-    reason: 'Tyres',
+    reason: 'Tires',
   };
   await org.admin.call(downtimeRoutes.create, { body });
   await server.tracking.catchUp();
@@ -290,65 +283,6 @@ test("a vehicle's summary has its utilization and downtime", async () => {
   });
   const use = await server.tracking.recentUse(org.orgId, [van.id], '2026-10-28');
   expect(use.get(van.id).kmPerDay).toBe(180);
-});
-
-describe('visits', () => {
-  const span = { from: at('00:00'), to: at('23:00') };
-  const told = ({ items }) =>
-    items.map((v) => [clockOf(v.arrivedAt), clockOf(v.leftAt), v.stopped]);
-  async function whoWasAt(point, query = span) {
-    await server.tracking.catchUp();
-    return org.admin.call(placeRoutes.whoWasHere, { query: { ...point, radiusM: 50, ...query } });
-  }
-
-  test('a place lists arrivals and departures, also from before it was drawn', async () => {
-    await van.post(delivery().drive(15, 60, 270).park(1).reports);
-    await server.tracking.catchUp();
-    const points = [
-      [-1, -1],
-      [1, -1],
-      [1, 1],
-      [-1, 1],
-    ].map(([x, y]) => displace(east(20), x * 1000, y * 1000));
-    const { id } = await addPlace('Estate', { kind: 'polygon', points });
-    expect(told(await org.admin.call(placeRoutes.visits, { params: { id }, query: span }))).toEqual(
-      [
-        ['09:09', '09:11', false],
-        ['08:19', '08:41', true],
-      ],
-    );
-  });
-
-  test('finds a vehicle that passed between two fixes, and none across a gap', async () => {
-    await van.post(
-      new Journey(at('08:00'), { everyS: 60 }).drive(10).silence(6, 6000).drive(10).reports,
-    );
-    expect(told(await whoWasAt(east(3.25)))).toEqual([['08:03', '08:03', false]]);
-    expect(told(await whoWasAt(east(13)))).toEqual([]);
-    expect(told(await whoWasAt(displace(east(3), 0, 100)))).toEqual([]);
-  });
-
-  test('finds a vehicle that stood there all the while without reporting', async () => {
-    await van.post(delivery().reports);
-    const later = { from: at('00:00', '2026-10-21'), to: at('00:00', '2026-10-22') };
-    expect((await whoWasAt(east(30), later)).items).toMatchObject([
-      { vehicleId: van.id, arrivedAt: later.from, leftAt: null, wasThere: true },
-    ]);
-  });
-
-  test('works across the antimeridian', async () => {
-    const start = { lat: -16.8, lon: 179.96 };
-    await van.post(new Journey(at('08:00'), { at: start }).drive(10).park(1).reports);
-    expect(await van.trips(MONDAY)).toMatchObject([{ distanceKm: 10 }]);
-    expect(told(await whoWasAt(displace(start, 8000, 0)))).toEqual([['08:08', '08:08', false]]);
-  });
-
-  test('refuses a span that is backwards or too long', async () => {
-    for (const from of [at('23:30'), at('00:00', '2026-08-01')]) {
-      const query = { ...HOME, radiusM: 50, ...span, from };
-      expect((await org.admin.attempt(placeRoutes.whoWasHere, { query })).status).toBe(422);
-    }
-  });
 });
 
 test('a purged day keeps its trips and totals, and nothing rebuilds it', async () => {

@@ -53,29 +53,39 @@ async function changesSince(db: Db, cursor: string | undefined, { allIds = false
 }
 
 function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: number): Feed {
-  const { listed } = changes;
-  const markers = listed.map((_, row) => changes.markerAt(row));
-  const views = markers.map(markerView);
-  const column = (value: (view: NonNullable<(typeof views)[number]>) => number | null) =>
-    views.map((view) => view && value(view));
-  return {
-    cursor: changes.cursor,
+  const { cursor, whole, listed } = changes;
+  const feed: Feed = {
+    cursor,
     serverTime,
-    whole: changes.whole,
-    ids: Object.fromEntries(listed.filter((entry): entry is [number, string] => entry[1] !== null)),
+    whole,
+    ids: {},
     removed: changes.removed.map(([key]) => key),
-    key: listed.map(([key]) => key),
-    reportAge: markers.map(({ lastReportAt }) =>
-      lastReportAt === NEVER ? null : serverTime - lastReportAt,
-    ),
-    fixAge: column((view) => view.lastReportAt - view.ts),
-    parkedAge: column((view) => view.parkedSince && view.lastReportAt - view.parkedSince),
-    lat: column((view) => roundTo(view.lat, 6)),
-    lon: column((view) => roundTo(view.lon, 6)),
-    speedKmh: column((view) => view.speedKmh),
-    heading: column((view) => Math.round(view.heading)),
-    ignition: column((view) => Number(view.ignition)),
+    key: [],
+    reportAge: [],
+    fixAge: [],
+    parkedAge: [],
+    lat: [],
+    lon: [],
+    speedKmh: [],
+    heading: [],
+    ignition: [],
   };
+  listed.forEach(([key, vehicleId], row) => {
+    const marker = changes.markerAt(row);
+    const view = markerView(marker);
+    const { lastReportAt } = marker;
+    if (vehicleId) feed.ids[key] = vehicleId;
+    feed.key.push(key);
+    feed.reportAge.push(lastReportAt === NEVER ? null : serverTime - lastReportAt);
+    feed.fixAge.push(view && lastReportAt - view.ts);
+    feed.parkedAge.push(view?.parkedSince == null ? null : lastReportAt - view.parkedSince);
+    feed.lat.push(view && roundTo(view.lat, 6));
+    feed.lon.push(view && roundTo(view.lon, 6));
+    feed.speedKmh.push(view && view.speedKmh);
+    feed.heading.push(view && Math.round(view.heading));
+    feed.ignition.push(view && Number(view.ignition));
+  });
+  return feed;
 }
 
 export function serveLatest({ http, database, clock, effects, live }: Platform) {
