@@ -39,12 +39,40 @@ async function renew(query: Query) {
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
 }
 
+const queriesReading = (resources: readonly Resource[]) =>
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .filter(({ meta }) =>
+      resources.some((resource) => (meta?.reads as Resource[] | undefined)?.includes(resource)),
+    );
+
 /** Refetches every query on screen whose route reads one of `resources`. */
 export async function invalidate(resources: readonly Resource[] = []) {
-  const isTouched = ({ meta }: Query) =>
-    resources.some((resource) => (meta?.reads as Resource[] | undefined)?.includes(resource));
-  await Promise.all(queryClient.getQueryCache().getAll().filter(isTouched).map(renew));
+  await Promise.all(queriesReading(resources).map(renew));
 }
+
+/** A large fleet changes all the time, so a slow query rests this many times as long as it took. */
+const REST_PER_FETCH = 4;
+const resting = new WeakMap<Query, { isStale: boolean }>();
+
+async function renewAndRest(query: Query) {
+  const current = resting.get(query);
+  if (current) return void (current.isStale = true);
+  const rest = { isStale: false };
+  resting.set(query, rest);
+  const startedAt = performance.now();
+  await renew(query);
+  const restMs = Math.min((performance.now() - startedAt) * REST_PER_FETCH, pollMs.lists);
+  setTimeout(() => {
+    resting.delete(query);
+    if (rest.isStale) void renewAndRest(query);
+  }, restMs);
+}
+
+/** As `invalidate`, for changes made elsewhere. */
+export const followChange = (resources: readonly Resource[]) =>
+  queriesReading(resources).forEach((query) => void renewAndRest(query));
 
 useSession.subscribe((session, before) => {
   if (session.account?.id !== before.account?.id) queryClient.clear();

@@ -1,7 +1,7 @@
 // The live connection: hints from the server that something has changed.
 import { LIVE_PATH, LIVE_SIGNED_OUT, SECOND, type LiveMessage } from '@fleet/core/common';
 import { noteServerAnswers, onReconnect } from '../online';
-import { invalidate, queryClient } from './cache';
+import { followChange, invalidate, queryClient } from './cache';
 
 const LONGEST_WAIT_MS = 15 * SECOND;
 
@@ -20,7 +20,7 @@ export function connectLive(server: string, token: string) {
   let failures = 0;
 
   function receive(message: LiveMessage) {
-    if (message.type === 'changed') void invalidate(message.resources);
+    if (message.type === 'changed') followChange(message.resources);
     if (message.type === 'ready') {
       noteServerAnswers(true);
       if (failures > 0) void queryClient.invalidateQueries();

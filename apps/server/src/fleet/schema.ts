@@ -198,6 +198,7 @@ export const fleetMigrations = {
       constraint devices_vehicle unique (org_id, vehicle_id),
       foreign key (org_id, vehicle_id) references vehicles
     );
+    create index devices_serial on devices (org_id, serial);
     create table device_directory (
       serial_key text constraint device_directory_serial primary key,
       key_hash bytea not null unique,
@@ -258,6 +259,7 @@ export const fleetMigrations = {
       "from" timestamptz not null,
       "to" timestamptz
     );
+    create index assignments_from on assignments (org_id, "from", id);
     create index assignments_vehicle on assignments (org_id, vehicle_id, "from");
     create index assignments_driver on assignments (org_id, driver_id, "from");`,
 };
