@@ -90,7 +90,7 @@ export const positionMigrations = {
       seq bigint not null,
       sealed_before bigint not null default 0
     ) with (fillfactor = 20);
-    -- Only the key is indexed, so that an update stays within its page.
+    -- Nothing that a live report changes is indexed, so its update stays within the page.
     create table tracks (
       ${ofTrack},
       seq bigint not null default 0,
@@ -102,6 +102,8 @@ export const positionMigrations = {
       marker bytea,
       primary key (org_id, track)
     ) with (fillfactor = 40);
+    create index tracks_due on tracks (due_ts) where due_ts is not null;
+    create index tracks_unpaired on tracks (org_id, track) where track < 0;
 
     create table position_batches (
       ${ofTrack},

@@ -40,15 +40,25 @@ export function createDeriver(deps: { platform: Platform; fleet: Fleet }) {
     registers: [metrics],
   });
 
-  /** Gives every changed track one turn, and says whether any has work left. */
-  async function round(): Promise<boolean> {
-    const { rows: changed } = await database.query<TrackId>(
+  // Comparing every track is skipped for as long as no commit follows a look that found nothing.
+  let quietAtCommits: number | undefined;
+  async function changedTracks() {
+    const counted = await database.query<{ sum: number }>('select sum(seq) from track_heads');
+    const commits = counted.rows[0]?.sum;
+    const { rows } = await database.query<TrackId>(
       `select org_id as "orgId", track from tracks left join track_progress progress using (org_id, track)
-       where track > 0 and tracks.seq > coalesce(progress.seq, 0)
+       where $2 and track > 0 and tracks.seq > coalesce(progress.seq, 0)
        union select org_id, track from track_changes where from_ts <= $1
        order by 1, 2`,
-      [clock.now()],
+      [clock.now(), commits !== quietAtCommits],
     );
+    if (rows.length === 0) quietAtCommits = commits;
+    return rows;
+  }
+
+  /** Gives every changed track one turn, and says whether any has work left. */
+  async function round(): Promise<boolean> {
+    const changed = await changedTracks();
     const zones = new Map<string, DayAt>();
     const daysOf = (zone: string) => {
       const days = zones.get(zone) ?? daysIn(zone);
