@@ -223,8 +223,8 @@ test('Vehicle Detail takes downtime, and counts overlaps once, in miles', async 
     await field(page, 'To').fill(clock(to));
     await button(page, 'Save').click();
   }
-  await enter('Flat tyre', 60, 180);
-  await expect(button(page, /^Flat tyre.*2 h$/)).toBeVisible();
+  await enter('Flat tire', 60, 180);
+  await expect(button(page, /^Flat tire.*2 h$/)).toBeVisible();
   await enter('Waiting for parts', 120, 100);
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await field(page, 'To').fill(clock(270));

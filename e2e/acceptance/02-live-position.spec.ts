@@ -3,7 +3,11 @@ import { expectAt, marker, markerColor, report } from '../support/map';
 
 const first = { lat: 52.52, lon: 13.405, speedKmh: 40, heading: 90, ignition: true };
 
-test('Check 2: a position at 40 km/h shows within 5 s, in the moving colour', async ({ page, org, open }) => {
+test('Check 2: a position at 40 km/h shows within 5 s, in the moving color', async ({
+  page,
+  org,
+  open,
+}) => {
   const { device } = await org.addPairedVehicle({ plate: 'LIVE-1' });
   await open('/map');
   await expect(shown(page, 'No position yet').first()).toBeVisible();
@@ -19,7 +23,11 @@ test('Check 2: a position at 40 km/h shows within 5 s, in the moving colour', as
   await expectAt(pin, next, 5000);
 });
 
-test('Check 2: the poll alone brings a new vehicle and its position', async ({ page, org, open }) => {
+test('Check 2: the poll alone brings a new vehicle and its position', async ({
+  page,
+  org,
+  open,
+}) => {
   await page.routeWebSocket('**/api/live', () => {});
   await open('/map');
   await expect(shown(page, 'No vehicles yet')).toBeVisible();

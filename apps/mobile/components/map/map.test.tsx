@@ -77,7 +77,7 @@ test('markers open the sheet, merge where they overlap, and outlast a restart wi
   expect(await screen.findByRole('button', { name: 'Live Video' })).toBeDisabled();
 });
 
-test('Vehicle Detail leads to a route that is coloured by speed', async () => {
+test('Vehicle Detail leads to a route that is colored by speed', async () => {
   const org = await newOrg();
   const { vehicle, device } = await org.addPairedVehicle();
   const drive = Array.from({ length: 30 }, (_, step) =>

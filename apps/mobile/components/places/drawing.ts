@@ -5,7 +5,12 @@ import type { MapPin } from '../map/surface/scene';
 /** The limits that the API sets. */
 const RADIUS_M = { least: 10, most: 50_000 };
 
-const handle = (id: string, label: string, { lat, lon }: Point, onDrag: (to: Point) => void): MapPin => ({
+const handle = (
+  id: string,
+  label: string,
+  { lat, lon }: Point,
+  onDrag: (to: Point) => void,
+): MapPin => ({
   id,
   label,
   lat,
@@ -19,7 +24,10 @@ export function handlesOf(shape: PlaceShape | undefined, onChange: (shape: Place
   if (shape.kind === 'polygon') {
     return shape.points.map((corner, index) =>
       handle(`corner ${index}`, `Corner ${index + 1}`, corner, (to) =>
-        onChange({ ...shape, points: shape.points.map((point) => (point === corner ? to : point)) }),
+        onChange({
+          ...shape,
+          points: shape.points.map((point) => (point === corner ? to : point)),
+        }),
       ),
     );
   }
@@ -28,7 +36,7 @@ export function handlesOf(shape: PlaceShape | undefined, onChange: (shape: Place
     onChange({ ...shape, radiusM: Math.round(radiusM) });
   };
   return [
-    handle('centre', 'Centre', shape, (to) => onChange({ ...shape, ...to })),
+    handle('centre', 'Center', shape, (to) => onChange({ ...shape, ...to })),
     handle('edge', 'Edge', displace(shape, shape.radiusM, 0), resize),
   ];
 }

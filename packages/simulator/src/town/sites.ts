@@ -27,7 +27,7 @@ const customers: [string, Point][] = [
   ['Central Station', { x: 4, y: 1 }],
   ['Tannery Lane Builders', { x: -9, y: -7 }],
   ['Southbank Foods', { x: 0, y: -7 }],
-  ['Orchard Garden Centre', { x: -2, y: -12 }],
+  ['Orchard Garden Center', { x: -2, y: -12 }],
   ['Eastfield Pharmacy', { x: 12, y: -2 }],
   ['Kiln Street Print Works', { x: 8, y: 5 }],
   ['Hotel Marigold', { x: -6, y: 1 }],
