@@ -1,9 +1,9 @@
-// A driver's licence expiry becomes a compliance item by itself.
+// A driver's license expiry becomes a compliance item by itself.
 import { shiftDay } from '@fleet/core/common';
 import { complianceRoutes } from '@fleet/core/compliance';
 import { button, expect, field, shown, test } from '../support';
 
-test('Check 10: a driver whose licence expires in 20 days gets a licence item that is due soon', async ({
+test('Check 10: a driver whose license expires in 20 days gets a license item that is due soon', async ({
   page,
   server,
   org,
@@ -18,7 +18,7 @@ test('Check 10: a driver whose licence expires in 20 days gets a licence item th
   await expect(shown(page, 'Dana Reyes').first()).toBeVisible();
 
   await page.getByRole('tab', { name: 'Compliance' }).click();
-  const row = page.getByTestId('check-row').filter({ hasText: 'Driving licence' });
+  const row = page.getByTestId('check-row').filter({ hasText: 'Driving license' });
   await expect(row).toContainText('Dana Reyes');
   await expect(row).toContainText('Due soon');
   await expect(row).toContainText('Due in 20 days');

@@ -1,13 +1,19 @@
-// Exporting the file of one subject, a group or the whole fleet for an auditor.
-import { complianceRecordRoutes, type AuditPackQuery } from '@fleet/core/compliance';
+// Exporting the files of chosen subjects, a group or the whole fleet for an auditor.
+import {
+  complianceRecordRoutes,
+  MAX_CHOSEN_FILES,
+  type AuditPackQuery,
+} from '@fleet/core/compliance';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import {
   Button,
   Card,
+  Chip,
   Column,
   DateInput,
   FieldFrame,
+  Row,
   Screen,
   Segmented,
   Select,
@@ -20,7 +26,7 @@ import { SubjectPicker } from './SubjectPicker';
 import { useDownload } from './useDownload';
 import { optionsOf } from './wording';
 
-const scopes = optionsOf({ subject: 'One file', group: 'A group', fleet: 'Whole fleet' });
+const scopes = optionsOf({ subject: 'Chosen files', group: 'A group', fleet: 'Whole fleet' });
 const formats = optionsOf({ zip: 'Report and documents', pdf: 'Report only' });
 
 const formatHints = {
@@ -28,24 +34,33 @@ const formatHints = {
   pdf: 'A PDF with the status and history of each vehicle and driver',
 };
 
+function ChosenChip({ id, onRemove }: { id: string; onRemove: () => void }) {
+  const label = useSubjectFile(id).data?.label ?? 'Loading';
+  return <Chip selected icon="close" label={label} onPress={onRemove} />;
+}
+
 export function AuditPackScreen() {
   const params = useLocalSearchParams<{ subjectId?: string }>();
   const today = useFormat().today();
   const [scope, setScope] = useState<(typeof scopes)[number]['value']>(
     params.subjectId ? 'subject' : 'fleet',
   );
-  const [subjectId, setSubjectId] = useState(params.subjectId ?? null);
+  const [ids, setIds] = useState(params.subjectId ? [params.subjectId] : []);
+  const without = (id: string) => ids.filter((other) => other !== id);
+  const first = useSubjectFile(ids[0]).data?.label;
   const [group, setGroup] = useState<string | null>(null);
   const [asOf, setAsOf] = useState<string | null>(today);
   const [format, setFormat] = useState<AuditPackQuery['format']>('zip');
   const groups = useGroupOptions();
   const download = useDownload();
-  const name = { subject: useSubjectFile(subjectId).data?.label, group, fleet: 'fleet' }[scope];
+  const name = { subject: ids.length > 1 ? `${ids.length} files` : first, group, fleet: 'fleet' }[
+    scope
+  ];
   const isAhead = asOf !== null && asOf > today;
 
   function save() {
     const query = {
-      subjectId: (scope === 'subject' && subjectId) || undefined,
+      subjectId: (scope === 'subject' && ids.join()) || undefined,
       group: (scope === 'group' && group) || undefined,
       asOf: asOf ?? today,
       format,
@@ -76,12 +91,19 @@ export function AuditPackScreen() {
           </FieldFrame>
           {scope === 'subject' && (
             <FieldFrame label="Vehicle or driver">
-              <SubjectPicker
-                withFormer
-                label="Vehicle or driver"
-                value={subjectId}
-                onChange={setSubjectId}
-              />
+              {ids.length < MAX_CHOSEN_FILES && (
+                <SubjectPicker
+                  withFormer
+                  label="Vehicle or driver"
+                  value={null}
+                  onChange={(id) => id && setIds([...without(id), id])}
+                />
+              )}
+              <Row wrap>
+                {ids.map((id) => (
+                  <ChosenChip key={id} id={id} onRemove={() => setIds(without(id))} />
+                ))}
+              </Row>
             </FieldFrame>
           )}
           {scope === 'group' && (

@@ -1,4 +1,4 @@
-// Compliance on a phone: the licence item, and an inspection photographed with the camera.
+// Compliance on a phone: the license item, and an inspection photographed with the camera.
 import { dayOf, shiftDay } from '@fleet/core/common';
 import { complianceRecordRoutes, requirementRoutes } from '@fleet/core/compliance';
 import { screen } from '@testing-library/react-native';
@@ -29,15 +29,15 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-test('Check 10: a licence that expires in 20 days is due soon, in the list and the calendar', async () => {
+test('Check 10: a license that expires in 20 days is due soon, in the list and the calendar', async () => {
   const org = await newOrg();
   await org.addDriver({
     name: 'Dana Reyes',
     licenseExpiry: shiftDay(dayOf(Date.now(), 'UTC'), 20),
   });
   await openApp('/compliance', org.admin);
-  const [, licence] = await screen.findAllByTestId('check-row');
-  expect(licence).toHaveTextContent(/Dana Reyes.*Driving licence.*Due soon.*Due in 20 days/);
+  const [, license] = await screen.findAllByTestId('check-row');
+  expect(license).toHaveTextContent(/Dana Reyes.*Driving license.*Due soon.*Due in 20 days/);
   await press('Calendar', 'radio');
   expect(await screen.findByText('Nothing due on this day')).toBeTruthy();
 });

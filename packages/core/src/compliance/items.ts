@@ -105,7 +105,7 @@ export const bulkResultSchema = z.object({
 });
 export type BulkResult = z.infer<typeof bulkResultSchema>;
 
-// Renewing a licence changes the driver, and an odometer reading the vehicle.
+// Renewing a license changes the driver, and an odometer reading the vehicle.
 const changes = ['compliance', 'drivers', 'vehicles'] as const;
 const action = { method: 'POST', access: 'handleCompliance', changes } as const;
 const itemAction = { ...action, params: idParams, response: complianceItemSchema };

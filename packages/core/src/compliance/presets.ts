@@ -29,7 +29,7 @@ const light: VehicleType[] = ['car', 'van'];
 
 const UNCONFIRMED = 'Confirm the interval with your regulator';
 
-export const drivingLicenceRule = forDrivers('Driving licence', 'license', {
+export const drivingLicenceRule = forDrivers('Driving license', 'license', {
   renewal: 'printed',
   blocksDriving: true,
 });
@@ -117,9 +117,9 @@ export const presetSets: Record<PresetSetId, { name: string; rules: RequirementR
         renewal: 'due_date',
         warnDays: 7,
         blocksDriving: true,
-        reference: "DVSA guide; use the interval on your operator's licence",
+        reference: "DVSA guide; use the interval on your operator's license",
       }),
-      forDrivers('Licence check', 'license', {
+      forDrivers('License check', 'license', {
         ...after(6, 'month'),
         reference: 'Good practice, not statute',
       }),

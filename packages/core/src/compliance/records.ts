@@ -59,7 +59,7 @@ export const historyEntrySchema = z.object({
   /** The day that it took effect, which for a completion can be before it was entered. */
   day: z.string(),
   at: z.string(),
-  /** Null for a change that followed from another, such as a driver's new licence expiry. */
+  /** Null for a change that followed from another, such as a driver's new license expiry. */
   userName: z.string().nullable(),
   dueDate: z.string().nullable(),
   previousDueDate: z.string().nullable(),
@@ -88,8 +88,18 @@ export const exemptionSchema = z.object({
 });
 export type Exemption = z.infer<typeof exemptionSchema>;
 
+export const MAX_CHOSEN_FILES = 50;
+
 export const auditPackQuery = z.object({
-  subjectId: idSchema.optional(),
+  /** One id, or several with commas between them. */
+  subjectId: z
+    .string()
+    .min(1)
+    .refine(
+      (ids) => ids.split(',').length <= MAX_CHOSEN_FILES,
+      `Choose at most ${MAX_CHOSEN_FILES}`,
+    )
+    .optional(),
   group: z.string().max(100).optional(),
   asOf: daySchema.optional(),
   format: z.enum(['pdf', 'zip']).default('zip'),
@@ -146,7 +156,7 @@ export const complianceRecordRoutes = {
   auditPack: defineRoute({
     method: 'GET',
     path: '/compliance/audit-pack',
-    summary: 'Download the file of one subject, a group or the fleet, as of a day',
+    summary: 'Download the files of chosen subjects, a group or the fleet, as of a day',
     access: 'view',
     query: auditPackQuery,
     download: 'application/zip',

@@ -80,7 +80,7 @@ export function requirementProblems(rule: RequirementRule): Record<string, strin
 export const requirementSchema = requirementFields.extend({
   id: z.string(),
   reference: z.string().nullable(),
-  /** The driving licence, which follows each driver's `licenseExpiry`. */
+  /** The driving license, which follows each driver's `licenseExpiry`. */
   builtIn: z.boolean(),
 });
 export type Requirement = z.infer<typeof requirementSchema>;

@@ -31,7 +31,7 @@ function PresetPrompt() {
   if (!useCan('manageRules') || !rules?.every(({ builtIn }) => builtIn)) return null;
   return (
     <Banner
-      text="Only driving licences are tracked so far. Add inspections, medicals and more in one step."
+      text="Only driving licenses are tracked so far. Add inspections, medicals and more in one step."
       action={<Button kind="plain" label="Choose a preset" href="/requirements/presets" />}
     />
   );

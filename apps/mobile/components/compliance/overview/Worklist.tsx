@@ -74,7 +74,7 @@ const noMatch: EmptyProps = {
 const nothingYet: EmptyProps = {
   icon: 'shield-checkmark-outline',
   title: 'Nothing to track yet',
-  text: 'Licences appear as you add drivers. Requirements add the rest for every vehicle and driver.',
+  text: 'Licenses appear as you add drivers. Requirements add the rest for every vehicle and driver.',
   action: <Button kind="secondary" label="Import due dates" href="/import?kind=compliance" />,
 };
 

@@ -102,7 +102,7 @@ function RequirementForm({ existing }: { existing?: Requirement }) {
     >
       <TextField form={form} name="title" label="Title" />
       {existing?.builtIn ? (
-        <Text color="muted">Applies to every driver, and follows their licence expiry.</Text>
+        <Text color="muted">Applies to every driver, and follows their license expiry.</Text>
       ) : (
         <>
           <SegmentedField form={form} name="kind" label="Kind" options={kindOptions} />

@@ -8,14 +8,19 @@ import { documentKey, safeName } from '../records/documents';
 import { loadAllRequirements } from '../rules/requirements';
 import { scopeOf, slicesOf, type Parts, type Scope } from '../scope';
 import { SLICE } from '../standing/reconcile';
-import { selectSubjects, subjectById } from '../standing/subjects';
+import { loadSubjects, selectSubjects } from '../standing/subjects';
 import { filesAsOf, type AuditFile } from './as-of';
 import { isCompliant, writeFile } from './report';
 import { createSheet } from './sheet';
 
 async function coverageOf({ db, org }: Scope, { subjectId, group }: AuditPackQuery, asOf: string) {
   if (subjectId && group) throw invalid({ group: 'Give a subject or a group, not both' });
-  if (subjectId) return { name: (await subjectById(db, subjectId)).label, ids: [subjectId] };
+  if (subjectId) {
+    const ids = [...new Set(subjectId.toLowerCase().split(','))];
+    const chosen = await loadSubjects(db, ids);
+    if (chosen.length < ids.length) throw notFound('Vehicle or driver');
+    return { name: chosen.map(({ label }) => label).join(', '), ids: chosen.map(({ id }) => id) };
+  }
   let subjects = selectSubjects(db).select('id').orderBy('subject', 'desc').orderBy('label');
   if (group) {
     const drivers = db

@@ -35,12 +35,12 @@ export function requireOpen(item: Item): void {
   if (item.completedOn) throw conflict('This item is already done');
 }
 
-/** The driver's record follows their licence item. */
+/** The driver's record follows their license item. */
 export async function syncLicences({ fleet, org }: Scope, items: readonly Item[]) {
-  const licences = items.filter(({ requirementId }) => requirementId === LICENCE_ID);
+  const licenses = items.filter(({ requirementId }) => requirementId === LICENCE_ID);
   await fleet.drivers.save(
     org.id,
-    licences.map(({ subjectId, dueDate }) => ({ id: subjectId, licenseExpiry: dueDate })),
+    licenses.map(({ subjectId, dueDate }) => ({ id: subjectId, licenseExpiry: dueDate })),
   );
 }
 
@@ -108,7 +108,7 @@ export async function editItem(scope: Scope, before: Item, changes: ItemChanges)
 export async function removeItem(scope: Scope, item: Item) {
   if (item.completedOn) throw conflict('A completed item is part of the record. Undo it instead.');
   if (item.requirementId === LICENCE_ID) {
-    throw conflict("A licence item follows the driver's expiry date and cannot be removed");
+    throw conflict("A license item follows the driver's expiry date and cannot be removed");
   }
   await putItems(scope, [{ ...item, removedOn: scope.today }]);
   await appendHistory(scope, [entryFor(item, 'removed')]);

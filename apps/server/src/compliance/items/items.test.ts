@@ -51,7 +51,7 @@ describe('states', () => {
   );
 });
 
-describe('the licence item', () => {
+describe('the license item', () => {
   test('follows the driver both ways, and renews only with a new expiry', async () => {
     const { id } = await clerk.addDriver({ licenseExpiry: clerk.day(20) });
     const expiry = async () =>

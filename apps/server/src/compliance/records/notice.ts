@@ -36,7 +36,7 @@ export async function monitoringNotice(
   const pdf = await createPdf(title);
   pdf.font('regular').text(org.name).moveDown(0.3);
   pdf.font('bold').fontSize(18).text(title).moveDown(0.3);
-  pdf.font('regular').fontSize(11).text(`For ${driver.name}, licence ${driver.licenseNo}`);
+  pdf.font('regular').fontSize(11).text(`For ${driver.name}, license ${driver.licenseNo}`);
   for (const [heading = '', text = ''] of sections(org.name)) {
     pdf.moveDown().font('bold').fontSize(11).text(heading).moveDown(0.2);
     pdf.font('regular').fontSize(10).text(text, { lineGap: 2 });

@@ -140,15 +140,15 @@ describe('the audit pack', () => {
 
     const on = (asOf) => report({ subjectId: driver.id, asOf });
     expect(await on('2027-03-09')).toContain('Was not yet on record');
-    expect(await on('2027-03-12')).toContain('Driving licence Due soon 2027-03-12 Medical Missing');
+    expect(await on('2027-03-12')).toContain('Driving license Due soon 2027-03-12 Medical Missing');
     expect(await on('2027-03-15')).toContain(
-      'Driving licence Overdue 2027-03-12 Unfit to drive Medical Open 2028-03-01',
+      'Driving license Overdue 2027-03-12 Unfit to drive Medical Open 2028-03-01',
     );
     expect(await on('2027-03-14')).not.toContain('Completed');
     const latest = await report({});
     expect(latest).toContain('Пётр Łukasz Ωμέγα');
     expect(latest).toContain('Left the fleet on 2027-03-25');
-    expect(latest).toContain('Driving licence Due soon 2027-03-27');
+    expect(latest).toContain('Driving license Due soon 2027-03-27');
     expect((await get(records.auditPack, { query: { asOf: '2027-03-31' } })).status).toBe(422);
   });
 
@@ -185,6 +185,9 @@ describe('the audit pack', () => {
     const text = await pdfText(pdf);
     expect(text).toContain('Completed, later undone');
     expect(text).not.toContain('Elsewhere');
+    const chosen = await report({ subjectId: `${van.id},${driver.id}` });
+    expect(chosen).toMatch(/Vehicle · .*North.*Driver · License/);
+    expect(chosen).not.toContain('Elsewhere');
   });
 });
 

@@ -42,7 +42,7 @@ export function edited(before: Requirement, changes: Partial<RequirementRule>): 
       !isDeepStrictEqual(Reflect.get(after, field), value),
   );
   if (fixed)
-    throw invalid({ [fixed[0]]: "The driving licence always follows each driver's expiry date" });
+    throw invalid({ [fixed[0]]: "The driving license always follows each driver's expiry date" });
   return after;
 }
 
@@ -106,7 +106,7 @@ export const saveRules = (scope: Scope, choose: (existing: Requirement[]) => Req
   });
 
 export async function removeRule(scope: Scope, rule: Requirement) {
-  if (rule.builtIn) throw conflict('The driving licence cannot be removed');
+  if (rule.builtIn) throw conflict('The driving license cannot be removed');
   await changeRules(scope, async () => {
     await scope.db
       .updateTable('requirements')

@@ -27,7 +27,7 @@ export async function requireBinding(db: Db, rule: Requirement, who: Subject) {
 }
 
 export async function exempt(scope: Scope, rule: Requirement, who: Subject, reason: string) {
-  if (rule.builtIn) throw conflict('Nobody can be exempt from holding a driving licence');
+  if (rule.builtIn) throw conflict('Nobody can be exempt from holding a driving license');
   await requireBinding(scope.db, rule, who);
   const subjectId = who.id;
   await appendHistory(scope, [

@@ -1,4 +1,4 @@
-// Reading requirements. The driving licence is built in, and has a row only once it is edited.
+// Reading requirements. The driving license is built in, and has a row only once it is edited.
 import { drivingLicenceRule, type Requirement } from '@fleet/core/compliance';
 import { found, type Db } from '@fleet/server/platform';
 
@@ -16,9 +16,9 @@ export async function loadAllRequirements(db: Db): Promise<DatedRequirement[]> {
     .select(['id', 'rule', 'createdOn', 'removedOn'])
     .orderBy('seq')
     .execute();
-  const licence = rows.find(({ id }) => id === LICENCE_ID)?.rule ?? drivingLicenceRule;
+  const license = rows.find(({ id }) => id === LICENCE_ID)?.rule ?? drivingLicenceRule;
   return [
-    { ...licence, id: LICENCE_ID, builtIn: true, createdOn: '1900-01-01', removedOn: null },
+    { ...license, id: LICENCE_ID, builtIn: true, createdOn: '1900-01-01', removedOn: null },
     ...rows
       .filter(({ id }) => id !== LICENCE_ID)
       .map(({ rule, ...row }) => ({ ...rule, ...row, builtIn: false })),

@@ -104,15 +104,15 @@ describe('requirements', () => {
 
   test('contradictions are refused by field', async () => {
     const rule = await clerk.require();
-    const [licence] = (await clerk.call(rules.list)).items;
+    const [license] = (await clerk.call(rules.list)).items;
     const refused = async (params, body) =>
       Object.keys((await clerk.attempt(rules.update, { params, body })).body.error.fields);
     expect(await refused(rule, { every: null })).toEqual(['every']);
     expect(await refused(rule, { renewal: 'once', everyKm: 5 })).toEqual(['everyKm']);
-    expect(await refused(licence, { renewal: 'once' })).toEqual(['renewal']);
+    expect(await refused(license, { renewal: 'once' })).toEqual(['renewal']);
     await expect(clerk.require({ title: 'INSPECTION' })).rejects.toThrow('already has this title');
     expect(
-      await clerk.call(rules.update, { params: licence, body: { warnDays: 90 } }),
+      await clerk.call(rules.update, { params: license, body: { warnDays: 90 } }),
     ).toMatchObject({ warnDays: 90 });
   });
 });

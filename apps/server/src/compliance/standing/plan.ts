@@ -82,7 +82,7 @@ function describeChecks(rules: Requirement[], dossier: Dossier, today: string): 
     subjectId: who.id,
     subjectLabel: who.label,
     group: who.group,
-    words: `${who.label} ${who.detail.replace(/^Licence /, '')} ${check.title}`.toLowerCase(),
+    words: `${who.label} ${who.detail.replace(/^License /, '')} ${check.title}`.toLowerCase(),
     byUse: items.some(
       ({ id, dueDate }) => id === check.itemId && (check.dueOn ?? dueDate) < dueDate,
     ),

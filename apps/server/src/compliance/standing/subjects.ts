@@ -28,7 +28,7 @@ export function selectSubjects(db: Db) {
       sql<string | null>`null::text`.as('group'),
       sql<SubjectType>`'driver'`.as('subject'),
       'name as label',
-      sql<string>`'Licence ' || license_no`.as('detail'),
+      sql<string>`'License ' || license_no`.as('detail'),
       sql<VehicleType | null>`null::text`.as('type'),
       sql<boolean>`archived_at is null`.as('active'),
       sql<string | null>`license_expiry`.as('licenseExpiry'),

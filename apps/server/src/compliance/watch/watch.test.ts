@@ -66,7 +66,7 @@ test('many reminders make one notice, and one digest a day for whoever owns them
   await server.platform.jobs.instead('compliance-round', async () => {
     for (let days = -1; days < 5; days++)
       await clerk.addItem(id, clerk.day(days), { title: `Job ${days}` });
-    await clerk.addItem(id, clerk.day(20), { title: 'Tyres', ownerId: owner.user.id });
+    await clerk.addItem(id, clerk.day(20), { title: 'Tires', ownerId: owner.user.id });
   });
   await round();
   expect(await notices()).toMatchObject([
@@ -92,7 +92,7 @@ test('many reminders make one notice, and one digest a day for whoever owns them
     },
   ]);
   expect(await letters(owner)).toMatchObject([
-    { text: expect.stringContaining('Tyres: Due in 20 days') },
+    { text: expect.stringContaining('Tires: Due in 20 days') },
   ]);
   expect(await letters(manager)).toEqual([]);
   await roundAfter(DAY);
@@ -155,7 +155,7 @@ test('an unfit vehicle or driver that sets off is noticed once per trip, and is 
   server.clock.advance(3 * HOUR);
   await send(device, hourOfDriving(2));
   expect((await warnings()).slice(1)).toMatchObject([
-    { title: 'Truck 7 started a trip with an unfit driver', body: 'Ana: Driving licence overdue' },
+    { title: 'Truck 7 started a trip with an unfit driver', body: 'Ana: Driving license overdue' },
   ]);
   expect((await clerk.call(eventRoutes.list)).items).toEqual([]);
 });
