@@ -142,6 +142,8 @@ test('on a small phone, an item is added and edited, and consent is given and wi
   const clerk = await busyFleet(server);
   await page.setViewportSize(viewports.narrow);
   await signIn(page, clerk.admin, '/compliance');
+  await button(page, '2 Unfit').click();
+  await expect(page.getByTestId('check-row')).toHaveText([/Truck 12/, /Truck 7/]);
   await button(page, 'Add item').click();
   await choose(page, 'Vehicle or driver', 'Dana Reyes');
   await field(page, 'Title').fill('Winter driving');

@@ -1,6 +1,7 @@
 // The head of the tab: share compliant with its trend, and the counts that need work.
 import { daysBetween, roundTo } from '@fleet/core/common';
 import type { ComplianceSummary } from '@fleet/core/compliance';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import {
@@ -12,6 +13,7 @@ import {
   Separator,
   StatStrip,
   Text,
+  Touchable,
   type Stat,
 } from '@/components/ui';
 import { colors, size, space, tint } from '@/constants';
@@ -70,13 +72,18 @@ function Change({ since, share }: { since: Trend[number]; share: number }) {
 }
 
 /** The strip of figures, small enough to leave a phone's first screen to the list. */
-function Counts({ stats }: { stats: readonly Stat[] }) {
+function Counts({ stats }: { stats: readonly (Stat & { onPress: () => void })[] }) {
   return (
     <>
       <Separator />
       <Row wrap justify="space-between">
-        {stats.map(({ label, value, icon, color }) => (
-          <Column key={label} accessible gap="none">
+        {stats.map(({ label, value, icon, color, onPress }) => (
+          <Touchable
+            key={label}
+            aria-label={`${value} ${label}`}
+            onPress={onPress}
+            style={styles.count}
+          >
             <Row gap="xxs">
               {icon && <Icon name={icon} color={color} size={size.iconSmall} />}
               <Text variant="header">{value}</Text>
@@ -84,7 +91,7 @@ function Counts({ stats }: { stats: readonly Stat[] }) {
             <Text variant="caption" color="muted">
               {label}
             </Text>
-          </Column>
+          </Touchable>
         ))}
       </Row>
     </>
@@ -97,10 +104,16 @@ export function Summary({ summary }: { summary: ComplianceSummary }) {
   const since = trend.length > 1 ? trend[0] : undefined;
   if (share === null || Object.values(counts).every((count) => count === 0)) return null;
   const stats = [
-    { ...unfitLook, label: isDesk ? unfitLook.label : 'Unfit', value: formatNumber(unfit) },
+    {
+      ...unfitLook,
+      label: isDesk ? unfitLook.label : 'Unfit',
+      value: formatNumber(unfit),
+      onPress: () => router.setParams({ unfit: 'true', status: undefined }),
+    },
     ...(['overdue', 'missing', 'due_soon'] as const).map((status) => ({
       ...checkLooks[status],
       value: formatNumber(counts[status]),
+      onPress: () => router.setParams({ unfit: undefined, status }),
     })),
   ];
   const shareCard = (
@@ -138,6 +151,7 @@ export function Summary({ summary }: { summary: ComplianceSummary }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.md },
+  count: { minWidth: size.touch, minHeight: size.touch, justifyContent: 'center' },
   figures: { flexShrink: 1 },
   sparkline: { flex: 1, minWidth: size.header, height: complianceSize.sparkline },
   share: { flexGrow: 1, flexBasis: size.sidebar, justifyContent: 'center' },

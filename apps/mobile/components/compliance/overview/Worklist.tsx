@@ -79,7 +79,7 @@ const nothingYet: EmptyProps = {
 };
 
 export function Worklist({ header }: { header: ReactNode }) {
-  const params = useLocalSearchParams<{ status?: string }>();
+  const params = useLocalSearchParams<{ status?: string; unfit?: string }>();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<CheckFilter>({});
   const [showsFilters, setShowsFilters] = useState(false);
@@ -89,13 +89,14 @@ export function Worklist({ header }: { header: ReactNode }) {
   const today = useFormat().today();
 
   const status = checkStatuses.find((each) => each === params.status);
-  const filter = { ...chosen, status, search: useDebounced(search) };
+  const narrowing = { ...chosen, unfit: params.unfit ? true : undefined };
+  const filter = { ...narrowing, status, search: useDebounced(search) };
   const worklist = useWorklist(filter);
   const selection = useSelection(worklist.items);
   const counts = worklist.data?.pages[0]?.counts;
   const total = counts ? (status ? counts[status] : pendingCount(counts)) : 0;
   const hasTicks = isDesk || isSelecting;
-  const isNarrowed = Object.values(chosen).some(Boolean);
+  const isNarrowed = Object.values(narrowing).some(Boolean);
   const isFiltered = Object.values(filter).some(Boolean);
   const isBlank =
     !isFiltered &&
@@ -126,10 +127,14 @@ export function Worklist({ header }: { header: ReactNode }) {
             onPress={() => setShowsFilters(!showsFilters)}
           />
         )}
-        {(isDesk || showsFilters) && (
+        {(isDesk || showsFilters || narrowing.unfit) && (
           <FilterChips
-            filter={chosen}
-            onChange={(changes) => setChosen({ ...chosen, ...changes })}
+            filter={narrowing}
+            onChange={(changes) =>
+              'unfit' in changes
+                ? router.setParams({ unfit: changes.unfit ? 'true' : undefined })
+                : setChosen({ ...chosen, ...changes })
+            }
           />
         )}
       </Row>

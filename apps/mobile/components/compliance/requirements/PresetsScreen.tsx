@@ -47,7 +47,11 @@ export function PresetsScreen() {
       needs="manageRules"
       footer={
         <Button
-          label={`Adopt ${countOf(titles.length, 'requirement')}`}
+          label={
+            presetSets[set].rules.every(isAdopted)
+              ? 'All adopted'
+              : `Adopt ${countOf(titles.length, 'requirement')}`
+          }
           disabled={titles.length === 0}
           busy={adopt.isPending}
           onPress={() => adopt.mutate({ body: { set, titles } }, { onSuccess })}
