@@ -52,7 +52,7 @@ export function createTracking({ platform, fleet }: { platform: Platform; fleet:
     },
 
     /** Packs every closed day now. */
-    pack: () => jobs.instead(PACK_JOB, () => packDueBatches(platform, { evenUnsettled: true })),
+    pack: () => jobs.instead(PACK_JOB, () => packDueBatches(platform, { isEager: true })),
   };
 }
 export type Tracking = ReturnType<typeof createTracking>;

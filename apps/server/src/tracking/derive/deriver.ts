@@ -9,7 +9,7 @@ import { inSlices } from '../store/slices';
 import { deriveSlice } from './slice';
 
 export const DERIVE_JOB = 'derive-trips';
-const TRACKS_PER_SLICE = 200;
+const TRACKS_PER_SLICE = 150;
 /** A round costs much the same for one report a vehicle as for ten, so busy rounds are spaced out. */
 const REST_PER_WORK = 4;
 const LONGEST_REST_MS = 3.5 * SECOND;

@@ -13,7 +13,7 @@ const CLOSES_AFTER_MS = HOUR;
 const SETTLE_MS = 10 * SECOND;
 const LOOSE_BATCHES = 240;
 const SMALL_BATCH = 200;
-const REPORTS_PER_SLICE = 25_000;
+const REPORTS_PER_SLICE = 8000;
 const MOST_TRACKS_PER_SLICE = 100;
 const TRACKS_PER_ROUND = 1000;
 export const PACK_EVERY_MS = 15 * SECOND;
@@ -108,7 +108,8 @@ async function pack(database: Database, due: readonly Due[], now: number) {
   );
 }
 
-async function findDue(database: Database, now: number, dueBy: number) {
+/** Vehicles that began reporting together get different limits, so that their turns spread out. */
+async function findDue(database: Database, now: number, isEager: boolean) {
   const { rows } = await database.query<Due>(
     `select org_id as "orgId", track, coalesce(oldest.day, 0) as day, coalesce(oldest.size, 0) as size,
        coalesce(oldest.day < $2, false) as closed
@@ -118,20 +119,20 @@ async function findDue(database: Database, now: number, dueBy: number) {
          and batches.seq <= progress.seq
        group by 1 order by 1 limit 1
      ) oldest on true
-     where pack_due_ts <= $1 or loose_batches >= ${LOOSE_BATCHES}
+     where pack_due_ts <= $1 or loose_batches >= ${LOOSE_BATCHES} + track % $3
      order by pack_due_ts limit ${TRACKS_PER_ROUND}`,
-    [dueBy, utcDayOf(now - CLOSES_AFTER_MS)],
+    [isEager ? now + SETTLE_MS : now, utcDayOf(now - CLOSES_AFTER_MS), isEager ? 1 : LOOSE_BATCHES],
   );
   return rows;
 }
 
-/** With `evenUnsettled`, it does not wait to see whether more late data comes. */
-export async function packDueBatches(platform: Platform, { evenUnsettled = false } = {}) {
+/** With `isEager`, it does not wait to see whether more data comes. */
+export async function packDueBatches(platform: Platform, { isEager = false } = {}) {
   const { database, clock, lifecycle } = platform;
   for (let progressed = true; progressed && !lifecycle.stopping.aborted;) {
     progressed = false;
     const now = clock.now();
-    const due = await findDue(database, now, evenUnsettled ? now + SETTLE_MS : now);
+    const due = await findDue(database, now, isEager);
     const meanSize = due.reduce((sum, { size }) => sum + size, 1) / due.length;
     const perSlice = Math.min(MOST_TRACKS_PER_SLICE, Math.ceil(REPORTS_PER_SLICE / meanSize));
     await inSlices(platform, due, perSlice, async (slice) => {
