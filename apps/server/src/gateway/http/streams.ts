@@ -55,7 +55,7 @@ export function serveStreamUplinks({ platform, streaming }: GatewayFeatures): vo
       const sink = await streaming.receiveStream(device, params.id, hangUp);
       return { frames: await relay(raw, sink, unwanted) };
     } finally {
-      // ffmpeg reads no answer, and would send on for ever.
+      // ffmpeg reads no answer, and would send on forever.
       setTimeout(() => raw.complete || raw.destroy(), HANG_UP_AFTER_MS).unref();
     }
   });
