@@ -42,6 +42,17 @@ describe('vehicles', () => {
     expect(changed).toEqual({ ...vehicle, group: null, odometerKm: 1200 });
   });
 
+  test('the list is in the order of the names shown, with numbers by value', async () => {
+    const org = await server.newOrg();
+    await org.addVehicle({ plate: 'A1', name: 'Van 10' });
+    await org.addVehicle({ plate: 'B2', name: 'van 9' });
+    await org.addVehicle({ plate: 'C3' });
+    const renamed = await org.addVehicle({ plate: 'D4', name: 'Zulu' });
+    await org.admin.call(vehicleRoutes.update, { ...of(renamed), body: { name: 'Bus' } });
+    const { items } = await org.admin.call(vehicleRoutes.list);
+    expect(items.map(({ plate }) => plate)).toEqual(['D4', 'C3', 'B2', 'A1']);
+  });
+
   test('pages give every vehicle once, and search takes text literally', async () => {
     const org = await server.newOrg();
     for (const plate of ['E', 'B%', 'D-1', 'A', 'C']) await org.addVehicle({ plate });

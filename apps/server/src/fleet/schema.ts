@@ -23,6 +23,7 @@ declare module '@fleet/server/platform' {
       key: Generated<number>;
       plate: string;
       plateKey: string;
+      sortKey: string;
       name: string | null;
       type: VehicleType;
       group: string | null;
@@ -143,6 +144,7 @@ export const fleetMigrations = {
       key serial,
       plate text not null,
       plate_key text not null,
+      sort_key text not null,
       name text,
       type text not null,
       "group" text,
@@ -154,6 +156,7 @@ export const fleetMigrations = {
       unique (org_id, key)
     );
     create unique index vehicles_plate on vehicles (org_id, plate_key) where archived_at is null;
+    create index vehicles_sorted on vehicles (org_id, sort_key, id);
     create table vehicle_usage (
       org_id integer not null,
       ${belongsTo('vehicle')},

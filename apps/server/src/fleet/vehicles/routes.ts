@@ -28,7 +28,7 @@ export function serveVehicles(
         ]),
       );
     }
-    return paginate(listed, query, { plateKey: 'plateKey', 'vehicles.id': 'id' });
+    return paginate(listed, query, { sortKey: 'sortKey', 'vehicles.id': 'id' });
   });
 
   http.route(vehicleRoutes.groups, async ({ db }) => ({

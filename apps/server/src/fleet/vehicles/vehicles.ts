@@ -16,6 +16,10 @@ import { assignedAt } from '../expressions';
 export type VehicleSave =
   (VehicleForm & { id?: undefined }) | (Partial<VehicleForm> & { id: string });
 
+/** Sorts "van 9" before "Van 10". */
+const sortKey = (label: string) =>
+  label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
 export function createVehicles({ database, clock, effects }: Platform) {
   /** Vehicles in the API's shape, archived ones included. */
   const select = (db: Db) =>
@@ -32,7 +36,7 @@ export function createVehicles({ database, clock, effects }: Platform) {
         'vehicles.orgId',
         'vehicles.key',
         'plate',
-        'plateKey',
+        'sortKey',
         'vehicles.name',
         'type',
         'group',
@@ -105,6 +109,7 @@ export function createVehicles({ database, clock, effects }: Platform) {
           id: base.id,
           plate,
           plateKey: plateKey(plate),
+          sortKey: sortKey(name ?? plate),
           name,
           type,
           group,
@@ -123,6 +128,7 @@ export function createVehicles({ database, clock, effects }: Platform) {
               excluded(
                 'plate',
                 'plateKey',
+                'sortKey',
                 'name',
                 'type',
                 'group',
