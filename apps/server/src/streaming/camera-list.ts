@@ -29,7 +29,7 @@ const withDetails = (vehicles: ReturnType<typeof withDevices>) =>
   vehicles
     .leftJoin('cameraConditions', 'cameraConditions.deviceId', 'devices.id')
     .leftJoin('roadStills', 'roadStills.vehicleId', 'vehicles.id')
-    .select(['vehicles.id as vehicleId', 'plate', 'type', vehicleLabelSql().as('label')])
+    .select(['vehicles.id as vehicleId', 'plate', 'type', 'sortKey', vehicleLabelSql().as('label')])
     .select(['devices.id as deviceId', 'cameras', 'conditions', 'roadStills.ts as stillTs']);
 
 type Row = Awaited<ReturnType<ReturnType<typeof withDetails>['execute']>>[number];
@@ -110,7 +110,7 @@ export function serveCameraList({
     }
     const listed = db.selectFrom(withDetails(matching).as('listed')).selectAll();
     const { items, next } = await paginate(listed, query, {
-      label: 'label',
+      sortKey: 'sortKey',
       vehicleId: 'vehicleId',
     });
     const cameraCount = all.reduce((sum, vehicle) => sum + vehicle.cameras, 0);
