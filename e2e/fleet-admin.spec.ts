@@ -1,6 +1,4 @@
 // Setting a fleet up: vehicles, devices, drivers and their assignments.
-import { exec } from 'node:child_process';
-import { promisify } from 'node:util';
 import { assignmentRoutes, deviceRoutes, driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import {
   button,
@@ -12,6 +10,14 @@ import {
   shown,
   test,
 } from './support';
+
+/** Sends the request that a curl command describes, with the time in place of its `date`. */
+async function sendAsCurl(command: string) {
+  const filled = command.replace("'$(date -u +%FT%TZ)'", new Date().toISOString());
+  const headers = [...filled.matchAll(/-H '(.+?): (.+?)'/g)].map((match) => match.slice(1));
+  const [, url, body] = /^curl (\S+) .* -d '([^']+)'$/s.exec(filled);
+  return (await fetch(url, { method: 'POST', headers: Object.fromEntries(headers), body })).json();
+}
 
 test('a vehicle is added in miles, refused as a twin, sent to the workshop and archived', async ({
   page,
@@ -30,6 +36,10 @@ test('a vehicle is added in miles, refused as a twin, sent to the workshop and a
   await button(page, 'Back').click();
   await photograph(page, 'discard');
   await button(page, 'Cancel').click();
+  const asking = page.waitForEvent('dialog');
+  await page.evaluate('setTimeout(() => location.reload())');
+  await (await asking).dismiss();
+  await expect(field(page, 'Odometer')).toHaveValue(/10,?000/);
   await field(page, 'Plate').fill('CD-34');
   await button(page, 'Save').click();
 
@@ -71,7 +81,7 @@ test("a new device's command really connects it, until its key is replaced", asy
   await expectAccessible(page);
 
   const command = await page.getByTestId('Command').innerText();
-  const run = async () => JSON.parse((await promisify(exec)(command)).stdout);
+  const run = () => sendAsCurl(command);
   expect(await run()).toMatchObject({ stored: 1 });
   await expect(shown(page, 'Reporting')).toBeVisible();
 
@@ -127,8 +137,8 @@ test("a driver is added with a vehicle, and the assignment corrected in the orga
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveCount(3);
   await field(page, 'Name').fill('Night Driver');
-  await field(page, 'Licence number').fill('N-1');
-  await field(page, 'Licence expiry').pressSequentially('03082031');
+  await field(page, 'License number').fill('N-1');
+  await field(page, 'License expiry').pressSequentially('03082031');
   await choose(page, 'Vehicle', 'HF 2');
   await photograph(page, 'driver-form');
   await expectAccessible(page);

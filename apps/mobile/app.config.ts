@@ -80,7 +80,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Fleet uses the camera to photograph licences and inspection papers.',
+        cameraPermission: 'Fleet uses the camera to photograph licenses and inspection papers.',
         photosPermission: 'Fleet attaches the photos that you choose to compliance records.',
         microphonePermission: false,
       },

@@ -1,4 +1,4 @@
-// Stands in for the browser's notification centre, which a test cannot look into.
+// Stands in for the browser's notification center, which a test cannot look into.
 import { expect, type Page } from '@playwright/test';
 
 const standIn = (permission: string) => `

@@ -1,9 +1,10 @@
 // Things that many browser tests do to a page.
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { meRoutes } from '@fleet/core/accounts';
 import type { ApiClient } from '@fleet/server/testing';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { viewports } from './browser';
 
 /** Gives the browser a user's session, as signing in would, and opens `path`. */
@@ -37,6 +38,38 @@ export async function choose(page: Page, label: string, option: string) {
     .getByRole('dialog', { name: label, exact: true })
     .getByText(option, { exact: true })
     .click();
+}
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+
+/** Opens a row of the More tab, from any screen at a desk and from any tab on a phone. */
+export async function openFromMore(page: Page, row: string) {
+  await openTab(page, 'More');
+  await button(page, new RegExp(`^${row}`)).click();
+}
+
+/** Presses Back until the tabs show. */
+export async function backToTabs(page: Page) {
+  while (!/^\/(map|cameras|alerts|compliance|more)$/.test(new URL(page.url()).pathname)) {
+    const left = page.url();
+    await button(page, 'Back').click();
+    await expect(page).not.toHaveURL(left);
+  }
+}
+
+export async function chooseFile(page: Page, name: string, mimeType: string, content: Buffer | string, label = 'Choose file') {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (await chooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+/** Presses a control, and returns the file that the browser then saves. */
+export async function savedBy(control: Locator) {
+  const saving = control.page().waitForEvent('download', { timeout: 30_000 });
+  await control.click();
+  return readFile(await (await saving).path());
 }
 
 export async function expectAccessible(page: Page) {

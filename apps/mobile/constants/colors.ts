@@ -1,4 +1,4 @@
-// Every colour in the app. Text colours keep a contrast of 4.5 on every surface.
+// Every color in the app. Text colors keep a contrast of 4.5 on every surface.
 export const colors = {
   screen: '#120905',
   bar: '#170d08',
@@ -10,7 +10,7 @@ export const colors = {
   muted: '#a89a87',
   accent: '#e69c3a',
   accentPressed: '#f2b868',
-  /** Text and glyphs on any coloured fill. */
+  /** Text and glyphs on any colored fill. */
   onFill: '#120905',
   separator: 'rgba(255,255,255,0.08)',
   outline: '#7a6a58',
@@ -26,7 +26,7 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
-/** A faint wash of a six-digit colour, for the ground of a badge or banner. */
+/** A faint wash of a six-digit color, for the ground of a badge or banner. */
 export const tint = (name: ColorName) => `${colors[name]}1f`;
 
 export const shadows = { floating: '0 4px 16px rgba(0,0,0,0.45)' } as const;

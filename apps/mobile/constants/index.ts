@@ -1,5 +1,6 @@
-// Theme tokens: the only place that holds a colour or a size.
+// Theme tokens: the only place that holds a color or a size.
 export * from './colors';
 export * from './layout';
 export * from './status';
+export * from './textScale';
 export * from './type';

@@ -1,4 +1,4 @@
-// How each state shows: always a colour, a glyph and a word together.
+// How each state shows: always a color, a glyph and a word together.
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorName } from './colors';
 

@@ -1,5 +1,6 @@
 // The type scale.
 import { Platform, type TextStyle } from 'react-native';
+import { textScale } from './textScale';
 
 export const fontFamily = Platform.select({
   web: 'Inter, system-ui, sans-serif',
@@ -14,8 +15,8 @@ const monoFamily = Platform.select({
 
 const face = (fontSize: number, lineHeight: number, fontWeight: TextStyle['fontWeight']) => ({
   fontFamily,
-  fontSize,
-  lineHeight,
+  fontSize: fontSize * textScale,
+  lineHeight: lineHeight * textScale,
   fontWeight,
 });
 

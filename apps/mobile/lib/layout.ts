@@ -1,5 +1,11 @@
 // Which layout the window has room for.
 import { useWindowDimensions } from 'react-native';
-import { size } from '@/constants';
+import { size, textScale } from '@/constants';
 
-export const useIsDesk = () => useWindowDimensions().width >= size.desk;
+/** How many times larger than usual the reader has made text. */
+export const useTextScale = () => useWindowDimensions().fontScale * textScale;
+
+/** The window's width for text of the usual size: larger text leaves less room. */
+export const useRoom = () => useWindowDimensions().width / Math.max(1, useTextScale());
+
+export const useIsDesk = () => useRoom() >= size.desk;

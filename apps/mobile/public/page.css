@@ -1,4 +1,4 @@
-/* The page around the web console. Its two colours repeat constants/colors.ts: they show before any script runs. */
+/* The page around the web console. Its two colors repeat constants/colors.ts: they show before any script runs. */
 html,
 body,
 #root {
@@ -20,6 +20,13 @@ body {
 :where(:focus-visible) {
   outline: 2px solid #e69c3a;
   outline-offset: -2px;
+}
+/* A switch is drawn small, but its unseen input takes a thumb. */
+input[role='switch'] {
+  inset: 50% auto auto 50%;
+  min-width: 44px;
+  min-height: 44px;
+  translate: -50% -50%;
 }
 @font-face {
   font-family: Inter;

@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { SegmentedField, SelectField, TextField } from '@/components/ui';
 
 const units = [
-  { value: 'km', label: 'Kilometres' },
+  { value: 'km', label: 'Kilometers' },
   { value: 'mi', label: 'Miles' },
 ];
 

@@ -45,8 +45,8 @@ const dialectOptions = alarmDialects.map((value) => ({
 
 const speedUnitOptions = [
   { value: 'knots', label: 'Knots' },
-  { value: 'mps', label: 'Metres per second' },
-  { value: 'kmh', label: 'Kilometres per hour' },
+  { value: 'mps', label: 'Meters per second' },
+  { value: 'kmh', label: 'Kilometers per hour' },
 ];
 
 /** Every half hour from UTC−12 to UTC+14, and the two zones on a quarter. */

@@ -50,14 +50,14 @@ export function DriverFormScreen({ driver }: { driver?: Driver }) {
       <TextField
         form={form}
         name="licenseNo"
-        label="Licence number"
+        label="License number"
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <DateField
         form={form}
         name="licenseExpiry"
-        label="Licence expiry"
+        label="License expiry"
         hint="Compliance tracks this date by itself."
       />
       <DateField

@@ -54,7 +54,7 @@ function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
       title={label}
       subtitle={[
         name && plate,
-        vehicleTypeLooks[type].label,
+        (isDesk || !driverName) && vehicleTypeLooks[type].label,
         group,
         driverName,
         isDesk && format.distance(vehicle.odometerKm),

@@ -75,7 +75,7 @@ function KindCard({
         label={`${title} retention`}
         options={options}
         value={current}
-        noneLabel="Keep for ever"
+        noneLabel="Keep forever"
         onChange={(days) => void choose(days)}
       />
       <Text variant="caption" color="muted">

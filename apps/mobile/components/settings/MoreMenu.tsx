@@ -17,7 +17,7 @@ const groups: Record<string, Destination[]> = {
   Fleet: [
     ['/vehicles', 'bus-outline', 'Vehicles', 'Plates, groups and workshop status'],
     ['/devices', 'hardware-chip-outline', 'Devices', 'Trackers, dashcams and phones'],
-    ['/drivers', 'people-outline', 'Drivers', 'Safety scores, licences and consent'],
+    ['/drivers', 'people-outline', 'Drivers', 'Safety scores, licenses and consent'],
     ['/places', 'location-outline', 'Places', 'Depots, customers and their visits'],
     ['/import', 'cloud-upload-outline', 'Import', 'Bring in a spreadsheet', 'handleCompliance'],
   ],

@@ -1,8 +1,9 @@
 // The header across the desk console: the organization, the tabs and the user.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Row, Text } from '@/components/ui';
 import { colors, size, space } from '@/constants';
+import { useRoom } from '@/lib/layout';
 import { useMe } from '@/lib/session';
 import { Logo } from './Logo';
 import { TabLinks } from './TabLinks';
@@ -10,7 +11,7 @@ import { TabLinks } from './TabLinks';
 export function DeskHeader() {
   const { name, org } = useMe();
   const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const width = useRoom();
   if (width < size.desk) return null;
   const isWide = width >= size.wideDesk;
   return (

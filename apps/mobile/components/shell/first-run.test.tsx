@@ -96,8 +96,8 @@ test("the system's date picker gives the same day far from UTC, and a failed sav
   const org = await newOrg({ timeZone: 'Pacific/Auckland' });
   await openApp('/drivers/new', org.admin);
   await fill('Name', 'Night Driver');
-  await fill('Licence number', 'N-1');
-  await press('Licence expiry: Choose');
+  await fill('License number', 'N-1');
+  await press('License expiry: Choose');
   const picker = screen.UNSAFE_getAllByType(DateTimePicker).find(({ props }) => props.isVisible);
   expect(picker.props.timeZoneName).toBe('UTC');
   fireEvent(picker, 'confirm', new Date('2031-03-08T23:30:00Z'));

@@ -113,6 +113,8 @@ export function Screen(props: ScreenProps) {
   const { bottom } = useScreenInsets();
   const refreshControl = usePullToRefresh();
   const online = useOnline();
+  // At a desk a short form keeps its button beside it, rather than at the foot of the window.
+  const hugs = useIsDesk() && layout === 'scroll' && Boolean(footer);
   usePageTitle(title);
   const allowed = !needs || can(role, needs);
   const content = allowed ? children : <NotAllowed />;
@@ -137,17 +139,18 @@ export function Screen(props: ScreenProps) {
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          style={hugs && styles.hugging}
           contentContainerStyle={[
             columnOf(width),
             styles.padded,
-            { paddingBottom: space.xl + bottom },
+            { paddingBottom: hugs ? space.xxs : space.xl + bottom },
           ]}
         >
           {content}
         </ScrollView>
       )}
       {allowed && footer && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
+        <View style={[!hugs && styles.footer, { paddingBottom: bottom }]}>
           <View style={[columnOf(width), styles.footerBody]}>{footer}</View>
         </View>
       )}
@@ -158,6 +161,7 @@ export function Screen(props: ScreenProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
   fill: { flex: 1 },
+  hugging: { flexGrow: 0 },
   padded: { padding: space.lg, gap: space.gap },
   phoneHeader: {
     backgroundColor: colors.bar,

@@ -75,7 +75,7 @@ export function ChoiceOpener<Value>({
       {chip ? (
         <Chip opens label={text ?? label} selected={text !== undefined} onPress={onPress} />
       ) : (
-        <SelectBox {...{ label, text, invalid, onPress }} placeholder={noneLabel} />
+        <SelectBox {...{ label, invalid, onPress }} text={text ?? noneLabel} />
       )}
       {open && sheet(() => setOpen(false))}
     </>

@@ -1,4 +1,4 @@
-// A sheet from the foot of a phone, and a centred dialog at a desk.
+// A sheet from the foot of a phone, and a centered dialog at a desk.
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -2,6 +2,7 @@
 import { Children, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, size, space } from '@/constants';
+import { useTextScale } from '@/lib/layout';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -40,7 +41,7 @@ export function Grid({
 }) {
   const [width, setWidth] = useState(0);
   const cells = Children.toArray(children);
-  const fitting = Math.floor((width + space.gap) / (minWidth + space.gap));
+  const fitting = Math.floor((width + space.gap) / (minWidth * useTextScale() + space.gap));
   const columns = Math.max(1, Math.min(fitting, cells.length));
   const cellWidth = columns > 1 ? Math.floor((width + space.gap) / columns - space.gap) : '100%';
   return (

@@ -1,9 +1,10 @@
 // A form as a screen or a sheet: it shows a failed save, and asks before dropping what was typed.
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { submitWith } from '@/lib/form';
+import { warnBeforeUnload } from '@/lib/unloadWarning';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -46,7 +47,9 @@ function useIsUnsaved<Input extends FieldValues, Output>({
   control,
 }: UseFormReturn<Input, unknown, Output>) {
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  return isDirty && !isSubmitting && !isSubmitSuccessful;
+  const isUnsaved = isDirty && !isSubmitting && !isSubmitSuccessful;
+  useEffect(() => (isUnsaved ? warnBeforeUnload() : undefined), [isUnsaved]);
+  return isUnsaved;
 }
 
 /** Asks before the screen is left with changes that are not saved. */

@@ -1,31 +1,25 @@
 // A compliance clerk's day, from an empty organization to a leaver's file.
-import { readFile } from 'node:fs/promises';
 import { MINUTE, shiftDay } from '@fleet/core/common';
 import { driverRoutes } from '@fleet/core/fleet';
 import { Journey } from '@fleet/core/testing';
-import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { samplePdf } from '../apps/server/src/compliance/testing/clerk';
+import { samplePdf } from '../../apps/server/src/compliance/testing/clerk';
 import {
   button,
   choose,
+  chooseFile,
+  openTab,
+  savedBy,
   expect,
   expectAccessible,
   field,
   photograph,
   shown,
   test,
-} from './support';
-
-async function attach(page: Page, name: string, mimeType: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
+} from '../support';
 
 test("a clerk's day", async ({ page, server, org, open }) => {
   const day = (days: number) => shiftDay(server.clock.today(org.timeZone), days);
-  const tab = (name: string) => page.getByRole('tab', { name }).click();
   const rows = page.getByTestId('check-row').filter({ visible: true });
   const { device } = await org.addPairedVehicle({ name: 'Truck 7', type: 'truck' });
 
@@ -43,14 +37,14 @@ test("a clerk's day", async ({ page, server, org, open }) => {
 
   await test.step('import drivers', async () => {
     await page.goto('/import?kind=drivers');
-    const list = `Name;License number;License expiry\nДарья Орлова;A1;${day(400)}\nSam Okafor;B2;${day(500)}\n`;
-    await attach(page, 'drivers.csv', 'text/csv', Buffer.from(list));
+    const list = `Name;License number;License expiry\nДарья Орлова;A1;${day(400)}\nSam Okafor;B2;${day(9)}\n`;
+    await chooseFile(page, 'drivers.csv', 'text/csv', list);
     await button(page, 'Import 2 rows').click();
     await expect(shown(page, 'Imported drivers.csv.')).toBeVisible();
   });
 
   await test.step('find who lacks a medical certificate, and record one with its PDF', async () => {
-    await tab('Compliance');
+    await openTab(page, 'Compliance');
     await button(page, /^Missing \d+$/).click();
     await choose(page, 'Requirement', 'Medical certificate');
     await expect(rows).toHaveText([/Sam Okafor/, /Дарья Орлова/]);
@@ -58,7 +52,7 @@ test("a clerk's day", async ({ page, server, org, open }) => {
     await field(page, 'New expiry date').fill(day(700));
     await button(page, 'Save record').click();
     await expect(page.getByRole('alert')).toHaveText('Attach the document');
-    await attach(page, 'medical.pdf', 'application/pdf', samplePdf('medical'));
+    await chooseFile(page, 'medical.pdf', 'application/pdf', samplePdf('medical'));
     await expect(shown(page, 'medical.pdf')).toBeVisible();
     await expectAccessible(page);
     await photograph(page, 'complete');
@@ -66,9 +60,21 @@ test("a clerk's day", async ({ page, server, org, open }) => {
     await expect(rows).toHaveText([/Sam Okafor/]);
   });
 
-  await test.step('fail an inspection', async () => {
+  await test.step("renew this month's license", async () => {
     await button(page, 'Medical certificate').click();
     await button(page, 'Any requirement').click();
+    await button(page, /^Due soon 1$/).click();
+    await expect(rows).toHaveText([/Sam Okafor.*Driving licen.e.*Due in 9 days/]);
+    await button(page, /^Complete Driving licen.e for Sam Okafor/).click();
+    await field(page, 'New expiry date').fill(day(1800));
+    await button(page, 'Save record').click();
+    await expect(rows).toHaveCount(0);
+    const { items } = await org.admin.call(driverRoutes.list, { query: { search: 'B2' } });
+    expect(items).toMatchObject([{ licenseExpiry: day(1800) }]);
+  });
+
+  await test.step('fail an inspection', async () => {
+    await button(page, /^Missing \d+$/).click();
     await button(page, 'Record Periodic inspection for Truck 7').click();
     await page.getByRole('radio', { name: 'Failed' }).click();
     await field(page, 'Note').fill('Brake lining worn through');
@@ -78,7 +84,7 @@ test("a clerk's day", async ({ page, server, org, open }) => {
   });
 
   await test.step('see that truck flagged when it moves', async () => {
-    await tab('Map');
+    await openTab(page, 'Map');
     const { positions } = new Journey(Date.now() - MINUTE, { everyS: 5 }).drive(1, 50);
     await device.api.send('POST', '/api/ingest/positions', { positions });
     await page.getByLabel('Truck 7, Moving, unfit to drive').click();
@@ -95,15 +101,13 @@ test("a clerk's day", async ({ page, server, org, open }) => {
   await test.step("export a leaver's file", async () => {
     const [leaver] = (await org.admin.call(driverRoutes.list, { query: { search: 'A1' } })).items;
     await org.admin.call(driverRoutes.remove, { params: { id: leaver?.id ?? '' } });
-    await tab('Compliance');
+    await openTab(page, 'Compliance');
     await button(page, 'Audit pack').click();
     await page.getByRole('radio', { name: 'One file' }).click();
     await choose(page, 'Vehicle or driver', 'Дарья Орлова');
     await expectAccessible(page);
     await photograph(page, 'audit-pack');
-    const saving = page.waitForEvent('download');
-    await button(page, 'Download ZIP').click();
-    const files = Object.entries(unzipSync(await readFile(await (await saving).path())));
+    const files = Object.entries(unzipSync(await savedBy(button(page, 'Download ZIP'))));
     expect(files.map(([name]) => name)).toEqual([
       'report.pdf',
       expect.stringMatching(/^drivers\/Дарья Орлова .* medical\.pdf$/),
