@@ -56,15 +56,25 @@ async function visit(page: Page, path: string) {
     history.pushState(null, '', to);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
-  await expect.poll(() => page.getByRole('main').evaluate((main, old) => main !== old, shownBefore), { intervals: [20] }).toBe(true);
+  await expect
+    .poll(() => page.getByRole('main').evaluate((main, old) => main !== old, shownBefore), {
+      intervals: [20],
+    })
+    .toBe(true);
   await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
 }
 
 async function expectSound(page: Page, path: string, name: string) {
   await expect.soft(shown(page, /^(Not found|Could not load this)$/), path).toHaveCount(0);
-  await expect.configure({ soft: true }).poll(() => layoutFaults(page), { message: path, timeout: 2000 }).toEqual([]);
+  await expect
+    .configure({ soft: true })
+    .poll(() => layoutFaults(page), { message: path, timeout: 2000 })
+    .toEqual([]);
   const folder = process.env.FLEET_SCREENSHOTS;
-  if (folder) await page.screenshot({ path: join(folder, `${name}${path.replace(/\/([\w-]{36})?/g, '-')}.png`) });
+  if (folder)
+    await page.screenshot({
+      path: join(folder, `${name}${path.replace(/\/([\w-]{36})?/g, '-')}.png`),
+    });
 }
 
 test('every screen fits 320 points and doubled text, passes axe, and says when it has no data', async ({
@@ -116,7 +126,9 @@ test('every screen fits 320 points and doubled text, passes axe, and says when i
     await context.setOffline(true);
     for (const path of paths) {
       await visit(page, path);
-      await expect.soft(shown(page, /^Offline(,.*)?$/).first(), path).toBeVisible({ timeout: 3000 });
+      await expect
+        .soft(shown(page, /^Offline(,.*)?$/).first(), path)
+        .toBeVisible({ timeout: 3000 });
     }
   });
 });

@@ -5,7 +5,11 @@ import { strFromU8, unzipSync } from 'fflate';
 import { staffedVehicle } from '../apps/server/src/safety/testing/scenes';
 import { button, choose, expect, savedBy, shown, test } from './support';
 
-test('shortening retention asks first, and lengthening it does not', async ({ page, org, open }) => {
+test('shortening retention asks first, and lengthening it does not', async ({
+  page,
+  org,
+  open,
+}) => {
   const days = async () => (await org.admin.call(retentionRoutes.read)).days.video;
   await (await staffedVehicle(org)).report();
   await open('/storage');
@@ -21,7 +25,11 @@ test('shortening retention asks first, and lengthening it does not', async ({ pa
   await expect.poll(days).toBe(90);
 });
 
-test("only an admin exports a driver's personal data, and erases it", async ({ page, org, open }) => {
+test("only an admin exports a driver's personal data, and erases it", async ({
+  page,
+  org,
+  open,
+}) => {
   const { driver } = await staffedVehicle(org);
   await open(`/drivers/${driver.id}`, await org.addUser('manager'));
   await expect(shown(page, driver.licenseNo)).toBeVisible();
@@ -29,7 +37,11 @@ test("only an admin exports a driver's personal data, and erases it", async ({ p
 
   await open(`/drivers/${driver.id}`);
   const files = unzipSync(await savedBy(button(page, /^Export personal data/)));
-  expect(Object.values(files).map((file) => strFromU8(file)).join()).toContain(driver.licenseNo);
+  expect(
+    Object.values(files)
+      .map((file) => strFromU8(file))
+      .join(),
+  ).toContain(driver.licenseNo);
   await button(page, 'Erase personal data').click();
   await button(page, 'Erase for good').click();
   await expect(page).toHaveURL('/drivers');

@@ -1,15 +1,9 @@
 // What holds on every screen: the keyboard and a lost connection.
 import { vehicleRoutes } from '@fleet/core/fleet';
-import {
-  button,
-  expect,
-  field,
-  photograph,
-  shown,
-  test,
-} from './support';
+import type { Route } from '@playwright/test';
+import { button, expect, field, photograph, shown, test } from './support';
 
-test.use({ expectedErrors: /status of 503/ });
+test.use({ expectedErrors: /status of 500/ });
 
 test('a vehicle can be added with the keyboard alone', async ({ page, org, open }) => {
   async function tabTo(target, key = 'Enter') {
@@ -37,7 +31,10 @@ test('a vehicle can be added with the keyboard alone', async ({ page, org, open 
   ]);
 });
 
-test('a sheet keeps the focus, closes on Escape and hands the focus back', async ({ page, open }) => {
+test('a sheet keeps the focus, closes on Escape and hands the focus back', async ({
+  page,
+  open,
+}) => {
   await open('/users');
   const opener = button(page, 'Invite user');
   const sheet = page.getByRole('dialog', { name: 'Invite a user' });
@@ -52,12 +49,17 @@ test('a sheet keeps the focus, closes on Escape and hands the focus back', async
   await expect(opener).toHaveCSS('outline-style', 'solid');
 });
 
-test('a list shows that it loads, says why it failed, and tries again', async ({ page, org, open }) => {
+test('a list shows that it loads, says why it failed, and tries again', async ({
+  page,
+  org,
+  open,
+}) => {
   await org.addVehicle({ plate: 'LATE' });
-  await page.route('**/api/vehicles?*', (route) => route.fulfill({ status: 503 }));
+  const asked = new Promise<Route>((hold) => page.route(/api\/vehicles(\?|$)/, hold));
   await open('/vehicles');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await expect(button(page, 'Try again')).toBeVisible({ timeout: 20_000 });
+  await (await asked).fulfill({ status: 500 });
+  await expect(shown(page, 'Could not load this')).toBeVisible();
   await photograph(page, 'failed');
   await page.unrouteAll();
   await button(page, 'Try again').click();

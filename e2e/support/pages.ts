@@ -59,7 +59,13 @@ export async function backToTabs(page: Page) {
   }
 }
 
-export async function chooseFile(page: Page, name: string, mimeType: string, content: Buffer | string, label = 'Choose file') {
+export async function chooseFile(
+  page: Page,
+  name: string,
+  mimeType: string,
+  content: Buffer | string,
+  label = 'Choose file',
+) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, label).click();
   await (await chooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });

@@ -76,7 +76,7 @@ test("an admin's day one", async ({ page, browser, installed }) => {
   });
 
   const devices = [
-    { kind: 'Phone', protocol: 'osmand', serial: 'yard phone' },
+    { kind: 'Phone', protocol: 'osmand', serial: '+15550100' },
     { kind: 'Teltonika', protocol: 'teltonika', serial: '356307042441013' },
     { kind: 'JT/T 808', protocol: 'jt808', serial: '13900001111' },
   ] as const;

@@ -1,8 +1,9 @@
-// A compliance clerk's day, from an empty organization to a leaver's file.
+// A compliance clerk's day, from an empty organization to an auditor's request.
 import { MINUTE, shiftDay } from '@fleet/core/common';
 import { driverRoutes } from '@fleet/core/fleet';
 import { Journey } from '@fleet/core/testing';
 import { unzipSync } from 'fflate';
+import { extractText } from 'unpdf';
 import { samplePdf } from '../../apps/server/src/compliance/testing/clerk';
 import {
   button,
@@ -64,8 +65,8 @@ test("a clerk's day", async ({ page, server, org, open }) => {
     await button(page, 'Medical certificate').click();
     await button(page, 'Any requirement').click();
     await button(page, /^Due soon 1$/).click();
-    await expect(rows).toHaveText([/Sam Okafor.*Driving licen.e.*Due in 9 days/]);
-    await button(page, /^Complete Driving licen.e for Sam Okafor/).click();
+    await expect(rows).toHaveText([/Sam Okafor.*Driving license.*Due in 9 days/]);
+    await button(page, /^Complete Driving license for Sam Okafor/).click();
     await field(page, 'New expiry date').fill(day(1800));
     await button(page, 'Save record').click();
     await expect(rows).toHaveCount(0);
@@ -98,13 +99,15 @@ test("a clerk's day", async ({ page, server, org, open }) => {
     });
   });
 
-  await test.step("export a leaver's file", async () => {
+  await test.step("give an auditor ten files, a leaver's among them", async () => {
+    const others = Array.from({ length: 9 }, (_, index) => `Audited ${index + 1}`);
+    for (const name of [...others, 'Not asked for']) await org.addDriver({ name });
     const [leaver] = (await org.admin.call(driverRoutes.list, { query: { search: 'A1' } })).items;
     await org.admin.call(driverRoutes.remove, { params: { id: leaver?.id ?? '' } });
     await openTab(page, 'Compliance');
     await button(page, 'Audit pack').click();
-    await page.getByRole('radio', { name: 'One file' }).click();
-    await choose(page, 'Vehicle or driver', 'Дарья Орлова');
+    await page.getByRole('radio', { name: 'Chosen files' }).click();
+    for (const name of [...others, 'Дарья Орлова']) await choose(page, 'Vehicle or driver', name);
     await expectAccessible(page);
     await photograph(page, 'audit-pack');
     const files = Object.entries(unzipSync(await savedBy(button(page, 'Download ZIP'))));
@@ -114,5 +117,8 @@ test("a clerk's day", async ({ page, server, org, open }) => {
       'SHA256SUMS',
     ]);
     expect(Buffer.from(files[1]?.[1] ?? [])).toEqual(samplePdf('medical'));
+    const { text } = await extractText(files[0][1], { mergePages: true });
+    for (const name of [...others, 'Дарья Орлова']) expect(text).toContain(name);
+    expect(text).not.toContain('Not asked for');
   });
 });

@@ -40,7 +40,7 @@ for (const size of ['phone', 'desk'] as const) {
     await open('/compliance', await org.addUser('manager'));
 
     await test.step('see who cannot leave the yard', async () => {
-      await button(page, /^Unfit to drive/).click();
+      await button(page, /^1 Unfit/).click();
       await expect(page.getByTestId('check-row')).toHaveText([/Bo Lindqvist.*Unfit/]);
       await photograph(page, 'manager-unfit');
     });
@@ -79,7 +79,7 @@ for (const size of ['phone', 'desk'] as const) {
       await radio(page, 'In workshop').click();
       await button(page, 'Save').click();
       await expect(page).toHaveURL(`/vehicles/${grounded.id}`);
-      await expect(shown(page, 'In workshop')).toBeVisible();
+      await expect(shown(page, /^In workshop\. /)).toBeVisible();
       const saved = await org.admin.call(vehicleRoutes.read, { params: grounded });
       expect(saved.status).toBe('in_service');
       await backToTabs(page);

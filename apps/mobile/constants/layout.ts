@@ -29,6 +29,7 @@ export const size = {
   textArea: 96,
   chart: 180,
   field: 220,
+  cramped: 280,
   cardColumn: 380,
   sidebar: 360,
   dialog: 480,

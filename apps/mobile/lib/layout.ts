@@ -9,3 +9,6 @@ export const useTextScale = () => useWindowDimensions().fontScale * textScale;
 export const useRoom = () => useWindowDimensions().width / Math.max(1, useTextScale());
 
 export const useIsDesk = () => useRoom() >= size.desk;
+
+/** Large text on a phone: what usually stands side by side must stack. */
+export const useIsCramped = () => useRoom() < size.cramped;

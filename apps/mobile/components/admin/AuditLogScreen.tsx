@@ -1,11 +1,14 @@
 // Who changed what, newest first.
 import { orgRoutes } from '@fleet/core/accounts';
-import { ListRow, PagedList, Screen } from '@/components/ui';
+import { ListRow, PagedList, Screen, Text } from '@/components/ui';
 import { usePagedQuery } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 
 const inWords = (field: string) =>
   field.replace(/Id$/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+
+/** An action is its route's summary in the API reference, which may go on to explain itself. */
+const headline = (action: string) => action.replace(/[,;:].*/, '');
 
 function Entries() {
   const entries = usePagedQuery(orgRoutes.auditLog);
@@ -15,11 +18,13 @@ function Entries() {
       query={entries}
       empty={{ icon: 'receipt-outline', title: 'Nothing has been changed yet' }}
       renderItem={({ action, userName, fields, at }) => (
-        <ListRow
-          title={action}
-          subtitle={[userName, fields.map(inWords).join(', ')].filter(Boolean).join(' · ')}
-          value={format.dateTime(at)}
-        />
+        <ListRow title={headline(action)} subtitle={`${userName} · ${format.dateTime(at)}`}>
+          {fields.length > 0 && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              Fields: {fields.map(inWords).join(', ')}
+            </Text>
+          )}
+        </ListRow>
       )}
     />
   );

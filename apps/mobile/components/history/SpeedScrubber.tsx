@@ -85,8 +85,9 @@ const Chart = memo(function Chart({ history, events, span, width, height }: Char
         <Circle
           key={id}
           cx={x(Date.parse(ts))}
-          cy={BAND / 2}
-          r={BAND / 2}
+          cy={floor}
+          r={space.xxs}
+          stroke={colors.card}
           fill={colors[severityLooks[severity].color]}
         />
       ))}

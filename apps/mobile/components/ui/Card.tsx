@@ -26,7 +26,7 @@ export function Card({ title, icon, live, poll, action, flush, style, children, 
         <>
           <Row style={styles.header}>
             {icon && <Icon name={icon} color="accent" />}
-            <Row grow>
+            <Row grow wrap>
               <Text variant="cardTitle" heading={2}>
                 {title}
               </Text>

@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { colors, size, space, type ColorName, type IconName } from '@/constants';
+import { useIsCramped } from '@/lib/layout';
 import { cardSurface } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Column, Row, Separator } from './Stacks';
@@ -31,9 +32,20 @@ interface Props {
 
 export function ListRow(props: Props) {
   const { title, subtitle, icon, color, value, action, onPress, href } = props;
+  const isCramped = useIsCramped();
+  const ending = (
+    <>
+      {value ? (
+        <Text variant="row" color="muted" style={!isCramped && styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {props.trailing}
+    </>
+  );
   const content = (
     <>
-      {props.leading ?? (icon && <IconTile name={icon} color={color} />)}
+      {props.leading ?? (icon && !isCramped && <IconTile name={icon} color={color} />)}
       <Column grow gap="none">
         <Text variant="strong" numberOfLines={2}>
           {title}
@@ -44,13 +56,9 @@ export function ListRow(props: Props) {
           </Text>
         ) : null}
         {props.children}
+        {isCramped && <Row wrap>{ending}</Row>}
       </Column>
-      {value ? (
-        <Text variant="row" color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {props.trailing}
+      {!isCramped && ending}
       {href && !action && <Icon name="chevron-forward" size={size.iconSmall} />}
     </>
   );
@@ -138,9 +146,10 @@ export function RowGroup({
 
 /** A label and its value on one line, for the body of a card. */
 export function Fact({ label, children }: { label: string; children: ReactNode }) {
+  const isCramped = useIsCramped();
   return (
-    <Row justify="space-between" gap="lg">
-      <Text variant="row" color="muted" style={styles.factLabel}>
+    <Row justify="space-between" gap={isCramped ? 'xxs' : 'lg'} wrap={isCramped}>
+      <Text variant="row" color="muted" style={!isCramped && styles.factLabel}>
         {label}
       </Text>
       {typeof children === 'object' ? (

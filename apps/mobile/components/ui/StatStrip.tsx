@@ -25,20 +25,22 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }) {
     <Row wrap gap="md" align="stretch">
       {stats.map(({ label, value, icon, color = 'accent', onPress }) => {
         const Tile = onPress ? Touchable : View;
-        return (<Tile
-          key={label}
-          accessible
-          {...(onPress && { onPress })}
-          style={[cardSurface, styles.tile, { flexBasis, borderTopColor: colors[color] }]}
-        >
-          {icon && <Icon name={icon} color={color} />}
-          <Text variant="figure" center>
-            {value}
-          </Text>
-          <Text variant="overline" color="muted" center>
-            {label}
-          </Text>
-        </Tile>);
+        return (
+          <Tile
+            key={label}
+            accessible
+            {...(onPress && { onPress })}
+            style={[cardSurface, styles.tile, { flexBasis, borderTopColor: colors[color] }]}
+          >
+            {icon && <Icon name={icon} color={color} />}
+            <Text variant="figure" center>
+              {value}
+            </Text>
+            <Text variant="overline" color="muted" center>
+              {label}
+            </Text>
+          </Tile>
+        );
       })}
     </Row>
   );

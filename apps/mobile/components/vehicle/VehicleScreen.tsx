@@ -1,11 +1,22 @@
 // Vehicle Detail: a strip of figures over cards for position, trips, particulars and downtime.
-import { type Vehicle, vehicleLabel } from '@fleet/core/fleet';
+import { type Vehicle, vehicleLabel, vehicleStatusLabels } from '@fleet/core/fleet';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { CameraBlockCard } from '@/components/clips/CameraBlockCard';
 import { ComplianceCard } from '@/components/compliance/ComplianceCard';
 import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
-import { Button, Column, Grid, QueryState, Row, Screen, Segmented, StatStrip, TitleAction } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  Grid,
+  QueryState,
+  Row,
+  Screen,
+  Segmented,
+  StatStrip,
+  TitleAction,
+} from '@/components/ui';
 import { formatNumber, useFormat } from '@/lib/format';
 import { useVehicleSummary } from '@/lib/hooks/history';
 import { useVehicle } from '@/lib/hooks/vehicles';
@@ -29,25 +40,62 @@ function Overview({ vehicle }: { vehicle: Vehicle }) {
   const [days, setDays] = useState(7);
   const summary = useVehicleSummary(vehicle.id, days).data;
   const hours = (value: number) => `${formatNumber(value, value < 100 ? 1 : 0)} h`;
-  const share = { flexGrow: useIsDesk() ? 0 : 1 };
+  const isDesk = useIsDesk();
+  const share = { flexGrow: isDesk ? 0 : 1 };
+  const periodSwitch = (
+    <Segmented label="Period of the figures" options={periods} value={days} onChange={setDays} />
+  );
   return (
     <>
+      {vehicle.status === 'in_service' && (
+        <Banner
+          tone="warning"
+          icon="build"
+          text={`${vehicleStatusLabels.in_service}. This time counts as downtime.`}
+        />
+      )}
       <Row wrap justify="space-between" gap="gap">
         <Row wrap style={[share, { flexShrink: 1 }]}>
-          <Button icon="trail-sign-outline" label="Route history" href={`/vehicles/${vehicle.id}/history`} style={share} />
-          <Button kind="secondary" icon="videocam-outline" label="Live Video" disabled={!online} href={`/vehicles/${vehicle.id}/live`} style={share} />
+          <Button
+            icon="trail-sign-outline"
+            label="Route history"
+            href={`/vehicles/${vehicle.id}/history`}
+            style={share}
+          />
+          <Button
+            kind="secondary"
+            icon="videocam-outline"
+            label="Live Video"
+            disabled={!online}
+            href={`/vehicles/${vehicle.id}/live`}
+            style={share}
+          />
         </Row>
-        <Column style={share}>
-          <Segmented label="Period of the figures" options={periods} value={days} onChange={setDays} />
-        </Column>
+        {isDesk && periodSwitch}
       </Row>
       <StatStrip
         stats={[
-          { label: 'Distance', icon: 'speedometer-outline', color: 'good', value: summary ? format.distance(summary.distanceKm) : '–' },
-          { label: 'Utilization', icon: 'pie-chart-outline', color: 'info', value: summary ? `${formatNumber(summary.utilizationPct)}%` : '–' },
-          { label: 'Downtime', icon: 'build-outline', color: 'neutral', value: summary ? hours(summary.downtimeHours) : '–' },
+          {
+            label: 'Distance',
+            icon: 'speedometer-outline',
+            color: 'good',
+            value: summary ? format.distance(summary.distanceKm) : '–',
+          },
+          {
+            label: 'Utilization',
+            icon: 'pie-chart-outline',
+            color: 'info',
+            value: summary ? `${formatNumber(summary.utilizationPct)}%` : '–',
+          },
+          {
+            label: 'Downtime',
+            icon: 'build-outline',
+            color: 'neutral',
+            value: summary ? hours(summary.downtimeHours) : '–',
+          },
         ]}
       />
+      {!isDesk && periodSwitch}
     </>
   );
 }
@@ -59,9 +107,20 @@ export function VehicleScreen() {
   return (
     <Screen
       title={query.data ? vehicleLabel(query.data) : 'Vehicle'}
-      subtitle={[query.data?.name && query.data.plate, query.data?.driverName].filter(Boolean).join(' · ')}
+      subtitle={[query.data?.name && query.data.plate, query.data?.driverName]
+        .filter(Boolean)
+        .join(' · ')}
       dataFrom={query.dataUpdatedAt}
-      actions={mayEdit && <TitleAction kind="secondary" icon="create-outline" label="Edit" href={`/vehicles/${id}/edit`} />}
+      actions={
+        mayEdit && (
+          <TitleAction
+            kind="secondary"
+            icon="create-outline"
+            label="Edit"
+            href={`/vehicles/${id}/edit`}
+          />
+        )
+      }
     >
       <QueryState query={query}>
         {(vehicle) => (
@@ -74,7 +133,7 @@ export function VehicleScreen() {
               </Column>
               <Column>
                 <AboutCard vehicle={vehicle} />
-<CameraBlockCard vehicleId={id} />
+                <CameraBlockCard vehicleId={id} />
                 <AssignmentsCard vehicleId={id} />
                 <ComplianceCard subjectId={id} />
                 <DowntimeCard vehicleId={id} />

@@ -1,6 +1,8 @@
-// The live map's camera: it opens on the whole fleet, shows what a filter finds, and follows one vehicle.
+// The live map's camera: it opens on the fleet, shows what a filter finds, and follows one vehicle.
 import { useCallback, useState } from 'react';
 import { mapZoom } from '@/constants/map';
+import { useIsDesk } from '@/lib/layout';
+import { bulkOf } from '../surface/camera';
 import type { CameraMove } from '../surface/scene';
 import { fitFleet } from '../viewParam';
 import type { LocatedVehicle } from './clusters';
@@ -13,7 +15,8 @@ export function useFleetCamera(
 ) {
   const [camera, setCamera] = useState<CameraMove>();
   const [isFollowing, setFollowing] = useState(true);
-  const fitted = () => fitFleet(vehicles.map(({ position }) => position));
+  const isDesk = useIsDesk();
+  const points = () => vehicles.map(({ position }) => position);
 
   // A fleet of one is followed without being chosen.
   const subject = (selected ?? (vehicles.length === 1 ? vehicles[0] : undefined))?.position;
@@ -34,7 +37,9 @@ export function useFleetCamera(
       setCamera(close);
     } else if (changed('question') && !selected) {
       setFollowing(true);
-      setCamera(fitted());
+      // A few far-off vehicles would leave the rest as one huddle on a phone.
+      const isOpening = seen.question === undefined && !isDesk;
+      setCamera(fitFleet(isOpening ? bulkOf(points()) : points()));
     } else if (subject && isFollowing && !changed('subjectId') && changed('place')) {
       setCamera({ centre: subject, glides: true });
     }
@@ -51,7 +56,7 @@ export function useFleetCamera(
     },
     fitAll() {
       setFollowing(vehicles.length === 1);
-      setCamera(fitted());
+      setCamera(fitFleet(points()));
     },
     move: useCallback((move?: CameraMove) => {
       if (move && 'fit' in move) setFollowing(false);

@@ -4,6 +4,7 @@ import {
   boxAround,
   displace,
   METRES_PER_DEGREE,
+  metresBetween,
   type Point,
   unwrapLon,
   wrapLon,
@@ -53,6 +54,21 @@ export function fitPoints(points: readonly Point[], leastReachM?: number): Camer
   const [usual, across] = [boxNear(points, 0), boxNear(points, 180)];
   const isNarrower = across.east - across.west < usual.east - usual.west - 1;
   return fitBox(isNarrower ? across : usual, leastReachM);
+}
+
+const BULK = { from: 12, share: 0.75 };
+
+/** Of many points, the three quarters nearest their middle; of a few, all. */
+export function bulkOf(points: readonly Point[]): readonly Point[] {
+  if (points.length < BULK.from) return points;
+  const median = (axis: keyof Point) =>
+    points.map((point) => point[axis]).sort((a, b) => a - b)[points.length >> 1]!;
+  const middle = { lat: median('lat'), lon: median('lon') };
+  return points
+    .map((point) => ({ point, away: metresBetween(point, middle) }))
+    .sort((a, b) => a.away - b.away)
+    .slice(0, Math.ceil(points.length * BULK.share))
+    .map(({ point }) => point);
 }
 
 /** Whether the point lies in the box, once that has grown by `margin` of its size on each side. */

@@ -46,8 +46,10 @@ const mayDiscard = () =>
 function useIsUnsaved<Input extends FieldValues, Output>({
   control,
 }: UseFormReturn<Input, unknown, Output>) {
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  const isUnsaved = isDirty && !isSubmitting && !isSubmitSuccessful;
+  const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  // `isDirty` also holds for an untouched form whose fields have no default.
+  const isEdited = Object.keys(dirtyFields).length > 0;
+  const isUnsaved = isEdited && !isSubmitting && !isSubmitSuccessful;
   useEffect(() => (isUnsaved ? warnBeforeUnload() : undefined), [isUnsaved]);
   return isUnsaved;
 }

@@ -16,7 +16,7 @@ export function moveCamera(map: L.Map, move: CameraMove, insets: MapInsets = {})
   if ('fit' in move) {
     const { south, north, west, east } = move.fit;
     const shift = unwrapLon((west + east) / 2, 0) - (west + east) / 2;
-    const margin = Math.min(mapSize.fitMargin, map.getSize().y / 8);
+    const margin = Math.min(mapSize.fitMargin, map.getSize().x / 12, map.getSize().y / 8);
     return void map.fitBounds(L.latLngBounds([south, west + shift], [north, east + shift]), {
       paddingTopLeft: [left + margin, top + margin],
       paddingBottomRight: [margin, bottom + margin],
