@@ -2,6 +2,7 @@
 export * from './crud';
 export * from './days';
 export * from './fields';
+export * from './lists';
 export * from './live';
 export * from './permissions';
 export * from './route';
