@@ -145,6 +145,7 @@ export const complianceMigrations = {
       primary key (org_id, id)
     );
     create index compliance_items_subject on compliance_items (org_id, subject_id);
+    create index compliance_items_due on compliance_items (org_id, due_date, id);
     create index compliance_items_metered on compliance_items (org_id, subject_id)
       where coalesce(due_km, due_hours) is not null and completed_on is null and removed_on is null;
     create table compliance_checks (

@@ -6,7 +6,7 @@ export { createPlatform, type Platform } from './create-platform';
 export type { Database, Db } from './database/database';
 export { containsText, excluded, isAnyOf } from './database/expressions';
 export { migrate, refuseNewerData, type Migrations } from './database/migrate';
-export { decodeCursor, encodeCursor, paginate } from './database/paging';
+export { allRows, decodeCursor, encodeCursor, paginate } from './database/paging';
 export { createPdf } from './documents/pdf';
 export { spreadsheetDownload, toCsv, type SheetRow } from './documents/spreadsheet';
 export { zipStream, type ZipEntry } from './documents/zip';

@@ -120,6 +120,7 @@ export const videoMigrations = {
     create index clips_driver on clips (org_id, driver_id, start_ts) where driver_id is not null;
     create index clips_batch on clips (org_id, batch_id);
     create unique index clips_event on clips (org_id, event_id, kind, camera) where event_id is not null;
+    create index clips_held on clips (org_id) where held;
     create index clips_ticket on clips (org_id, ticket) where ticket is not null;
     create index clips_wanted on clips (org_id, device_id) where ask_at is not null;
     create index clips_due on clips (ask_at) where ask_at is not null;

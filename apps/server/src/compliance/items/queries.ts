@@ -13,16 +13,18 @@ const stateSql = (today: string) => sql<ItemState>`case
   when least(due_date, forecast_on) <= ${shiftDay(today, DUE_SOON_DAYS)} then 'due_soon'
   else 'open' end`;
 
+/** Not `exists`, which the planner answers by hashing every check, even for one page. */
 const isTracked = (row: ExpressionBuilder<Tables & { item: Tables['complianceItems'] }, 'item'>) =>
-  row
-    .exists(
-      row
-        .selectFrom('complianceChecks as check')
-        .whereRef('check.subjectId', '=', 'item.subjectId')
-        .whereRef('check.itemId', '=', 'item.id')
-        .select('check.key'),
-    )
-    .$castTo<boolean>();
+  row(
+    row
+      .selectFrom('complianceChecks as check')
+      .whereRef('check.subjectId', '=', 'item.subjectId')
+      .whereRef('check.itemId', '=', 'item.id')
+      .select('check.key')
+      .limit(1),
+    'is not',
+    null,
+  ).$castTo<boolean>();
 
 function selectItems(scope: Scope) {
   return scope.db

@@ -209,6 +209,24 @@ test.each(['exportWorklist', 'exportGrid', 'exportCompleted'])(
   },
 );
 
+test('the exported worklist is in the order of the one on screen', async () => {
+  const rule = await clerk.require({ title: 'Permit' });
+  for (const [name, nextDueDate] of [
+    ['B', '2027-03-20'],
+    ['D'],
+    ['A', '2028-01-01'],
+    ['C', '2027-03-15'],
+  ]) {
+    const { id } = await clerk.addVehicle({ name });
+    if (nextDueDate) await clerk.record(id, rule.id, { nextDueDate });
+  }
+  const file = Buffer.from(await bytesOf(views.exportWorklist, { query: { format: 'csv' } }));
+  const names = parse(file, { bom: true, from: 2 }).map(([, name]) => name);
+  expect(names).toEqual(['D', 'C', 'B', 'A']);
+  const { items } = await clerk.admin.call(views.worklist);
+  expect(items.map(({ subjectLabel }) => subjectLabel)).toEqual(names);
+});
+
 test('importing due dates twice changes nothing, also after one has been met', async () => {
   const rule = await medical();
   const { id: subjectId } = await clerk.addDriver();

@@ -1,5 +1,5 @@
 // The worklist, the grid and the completed records as spreadsheet rows.
-import { fromKm, roundTo, type PageQuery } from '@fleet/core/common';
+import { fromKm, roundTo } from '@fleet/core/common';
 import {
   checkStatusLabels,
   itemKindLabels,
@@ -7,29 +7,14 @@ import {
   type CheckLine,
   type GridFilter,
 } from '@fleet/core/compliance';
-import { paginate, type SheetRow } from '@fleet/server/platform';
+import { allRows, paginate, type SheetRow } from '@fleet/server/platform';
 import { selectHistory } from '../records/history';
 import type { Scope } from '../scope';
 import { loadSubjects } from '../standing/subjects';
-import { gridColumns, gridPage, worklistPage } from './lists';
-
-/** Reads page by page, so that the database is never held for long. */
-async function allRows<Item>(
-  limit: number,
-  readPage: (page: PageQuery) => Promise<{ items: Item[]; next: string | null }>,
-) {
-  const pages: Item[][] = [];
-  let cursor: string | undefined;
-  do {
-    const { items, next } = await readPage({ limit, cursor });
-    pages.push(items);
-    cursor = next ?? undefined;
-  } while (cursor);
-  return pages.flat();
-}
+import { gridColumns, wholeGrid, wholeWorklist } from './lists';
 
 export async function worklistSheet(scope: Scope, filter: CheckFilter): Promise<SheetRow[]> {
-  const lines = await allRows(2000, (page) => worklistPage(scope, { ...filter, ...page }));
+  const lines = await wholeWorklist(scope, filter);
   return [
     ['Subject', 'Name', 'Title', 'Kind', 'Status', 'Due date', 'Unfit to drive', 'Owner'],
     ...lines.map((line) => [
@@ -50,7 +35,7 @@ const cellOf = (check?: CheckLine) =>
 
 export async function gridSheet(scope: Scope, filter: GridFilter): Promise<SheetRow[]> {
   const columns = await gridColumns(scope, filter.subject);
-  const rows = await allRows(300, (page) => gridPage(scope, { ...filter, ...page }));
+  const rows = await wholeGrid(scope, filter);
   return [
     ['Name', 'Details', ...columns.map(({ title }) => title)],
     ...rows.map(({ label, detail, checks }) => [

@@ -1,4 +1,4 @@
-// The worklist and the grid, page by page.
+// The worklist and the grid, page by page or whole.
 import type { PageQuery } from '@fleet/core/common';
 import {
   CONSENT_KEY,
@@ -6,34 +6,52 @@ import {
   type CheckFilter,
   type GridFilter,
 } from '@fleet/core/compliance';
-import { containsText, paginate } from '@fleet/server/platform';
+import { allRows, containsText, paginate } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { loadRequirements } from '../rules/requirements';
-import { groupBy, type Scope } from '../scope';
-import { selectSubjects } from '../standing/subjects';
+import { groupBy, slicesOf, type Scope } from '../scope';
+import { selectSubjects, type Subject } from '../standing/subjects';
 import { filterChecks, linesOf, rankOf, rankSql, toLines } from './checks';
 
-export async function worklistPage(scope: Scope, query: CheckFilter & PageQuery) {
-  const ranked = filterChecks(scope, query)
+const worklistOrder = {
+  rank: 'rank',
+  sortDay: 'sortDay',
+  subjectLabel: 'subjectLabel',
+  subjectId: 'subjectId',
+  title: 'title',
+  key: 'key',
+} as const;
+
+function selectWorklist(scope: Scope, filter: CheckFilter) {
+  const ranked = filterChecks(scope, filter)
     .selectAll()
     .select([
       rankSql(scope.today).as('rank'),
       sql<string>`coalesce(due_on, '1900-01-01')`.as('sortDay'),
     ]);
-  const { status } = query;
-  const listed = scope.db
+  const { status } = filter;
+  return scope.db
     .selectFrom(ranked.as('ranked'))
     .selectAll()
     .where('rank', status ? '=' : '<=', rankOf(status ?? 'open'));
-  const { items, next } = await paginate(listed, query, {
-    rank: 'rank',
-    sortDay: 'sortDay',
-    subjectLabel: 'subjectLabel',
-    subjectId: 'subjectId',
-    title: 'title',
-    key: 'key',
-  });
+}
+
+export async function worklistPage(scope: Scope, query: CheckFilter & PageQuery) {
+  const { items, next } = await paginate(selectWorklist(scope, query), query, worklistOrder);
   return { items: await toLines(scope, items), next };
+}
+
+/** Read in the order of the key and sorted here: the database would sort all of it for each page. */
+export async function wholeWorklist(scope: Scope, filter: CheckFilter) {
+  const checks = await allRows(2000, (page) =>
+    paginate(selectWorklist(scope, filter), page, { subjectId: 'subjectId', key: 'key' }),
+  );
+  const fields = Object.values(worklistOrder);
+  checks.sort((a, b) => {
+    const field = fields.find((each) => a[each] !== b[each]);
+    return field ? (a[field] < b[field] ? -1 : 1) : 0;
+  });
+  return toLines(scope, checks);
 }
 
 export async function gridColumns({ db }: Scope, subject: GridFilter['subject']) {
@@ -44,8 +62,7 @@ export async function gridColumns({ db }: Scope, subject: GridFilter['subject'])
   ];
 }
 
-export async function gridPage(scope: Scope, query: GridFilter & PageQuery) {
-  const { subject, group, search, status } = query;
+function selectGrid(scope: Scope, { subject, group, search, status }: GridFilter) {
   let subjects = selectSubjects(scope.db)
     .select(['id', 'label', 'detail'])
     .where((row) => row.and({ subject, group, active: true }));
@@ -56,16 +73,24 @@ export async function gridPage(scope: Scope, query: GridFilter & PageQuery) {
       .where(rankSql(scope.today), '=', rankOf(status));
     subjects = subjects.where('id', 'in', having);
   }
-  const { items, next } = await paginate(subjects, query, { label: 'label', id: 'id' });
-  const checksOf = groupBy(
-    await linesOf(
-      scope,
-      items.map(({ id }) => id),
-    ),
-    ({ subjectId }) => subjectId,
-  );
-  return {
-    items: items.map(({ id, ...row }) => ({ ...row, subjectId: id, checks: checksOf(id) })),
-    next,
-  };
+  return subjects;
+}
+
+async function withChecks(scope: Scope, subjects: Pick<Subject, 'id' | 'label' | 'detail'>[]) {
+  const ids = subjects.map(({ id }) => id);
+  const checksOf = groupBy(await linesOf(scope, ids), ({ subjectId }) => subjectId);
+  return subjects.map(({ id, ...row }) => ({ ...row, subjectId: id, checks: checksOf(id) }));
+}
+
+export async function gridPage(scope: Scope, query: GridFilter & PageQuery) {
+  const order = { label: 'label', id: 'id' } as const;
+  const { items, next } = await paginate(selectGrid(scope, query), query, order);
+  return { items: await withChecks(scope, items), next };
+}
+
+export async function wholeGrid(scope: Scope, filter: GridFilter) {
+  const subjects = await selectGrid(scope, filter).orderBy('label').orderBy('id').execute();
+  const rows = [];
+  for (const slice of slicesOf(subjects, 300)) rows.push(...(await withChecks(scope, slice)));
+  return rows;
 }

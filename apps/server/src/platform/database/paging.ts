@@ -43,3 +43,18 @@ export async function paginate<Schema, Table extends keyof Schema, Row>(
     next: last ? encodeCursor(Object.values(order).map((field) => last[field])) : null,
   };
 }
+
+/** Reads page by page, so that the database is never held for long. */
+export async function allRows<Item>(
+  limit: number,
+  readPage: (page: PageQuery) => Promise<{ items: Item[]; next: string | null }>,
+) {
+  const pages: Item[][] = [];
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await readPage({ limit, cursor });
+    pages.push(items);
+    cursor = next ?? undefined;
+  } while (cursor);
+  return pages.flat();
+}

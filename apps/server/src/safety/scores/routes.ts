@@ -1,5 +1,5 @@
 // The Drivers list and a driver's scorecard.
-import { dayOf, roundTo, shiftDay } from '@fleet/core/common';
+import { dayOf, MINUTE, roundTo, shiftDay } from '@fleet/core/common';
 import { eventTypes } from '@fleet/core/devices';
 import type { Driver } from '@fleet/core/fleet';
 import {
@@ -10,13 +10,17 @@ import {
   scoreRoutes,
   severityWeights,
   type DriverScore,
+  type DrivingRecord,
 } from '@fleet/core/safety';
 import { containsText, paginate, type Member } from '@fleet/server/platform';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { SafetyDeps } from '../deps';
 import { counted, daysEnding, tallyBy, type Scope } from './tallies';
 
 const HISTORY_DAYS = 60;
+/** With more drivers than this, the fleet's average is slow to work out and slow to change. */
+const LARGE_FLEET = 500;
 
 /** Each sorts upward, so that drivers with one score stay in the order of their names. */
 const orders = {
@@ -97,6 +101,23 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
     return { km, tallies };
   }
 
+  const largeFleets = new LRUCache<number, DrivingRecord>({ max: 1000, ttl: 5 * MINUTE });
+
+  /** Only driving that has a driver, so that both rates measure the same thing. */
+  async function fleetRecord(member: Member, period: ReturnType<typeof daysEnding>) {
+    const { id: orgId } = member.org;
+    const known = largeFleets.get(orgId);
+    if (known) return known;
+    const km = await tracking.kmByDriver(orgId, period);
+    const record = await recordOf(
+      member,
+      { ...period, driverIds: [...km.keys()] },
+      sum(km.values()),
+    );
+    if (km.size > LARGE_FLEET) largeFleets.set(orgId, record);
+    return record;
+  }
+
   http.route(scoreRoutes.list, async (context) => {
     const { db, query } = context;
     const listed = fleet.drivers
@@ -117,15 +138,11 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
     const [figures] = (await withFigures(context, [driver])) as [DriverScore];
     const period = daysEnding(clock.today(org.timeZone), org.timeZone);
     const own = await recordOf(context, { ...period, driverIds: [driver.id] }, figures.km);
-
-    // Only driving that has a driver, so that both rates measure the same thing.
-    const fleetKm = await tracking.kmByDriver(org.id, period);
-    const everyone = { ...period, driverIds: [...fleetKm.keys()] };
     return {
       ...figures,
       history: await historyOf(context, driver.id),
       counts: own.tallies.toSorted((a, b) => b.events - a.events),
-      insight: costliestBehaviour(own, await recordOf(context, everyone, sum(fleetKm.values()))),
+      insight: costliestBehaviour(own, await fleetRecord(context, period)),
     };
   });
 }

@@ -80,6 +80,14 @@ export function createCatalog({ database, clock, signer, publicUrl }: Platform, 
     return present(org, rows.sort(byKindAndCamera));
   }
 
+  /** Few are held, so they are found from their holds and not by testing every clip. */
+  function heldIds(orgId: number) {
+    const ids = database.forOrg(orgId).selectFrom('clips').select('clips.id');
+    return ids
+      .where('held', '=', true)
+      .unionAll(ids.innerJoin('heldEvents', 'heldEvents.eventId', 'clips.eventId'));
+  }
+
   function filtered(org: Zoned, filter: ClipFilter) {
     const { type, from, to } = filter;
     let clips = select(org.id);
@@ -90,7 +98,8 @@ export function createCatalog({ database, clock, signer, publicUrl }: Platform, 
     if (eventType) clips = clips.where('eventType', '=', eventType);
     else if (type) clips = clips.where('kind', '=', type as ClipKind);
     if (filter.status) clips = clips.where(status(), '=', filter.status);
-    if (filter.held !== undefined) clips = clips.where(isHeld, '=', filter.held);
+    if (filter.held) clips = clips.where('clips.id', 'in', heldIds(org.id));
+    if (filter.held === false) clips = clips.where(isHeld, '=', false);
     if (from) clips = clips.where('startTs', '>=', toIso(dayBounds(from, org.timeZone).from));
     if (to) clips = clips.where('startTs', '<', toIso(dayBounds(to, org.timeZone).to));
     return clips;
