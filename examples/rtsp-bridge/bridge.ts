@@ -50,12 +50,15 @@ function obey(command: Command) {
 process.on('SIGTERM', () => process.exit());
 process.on('exit', () => relays.forEach((ffmpeg) => ffmpeg.kill('SIGKILL')));
 
+// The server repeats a command until a later poll names it, so a lost answer loses nothing.
+let ack = 'none';
 for (;;) {
   try {
     const signal = AbortSignal.timeout(40_000);
-    const response = await fetch(ingestUrl('commands?wait=25'), { headers, signal });
+    const response = await fetch(ingestUrl(`commands?wait=25&ack=${ack}`), { headers, signal });
     if (!response.ok) throw new Error(`${response.status} ${await response.text()}`);
-    const { items } = (await response.json()) as { items: Command[] };
+    const { items } = (await response.json()) as { items: (Command & { id: string })[] };
+    ack = items.map(({ id }) => id).join() || 'none';
     items.forEach(obey);
   } catch (error) {
     console.error(`Could not get commands: ${String(error)}`);

@@ -167,6 +167,21 @@ describe('the command poll', () => {
     expect(await waiting).toEqual({ items: [{ id: expect.any(String), ...notice }] });
     expect([await poll(mine, 0), await poll(other, 0)]).toEqual([{ items: [] }, { items: [] }]);
   });
+
+  test('repeats a command until the device that it is for acknowledges it', async () => {
+    const [mine, other] = [await addTracker(server, org, {}), await addTracker(server, org, {})];
+    const ack = async ({ api }, ids: string) =>
+      (await api.send('GET', `/api/ingest/commands?ack=${ids}`)).json();
+    await server.fleet.commands.send(mine.ref, notice, 60_000);
+    const lost = await ack(mine, 'none');
+    expect(lost.items).toMatchObject([notice]);
+    await ack(other, lost.items[0].id);
+    expect(await ack(mine, 'none')).toEqual(lost);
+
+    await server.fleet.commands.send(mine.ref, { ...notice, text: 'Later' }, 60_000);
+    expect((await ack(mine, lost.items[0].id)).items).toMatchObject([{ text: 'Later' }]);
+    expect((await ack(mine, '7')).error.code).toBe('invalid');
+  });
 });
 
 describe("the simulator's links", () => {

@@ -1,6 +1,5 @@
 // Starting, reading, extending, saving and stopping a stream.
 import { MINUTE } from '@fleet/core/common';
-import { cameraLabels, type Camera } from '@fleet/core/devices';
 import { isReporting, STREAM_LIMIT, streamRoutes } from '@fleet/core/streaming';
 import { TransportStreamReader } from '@fleet/protocols/mpegts';
 import type { Fleet } from '@fleet/server/fleet';
@@ -66,11 +65,6 @@ export function serveStreams({ platform, fleet, tracking, video, uplinks, mediaO
     if (beyond) throw tooFast(`At most ${MAX_STREAMS_PER_ORG} live streams may run at once`);
   }
 
-  const tellCab = (device: { orgId: number; id: string }, camera: Camera) => {
-    const text = `The office is watching the ${cameraLabels[camera].toLowerCase()} camera live.`;
-    return fleet.commands.send(device, { type: 'notice', text }, STREAM_LIMIT);
-  };
-
   http.route(streamRoutes.start, async ({ params, body: { camera }, org, user, sessionId, db }) => {
     const known = await fleet.devices.byId(params.id);
     const device = found(known?.orgId === org.id ? known : undefined, 'Device');
@@ -101,7 +95,7 @@ export function serveStreams({ platform, fleet, tracking, video, uplinks, mediaO
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await tellCab(device, camera);
+    await uplinks.tellCab(uplink);
     await video.viewLog.record(org.id, { userId: user.id, action: 'live', vehicleId, camera });
     return toStream(platform, found(await streamById(db, id), 'Stream'));
   });
@@ -120,7 +114,7 @@ export function serveStreams({ platform, fleet, tracking, video, uplinks, mediaO
       watchedUntil: clock.iso(FIRST_REQUEST_WITHIN_MS),
     };
     await context.db.updateTable('streams').set(later).where('id', '=', row.id).execute();
-    await tellCab({ orgId: row.orgId, id: row.deviceId }, row.camera);
+    await uplinks.tellCab(row);
     bus.publish('uplinkChanged', { uplinkId: row.uplinkId });
     return toStream(platform, { ...row, ...later });
   });

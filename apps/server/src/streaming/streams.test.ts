@@ -124,7 +124,7 @@ test('a silent camera is asked again, then reported, and still shown when it doe
   await sweep();
   expect([(await read(stream)).state, typesOf(await van.commands())]).toEqual([
     'no_answer',
-    ['stream.start'],
+    ['stream.start', 'notice'],
   ]);
   van.uplink(stream.id).send(testFrames(3));
   await expect.poll(async () => (await read(stream)).state).toBe('live');

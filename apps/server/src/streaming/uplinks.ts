@@ -1,6 +1,7 @@
 // Asks a camera for live video, asks again while it is silent, and tells it to stop.
 import { MINUTE, SECOND } from '@fleet/core/common';
-import type { Camera } from '@fleet/core/devices';
+import { cameraLabels, type Camera } from '@fleet/core/devices';
+import { STREAM_LIMIT } from '@fleet/core/streaming';
 import type { Fleet } from '@fleet/server/fleet';
 import type { Platform, Tables } from '@fleet/server/platform';
 import type { Selectable } from 'kysely';
@@ -31,6 +32,13 @@ export function createUplinks({ database, clock, bus }: Platform, fleet: Fleet) 
     await fleet.commands.send(deviceOf(uplink), { type, streamId, camera }, COMMAND_LIFE_MS);
   }
 
+  const cabNotice = ({ camera }: UplinkRef) => ({
+    type: 'notice' as const,
+    text: `The office is watching the ${cameraLabels[camera].toLowerCase()} camera live.`,
+  });
+  const tellCab = (uplink: UplinkRef) =>
+    fleet.commands.send(deviceOf(uplink), cabNotice(uplink), STREAM_LIMIT);
+
   const openFor = (device: { orgId: number; id: string }, camera: Camera) =>
     database
       .forOrg(device.orgId)
@@ -51,6 +59,7 @@ export function createUplinks({ database, clock, bus }: Platform, fleet: Fleet) 
     change,
     withdrawRequests,
     openFor,
+    tellCab,
 
     /** The camera's uplink, opened if there is none. Call it inside a transaction. */
     async join(device: { orgId: number; id: string }, vehicleId: string, camera: Camera) {
@@ -81,9 +90,15 @@ export function createUplinks({ database, clock, bus }: Platform, fleet: Fleet) 
       database.transaction(async () => {
         const stillOpen = await change(uplink)
           .set({ askAgainAt: clock.iso(ASK_EVERY_MS) })
-          .returning('id')
+          .returning('state')
           .executeTakeFirst();
-        if (stillOpen) await command(uplink, 'stream.start');
+        if (!stillOpen) return;
+        await command(uplink, 'stream.start');
+        // A poll's answer that was lost took the notice with it, and nobody is watched untold.
+        const device = await fleet.devices.byId(uplink.deviceId);
+        if (device?.protocol !== 'http' || stillOpen.state === 'reconnecting') return;
+        await fleet.commands.cancel(deviceOf(uplink), cabNotice(uplink));
+        await tellCab(uplink);
       }),
 
     endIfUnwatched: (uplink: UplinkRef) =>

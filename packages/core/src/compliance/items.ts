@@ -125,7 +125,10 @@ export const complianceRoutes = {
       state: z.enum(itemStates).optional(),
     }),
     create: itemForm,
-    update: itemChanges,
+    update: itemChanges.extend({
+      /** Worked out from the due date; taken only so that an item can be sent back as it was read. */
+      state: z.enum(itemStates).exclude(['done'], 'Use POST /compliance/:id/complete').optional(),
+    }),
     reads: ['compliance'],
     changes,
   }),

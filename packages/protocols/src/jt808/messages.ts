@@ -27,6 +27,9 @@ export const messageIds = {
   attachmentRequest: 0x9208,
 } as const;
 
+/** Some makers report positions in these, each in a layout of their own that no standard gives. */
+export const vendorPositionIds: readonly number[] = [0x0210, 0x5501, 0x5502];
+
 export const replyResults = { ok: 0, failed: 1, malformed: 2, unsupported: 3 } as const;
 
 /** The body of 0x8001 or 0x0001. */

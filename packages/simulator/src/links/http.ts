@@ -36,10 +36,12 @@ export function openHttpLink({ url, key, onCommand }: LinkOptions): DeviceLink {
   }
 
   async function pollCommands() {
+    let ack = 'none';
     const poll = () =>
-      requestUntilAcknowledged(life.signal, ingestUrl('commands?wait=25'), { headers });
+      requestUntilAcknowledged(life.signal, ingestUrl(`commands?wait=25&ack=${ack}`), { headers });
     for (let answer; (answer = await poll()) !== null;) {
-      const { items } = JSON.parse(answer) as { items: unknown[] };
+      const { items } = JSON.parse(answer) as { items: { id: string }[] };
+      ack = items.map(({ id }) => id).join() || 'none';
       for (const item of items) obey(deviceCommandSchema.parse(item));
     }
   }

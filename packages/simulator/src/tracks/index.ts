@@ -1,13 +1,15 @@
 // Recorded tracks, read from CSV or GPX and moved to the present.
 import type { PositionReport } from '@fleet/core/devices';
+import { decodeText } from '@fleet/protocols/text';
 import { csvRows } from './csv';
 import { gpxRows } from './gpx';
 import { toReports } from './row';
 
 /** The file's reports, oldest first. A fault is an Error that names the line and the fix. */
-export function readTrack(bytes: Uint8Array): PositionReport[] {
-  const text = new TextDecoder().decode(bytes).trimEnd();
-  if (text.includes('\0')) throw new Error('The file is not UTF-8 text. Save it as CSV UTF-8.');
+export function readTrack(bytes: Buffer): PositionReport[] {
+  const text = decodeText(bytes).text.trimEnd();
+  if (text.includes('\0'))
+    throw new Error('This is not a CSV or GPX file. Save it as one of those.');
   return toReports(/^\s*</.test(text) ? gpxRows(text.trimStart()) : csvRows(text));
 }
 

@@ -24,6 +24,15 @@ beforeEach(async () => {
 const datesOf = (list) => list.map(({ dueDate, state }) => [dueDate, state]);
 
 describe('states', () => {
+  test('setting done by a change is refused with the way to do it, never ignored', async () => {
+    const { id } = await clerk.addItem((await clerk.addVehicle()).id, '2027-03-20');
+    const change = (body) => clerk.call(items.update, { params: { id }, body });
+    await expect(change({ state: 'done' })).rejects.toThrow(/complete/);
+    expect(await change({ state: 'due_soon', dueDate: '2027-06-01' })).toMatchObject({
+      state: 'open',
+    });
+  });
+
   test.each([
     ['Pacific/Auckland', '2028-02-28T10:59:00Z', '2028-02-28T11:00:00Z'],
     ['America/Los_Angeles', '2028-02-29T07:59:00Z', '2028-02-29T08:00:00Z'],

@@ -26,7 +26,8 @@ export function serveItems(parts: Parts): void {
   });
   http.route(routes.update, async ({ params: { id }, body, ...call }) => {
     const scope = scopeOf(parts, call);
-    await changeItem(scope, id, (item) => editItem(scope, item, body));
+    const { state: _, ...changes } = body;
+    await changeItem(scope, id, (item) => editItem(scope, item, changes));
     return readItem(scope, id);
   });
   http.route(routes.remove, ({ params: { id }, ...call }) => {

@@ -160,6 +160,13 @@ export class Conversation {
       case messageIds.videoAttributes:
         return frame.part && outbox.reply(frame);
       default:
+        if (jt808.vendorPositionIds.includes(frame.messageId)) {
+          const id = frame.messageId.toString(16).padStart(4, '0');
+          fleet.devices.noteTrouble(
+            device,
+            `It sent positions in its maker's own message 0x${id}, which is not stored. Set it to standard reports.`,
+          );
+        }
         return outbox.reply(frame);
     }
   }

@@ -178,6 +178,14 @@ describe('positions', () => {
     expect((await dashcam.status()).trouble).toMatch(/damaged/);
   });
 
+  test("positions in a maker's own message are acknowledged, and their loss is shown", async () => {
+    const { wire, ...dashcam } = await addDashcam(server, org);
+    await wire.write(...wire.frames(0x0210, positionBody(0)));
+    expect(await wire.results(1)).toEqual([0]);
+    expect(await timesOf(dashcam)).toEqual([]);
+    expect((await dashcam.status()).trouble).toMatch(/0x0210, which is not stored/);
+  });
+
   test('odd extras, odometers and header changes never cost a position', async () => {
     const { wire, ...dashcam } = await addDashcam(server, org);
     const lists = [

@@ -1,7 +1,6 @@
 // Reads delimited text as spreadsheets and other systems save it.
-import { isUtf8 } from 'node:buffer';
+import { decodeText } from '@fleet/protocols/text';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { FileProblem } from './problems';
 
 const separators = [',', ';', '\t', '|'];
@@ -11,16 +10,14 @@ const SAMPLE_RECORDS = 50;
 const misreadScript = /[\u0080-\uffff]{4}|\p{L}[£¥¯³¹¼¾¿]\p{L}|[£¯]\p{Ll}{2}|\ufffd/u;
 
 function decode(bytes: Buffer): string {
-  if (['fffe', 'feff'].includes(bytes.toString('hex', 0, 2))) return iconv.decode(bytes, 'utf-16');
-  if (bytes.subarray(0, 64).includes(0)) {
+  const { text, encoding } = decodeText(bytes);
+  if (text.slice(0, 64).includes('\0')) {
     throw new FileProblem('This is not a CSV or XLSX file. Save it as one of those.');
   }
-  if (isUtf8(bytes)) return iconv.decode(bytes, 'utf-8');
-  const western = iconv.decode(bytes, 'windows-1252');
-  if (misreadScript.test(western)) {
+  if (encoding === 'windows-1252' && misreadScript.test(text)) {
     throw new FileProblem('The text encoding is unclear. Save the file as "CSV UTF-8" or XLSX.');
   }
-  return western;
+  return text;
 }
 
 const lenient = {

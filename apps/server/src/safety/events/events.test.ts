@@ -45,10 +45,19 @@ describe('arrival', () => {
     expect(event!.clipIds.sort()).toEqual(clips.map(({ id }) => id).sort());
   });
 
+  it('keeps an event whose sensor text is padded with zeros or cut mid-character', async () => {
+    const { device, list } = await scene();
+    const sensorData = { 'unit\0': ['DM-2\0\0', '😴\ud83d'], path: 'C:\\u0000' };
+    await device.api.call(eventRoutes.report, { body: eventBody({ sensorData }) });
+    expect((await list())[0]!.sensorData).toEqual({ unit: ['DM-2', '😴'], path: 'C:\\u0000' });
+  });
+
   it('makes one event of resends, even simultaneous ones', async () => {
     const { device, list } = await scene();
     const body = eventBody();
-    const answers = await Promise.all([1, 2, 3, 4].map(() => device.api.call(eventRoutes.report, { body })));
+    const answers = await Promise.all(
+      [1, 2, 3, 4].map(() => device.api.call(eventRoutes.report, { body })),
+    );
     expect(new Set(answers.map((answer) => JSON.stringify(answer))).size).toBe(1);
     expect(await list()).toHaveLength(1);
   });
@@ -56,8 +65,13 @@ describe('arrival', () => {
   it('refuses what cannot be an event, and keeps one without a fix', async () => {
     const { device, report, list } = await scene();
     for (const wrong of [{ ts: ago(-25 * HOUR) }, { lat: 91 }, { type: 'yawn' }, { id: '' }]) {
-      const answer = await device.api.attempt(eventRoutes.report, { body: eventBody(wrong as object) });
-      expect([answer.status, Object.keys(answer.body.error.fields!)]).toEqual([422, Object.keys(wrong)]);
+      const answer = await device.api.attempt(eventRoutes.report, {
+        body: eventBody(wrong as object),
+      });
+      expect([answer.status, Object.keys(answer.body.error.fields!)]).toEqual([
+        422,
+        Object.keys(wrong),
+      ]);
     }
     expect(await list()).toEqual([]);
     expect(await report({ lat: 0, lon: 0 })).toMatchObject({ lat: null, lon: null });
@@ -79,7 +93,10 @@ describe('arrival', () => {
     const { org, admin, list } = await scene();
     const [device, vehicle] = [await org.addDevice(), await org.addVehicle()];
     const { eventId } = await device.api.call(eventRoutes.report, { body: eventBody() });
-    await admin.call(deviceRoutes.update, { params: { id: device.id }, body: { vehicleId: vehicle.id } });
+    await admin.call(deviceRoutes.update, {
+      params: { id: device.id },
+      body: { vehicleId: vehicle.id },
+    });
     await expect.poll(list).toMatchObject([{ id: eventId, vehicleId: vehicle.id }]);
   });
 });
@@ -94,7 +111,7 @@ describe('the inbox', () => {
 
     for (const filter of [{}, { driverId: driver.id }]) {
       const paged = [];
-      for (let cursor: string | null | undefined; cursor !== null; ) {
+      for (let cursor: string | null | undefined; cursor !== null;) {
         const query: object = { ...filter, limit: 3, cursor };
         const page = await admin.call(eventRoutes.list, { query });
         paged.push(...page.items);
@@ -117,8 +134,15 @@ describe('consent and corrections', () => {
   it('links cab events only from the day of the consent, and road events always', async () => {
     const { driver, report } = await scene({ consentAt: ago(2 * DAY).slice(0, 10) });
     const linked = [];
-    for (const type of eventTypes) if ((await report({ type, ts: ago(3 * DAY) })).driverId) linked.push(type);
-    expect(linked).toEqual(['forward_collision', 'lane_departure', 'pedestrian', 'harsh_brake', 'overspeed']);
+    for (const type of eventTypes)
+      if ((await report({ type, ts: ago(3 * DAY) })).driverId) linked.push(type);
+    expect(linked).toEqual([
+      'forward_collision',
+      'lane_departure',
+      'pedestrian',
+      'harsh_brake',
+      'overspeed',
+    ]);
     expect((await report({ ts: ago(2 * DAY) })).driverId).toBe(driver.id);
   });
 
@@ -157,7 +181,8 @@ describe('consent and corrections', () => {
       await report({ type: 'harsh_brake' }),
     ];
     const relief = await org.addDriver({ consentAt: null });
-    const scoreOf = async (params: { id: string }) => (await admin.call(driverRoutes.read, { params })).score30d;
+    const scoreOf = async (params: { id: string }) =>
+      (await admin.call(driverRoutes.read, { params })).score30d;
     const stint = await admin.call(assignmentRoutes.create, {
       body: { driverId: relief.id, vehicleId: vehicle.id, from: ago(3 * HOUR), to: ago(HOUR) },
     });
@@ -186,9 +211,15 @@ describe('the workflow', () => {
     await admin.call(eventRoutes.assign, assign);
     expect((await admin.attempt(eventRoutes.falsePositive, { params })).status).toBe(409);
     await manager.call(eventNoteRoutes.create, { params, body: { text: 'Rested since' } });
-    expect(await manager.call(eventRoutes.close, { params })).toMatchObject({ state: 'closed', assigneeName: 'Mia' });
+    expect(await manager.call(eventRoutes.close, { params })).toMatchObject({
+      state: 'closed',
+      assigneeName: 'Mia',
+    });
     expect((await manager.attempt(eventRoutes.reopen, { params })).status).toBe(403);
-    expect(await admin.call(eventRoutes.reopen, { params })).toMatchObject({ state: 'open', assigneeId: null });
+    expect(await admin.call(eventRoutes.reopen, { params })).toMatchObject({
+      state: 'open',
+      assigneeId: null,
+    });
 
     const { items } = await admin.call(eventRoutes.history, { params });
     expect(items.map(({ userName, action, text }) => [userName, action, text])).toEqual([
@@ -220,8 +251,12 @@ describe('the workflow', () => {
     const add = async (text: string, id?: string) =>
       (await admin.attempt(eventNoteRoutes.create, { params, body: { text, id } })).status;
     const id = randomUUID();
-    expect([await add(' '), await add('x'.repeat(2001)), await add('x'.repeat(2000))]).toEqual([422, 422, 201]);
-    expect([await add('Once', id), await add('Once', id), await add('Other', id)]).toEqual([201, 201, 422]);
+    expect([await add(' '), await add('x'.repeat(2001)), await add('x'.repeat(2000))]).toEqual([
+      422, 422, 201,
+    ]);
+    expect([await add('Once', id), await add('Once', id), await add('Other', id)]).toEqual([
+      201, 201, 422,
+    ]);
     expect((await admin.call(eventNoteRoutes.list, { params })).items).toHaveLength(2);
   });
 });
@@ -229,15 +264,20 @@ describe('the workflow', () => {
 describe('alert rules', () => {
   it('set the severity of later events, within the limits', async () => {
     const { admin, report, list } = await scene();
-    const add = (body: object) => admin.attempt(alertRuleRoutes.create, { body: { type: 'harsh_brake', ...body } });
+    const add = (body: object) =>
+      admin.attempt(alertRuleRoutes.create, { body: { type: 'harsh_brake', ...body } });
     await report({ type: 'harsh_brake', ts: ago(HOUR) });
     await add({ minSeverity: 'critical' });
     await report({ type: 'harsh_brake' });
     expect((await list()).map(({ severity }) => severity)).toEqual(['critical', 'warning']);
 
     expect((await add({})).body.error.fields).toHaveProperty('type');
-    expect((await add({ type: 'fatigue', minSeverity: 'info' })).body.error.fields).toHaveProperty('minSeverity');
-    expect((await add({ type: 'fatigue', speedOverKmh: 90 })).body.error.fields).toHaveProperty('speedOverKmh');
+    expect((await add({ type: 'fatigue', minSeverity: 'info' })).body.error.fields).toHaveProperty(
+      'minSeverity',
+    );
+    expect((await add({ type: 'fatigue', speedOverKmh: 90 })).body.error.fields).toHaveProperty(
+      'speedOverKmh',
+    );
   });
 
   it('notify by feed and mail as far as notifyMin reaches, unless disabled', async () => {
@@ -253,18 +293,24 @@ describe('alert rules', () => {
     expect(items).toMatchObject([{ title: 'Fatigue: Van 12', link: `/incidents/${id}` }]);
     await expect
       .poll(() => mailbox.lettersTo(admin.user.email))
-      .toMatchObject([{ subject: 'Fatigue: Van 12', text: expect.stringContaining(`/incidents/${id}`) }]);
+      .toMatchObject([
+        { subject: 'Fatigue: Van 12', text: expect.stringContaining(`/incidents/${id}`) },
+      ]);
   });
 });
 
 describe('overspeed', () => {
   async function limited() {
     const staffed = await scene();
-    await staffed.admin.call(alertRuleRoutes.create, { body: { type: 'overspeed', speedOverKmh: 90 } });
+    await staffed.admin.call(alertRuleRoutes.create, {
+      body: { type: 'overspeed', speedOverKmh: 90 },
+    });
     const start = Date.now() - 20 * MINUTE;
     const at = (seconds: number) => start + seconds * SECOND;
     const episodes = async () =>
-      (await staffed.list()).reverse().map(({ ts, sensorData }) => [(Date.parse(ts) - start) / SECOND, sensorData.durationS]);
+      (await staffed.list())
+        .reverse()
+        .map(({ ts, sensorData }) => [(Date.parse(ts) - start) / SECOND, sensorData.durationS]);
     return { ...staffed, at, episodes };
   }
 
@@ -274,7 +320,10 @@ describe('overspeed', () => {
     await sendSpeeds(at(70), [95, 110]);
     await expect.poll(episodes).toEqual([[50, 30]]);
     await sendSpeeds(at(90), [95, 95, 70, 95, 95, 95, 95]);
-    await expect.poll(episodes).toEqual([[50, 50], [120, 30]]);
+    await expect.poll(episodes).toEqual([
+      [50, 50],
+      [120, 30],
+    ]);
     expect((await list())[1]).toMatchObject({
       driverId: driver.id,
       sensorData: { limitKmh: 90, topSpeedKmh: 110 },
@@ -286,7 +335,10 @@ describe('overspeed', () => {
     await report({ type: 'overspeed', ts: toIso(at(5)) });
     await sendSpeeds(at(0), [95, 95, 95, 95, 95, 70]);
     await sendSpeeds(at(300), [95, 95, 95, 95, 70]);
-    await expect.poll(episodes).toEqual([[5, 40], [300, 30]]);
+    await expect.poll(episodes).toEqual([
+      [5, 40],
+      [300, 30],
+    ]);
     expect((await report({ type: 'overspeed', ts: toIso(at(310)) })).ts).toBe(toIso(at(300)));
     expect(await episodes()).toHaveLength(2);
   });

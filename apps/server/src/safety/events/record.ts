@@ -22,6 +22,12 @@ function located(report: AlarmReport): AlarmReport {
   return hasFix ? report : { ...report, lat: null, lon: null };
 }
 
+/** Devices pad text with zeros and cut it mid-character, which the database would refuse. */
+function storable(report: AlarmReport): AlarmReport {
+  const json = JSON.stringify(report.sensorData).replace(/\\u(?:0000|d[89a-f]..)|(\\.)/g, '$1');
+  return { ...report, sensorData: JSON.parse(json) as AlarmReport['sensorData'] };
+}
+
 export function createRecord({ platform, fleet, video }: SafetyDeps, raise: Raise) {
   const { database, clock, jobs, effects, lifecycle } = platform;
 
@@ -39,7 +45,8 @@ export function createRecord({ platform, fleet, video }: SafetyDeps, raise: Rais
       .where('alarmKey', '=', report.key)
       .executeTakeFirst();
     const isSpeeding = vehicleId && report.type === 'overspeed';
-    const event = resent ?? (isSpeeding ? await episodeAround(db, vehicleId, report.ts) : undefined);
+    const event =
+      resent ?? (isSpeeding ? await episodeAround(db, vehicleId, report.ts) : undefined);
     if (!event) return undefined;
     const clips = (await video.clips.ofEvents(orgId, [event.id])).get(event.id) ?? [];
     return {
@@ -65,7 +72,7 @@ export function createRecord({ platform, fleet, video }: SafetyDeps, raise: Rais
     alarm: AlarmReport,
     { deviceIsTold = false, id }: { deviceIsTold?: boolean; id?: string } = {},
   ): Promise<Recorded> {
-    const report = located(alarm);
+    const report = storable(located(alarm));
     if (report.ts > clock.now() + DAY) {
       return refuse(device, invalid({ ts: 'An event was dated more than 24 hours ahead' }));
     }
@@ -90,7 +97,10 @@ export function createRecord({ platform, fleet, video }: SafetyDeps, raise: Rais
   effects.on('pairingChanged', ({ first }) => first && jobs.wake(UNPAIRED_JOB));
   jobs.every(UNPAIRED_JOB, MINUTE, async () => {
     const all = database.unscoped;
-    await all.deleteFrom('unpairedAlarms').where('receivedAt', '<', clock.iso(-UNPAIRED_KEPT_MS)).execute();
+    await all
+      .deleteFrom('unpairedAlarms')
+      .where('receivedAt', '<', clock.iso(-UNPAIRED_KEPT_MS))
+      .execute();
     const waiting = await all.selectFrom('unpairedAlarms').select('deviceId').distinct().execute();
     for (const { deviceId } of waiting) {
       const device = await fleet.devices.byId(deviceId);
