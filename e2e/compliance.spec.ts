@@ -9,6 +9,7 @@ import {
   expectAccessible,
   field,
   photograph,
+  savedBy,
   shown,
   signIn,
   test,
@@ -73,10 +74,9 @@ test('the worklist, grid and calendar lead to an item, which can be completed an
   await button(page, 'Complete').click();
   await button(page, 'Save').click();
   await expect(rows).toHaveText(Array(4).fill(/Open/));
-  const saving = page.waitForEvent('download');
   await button(page, 'Export').click();
-  await button(page, 'CSV').click();
-  expect((await saving).suggestedFilename()).toBe(`worklist-${clerk.day()}.csv`);
+  const { name } = await savedBy(button(page, 'CSV'));
+  expect(name).toBe(`worklist-${clerk.day()}.csv`);
 
   await view('Calendar');
   await expect(rows).toHaveText([/Truck 12/, /Truck 12/]);
@@ -164,9 +164,8 @@ test('on a small phone, an item is added and edited, and consent is given and wi
 
   await button(page, 'Open file').click();
   await button(page, /Monitoring consent/).click();
-  const saving = page.waitForEvent('download');
-  await button(page, 'Notice to sign').click();
-  expect((await saving).suggestedFilename()).toBe('monitoring-notice.pdf');
+  const { name } = await savedBy(button(page, 'Notice to sign'));
+  expect(name).toBe('monitoring-notice.pdf');
   await button(page, 'Record consent').click();
   await button(page, 'Save').click();
   await expect(shown(page, 'Consent on file')).toBeVisible();

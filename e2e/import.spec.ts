@@ -1,25 +1,36 @@
 // Importing a spreadsheet in the browser.
 import { driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
-import type { Page } from '@playwright/test';
-import { button, choose, expect, expectAccessible, photograph, shown, test } from './support';
+import {
+  button,
+  choose,
+  chooseFile,
+  expect,
+  expectAccessible,
+  photograph,
+  savedBy,
+  shown,
+  test,
+} from './support';
 
-async function pick(page: Page, name: string, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
-
-test('a vehicle list is mapped, previewed and imported without its bad rows', async ({ page, org, open }) => {
-  const plates = async () => (await org.admin.call(vehicleRoutes.list)).items.map(({ plate }) => plate);
+test('a vehicle list is mapped, previewed and imported without its bad rows', async ({
+  page,
+  org,
+  open,
+}) => {
+  const plates = async () =>
+    (await org.admin.call(vehicleRoutes.list)).items.map(({ plate }) => plate);
   await open('/import');
-  const download = page.waitForEvent('download');
-  await button(page, 'Excel template').click();
-  expect((await download).suggestedFilename()).toBe('vehicles.xlsx');
+  expect((await savedBy(button(page, 'Excel template'))).name).toBe('vehicles.xlsx');
   await photograph(page, 'import-start');
 
-  await pick(page, 'empty.csv', '');
+  await chooseFile(page, 'empty.csv', 'text/csv', '');
   await expect(page.getByRole('alert')).toHaveText(/empty.csv: The file is empty/);
-  await pick(page, 'fleet.csv', 'Our fleet\n\nMark;Unit;Depot\nAB-1;Van 1;North\n;Van 2;North\nCD-2;Van 3;South\nab 1;Van 4;South\n');
+  await chooseFile(
+    page,
+    'fleet.csv',
+    'text/csv',
+    'Our fleet\n\nMark;Unit;Depot\nAB-1;Van 1;North\n;Van 2;North\nCD-2;Van 3;South\nab 1;Van 4;South\n',
+  );
   await expect(page.getByRole('alert')).toContainText('no plate column');
   await choose(page, 'Plate', 'Mark');
   await expect(page.getByTestId('import-error')).toHaveText([
@@ -36,11 +47,15 @@ test('a vehicle list is mapped, previewed and imported without its bad rows', as
   expect(await plates()).toEqual(['AB-1', 'CD-2']);
 });
 
-test('an ambiguous date is asked about, and a long import shows its progress', async ({ page, org, open }) => {
+test('an ambiguous date is asked about, and a long import shows its progress', async ({
+  page,
+  org,
+  open,
+}) => {
   const rows = Array.from({ length: 600 }, (_, n) => `Driver ${n},L${n},03/04/2031`);
   const file = ['Name,Licence No,Expires', ...rows].join('\r\n');
   await open('/import?kind=drivers');
-  await pick(page, 'drivers.csv', file);
+  await chooseFile(page, 'drivers.csv', 'text/csv', file);
   await expect(page.getByText(/such as 03\/04\/2031 can be read both ways/)).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
   await photograph(page, 'import-question');

@@ -1,5 +1,4 @@
 // Recorded video as people use it: replay, evidence, requests, the library and the privacy screens.
-import { readFile } from 'node:fs/promises';
 import { DAY, HOUR, MINUTE, toIso } from '@fleet/core/common';
 import { driverRoutes } from '@fleet/core/fleet';
 import { clipRoutes } from '@fleet/core/video';
@@ -14,6 +13,7 @@ import {
   expectAccessible,
   field,
   photograph,
+  savedBy,
   shown,
   test,
   viewports,
@@ -96,12 +96,9 @@ test('an incident is extended, held and exported, and the view log tells', async
   await button(page, 'Download ZIP').scrollIntoViewIfNeeded();
   await photograph(page, 'incident-evidence');
   await button(page, 'Download ZIP').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    shown(page, 'Without sound').click(),
-  ]);
-  expect(download.suggestedFilename()).toMatch(/^Van-12_\d{8}T\d{6}Z_fatigue.zip$/);
-  expect(Object.keys(unzipSync(await readFile(await download.path())))).toHaveLength(8);
+  const saved = await savedBy(shown(page, 'Without sound'));
+  expect(saved.name).toMatch(/^Van-12_\d{8}T\d{6}Z_fatigue.zip$/);
+  expect(Object.keys(unzipSync(saved.bytes))).toHaveLength(8);
 
   await page.goto('/view-log');
   await expect(shown(page, 'Test Admin played a clip')).toHaveCount(4);

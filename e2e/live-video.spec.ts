@@ -13,6 +13,7 @@ import {
   expectAccessible,
   field,
   photograph,
+  radio,
   shown,
   test as base,
   viewports,
@@ -43,7 +44,6 @@ const test = base.extend<{
   },
 });
 
-const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const liveAt = ({ vehicle }: Van, camera = '') =>
   `/vehicles/${vehicle.id}/live${camera && `?camera=${camera}`}`;
 

@@ -36,7 +36,7 @@ test("only an admin exports a driver's personal data, and erases it", async ({
   await expect(shown(page, 'Personal data')).toHaveCount(0);
 
   await open(`/drivers/${driver.id}`);
-  const files = unzipSync(await savedBy(button(page, /^Export personal data/)));
+  const files = unzipSync((await savedBy(button(page, /^Export personal data/))).bytes);
   expect(
     Object.values(files)
       .map((file) => strFromU8(file))

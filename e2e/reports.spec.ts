@@ -1,11 +1,19 @@
 // The Reports screen: its figures, filters and export.
-import { readFileSync } from 'node:fs';
 import { DAY, toIso } from '@fleet/core/common';
 import { assignmentRoutes, downtimeRoutes } from '@fleet/core/fleet';
 import { eventRoutes } from '@fleet/core/safety';
 import { Journey } from '@fleet/core/testing';
 import { addTracked } from '../apps/server/src/tracking/testing/tracked';
-import { button, choose, expect, expectAccessible, photograph, shown, test } from './support';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  photograph,
+  savedBy,
+  shown,
+  test,
+} from './support';
 
 test('says what to do while there is nothing to report', async ({ page, open }) => {
   await open('/reports');
@@ -73,9 +81,6 @@ test('ranks drivers, narrows by period and group, and exports', async ({
   await expect(page.getByText('Refrigerated articulated truck 204')).toBeHidden();
   await photograph(page, 'reports-dates');
 
-  const download = page.waitForEvent('download');
-  await button(page, 'Export vehicles as CSV').click();
-  expect(readFileSync(await (await download).path(), 'utf8')).toContain(
-    'Van 12,North,5.7,4,12,200,1,0.5',
-  );
+  const saved = await savedBy(button(page, 'Export vehicles as CSV'));
+  expect(String(saved.bytes)).toContain('Van 12,North,5.7,4,12,200,1,0.5');
 });

@@ -1,7 +1,7 @@
 // What holds on every screen: the keyboard and a lost connection.
 import { vehicleRoutes } from '@fleet/core/fleet';
 import type { Route } from '@playwright/test';
-import { button, expect, field, photograph, shown, test } from './support';
+import { button, expect, field, photograph, shown, test, viewports } from './support';
 
 test.use({ expectedErrors: /status of 500/ });
 
@@ -94,4 +94,23 @@ test('a save whose answer is lost is sent again and counts once', async ({ page,
   await button(page, 'Save').click();
   await expect(shown(page, 'Vehicle added')).toBeVisible();
   expect((await org.admin.call(vehicleRoutes.list)).items).toHaveLength(1);
+});
+
+test('a line stays in order around a name written right to left', async ({ page, org, open }) => {
+  const vehicle = await org.addVehicle({ name: 'شاحنة', plate: 'שלום', group: '7' });
+  await org.addDriver({ name: 'Ana', currentVehicleId: vehicle.id });
+  await page.setViewportSize(viewports.phone);
+  await open('/vehicles');
+  const line = page.getByText(/שלום.*7.*Ana/);
+  await expect(line).toHaveCSS('direction', 'ltr');
+  const lefts = await line.evaluate(({ firstChild: text }) =>
+    ['ש', '7', 'A'].map((letter) => {
+      const range = new Range();
+      range.setStart(text, text.textContent.indexOf(letter));
+      range.setEnd(text, range.startOffset + 1);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(lefts).toEqual(lefts.toSorted((a, b) => a - b));
+  await expect(shown(page, 'شاحنة')).toHaveCSS('direction', 'rtl');
 });

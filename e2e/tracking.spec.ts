@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { DAY, dayOf, HOUR, MINUTE, SECOND, toIso } from '@fleet/core/common';
 import { displace, placeRoutes } from '@fleet/core/tracking';
 import {
@@ -8,6 +7,7 @@ import {
   expectAccessible,
   field,
   photograph,
+  savedBy,
   shown,
   test,
   viewports,
@@ -134,12 +134,9 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
   await expect(replayed).toHaveAttribute('data-state', 'moving');
 
   await button(page, 'Export').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, /^GPX/).click(),
-  ]);
-  expect(download.suggestedFilename()).toBe(`RT-42-${YESTERDAY}.gpx`);
-  expect(await readFile(await download.path(), 'utf8')).toContain('<trkpt');
+  const saved = await savedBy(button(page, /^GPX/));
+  expect(saved.name).toBe(`RT-42-${YESTERDAY}.gpx`);
+  expect(String(saved.bytes)).toContain('<trkpt');
 
   await button(page, 'Choose a day').click();
   await expect(

@@ -75,7 +75,8 @@ export async function chooseFile(
 export async function savedBy(control: Locator) {
   const saving = control.page().waitForEvent('download', { timeout: 30_000 });
   await control.click();
-  return readFile(await (await saving).path());
+  const file = await saving;
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 export async function expectAccessible(page: Page) {

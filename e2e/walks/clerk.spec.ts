@@ -110,7 +110,7 @@ test("a clerk's day", async ({ page, server, org, open }) => {
     for (const name of [...others, 'Дарья Орлова']) await choose(page, 'Vehicle or driver', name);
     await expectAccessible(page);
     await photograph(page, 'audit-pack');
-    const files = Object.entries(unzipSync(await savedBy(button(page, 'Download ZIP'))));
+    const files = Object.entries(unzipSync((await savedBy(button(page, 'Download ZIP'))).bytes));
     expect(files.map(([name]) => name)).toEqual([
       'report.pdf',
       expect.stringMatching(/^drivers\/Дарья Орлова .* medical\.pdf$/),

@@ -89,7 +89,7 @@ for (const size of ['phone', 'desk'] as const) {
       await openFromMore(page, 'Reports');
       await expect(button(page, /^Unit 42 45 km/)).toBeVisible();
       const table = await savedBy(button(page, 'Export vehicles as CSV'));
-      expect(String(table)).toMatch(/Unit 42,.*,45,/);
+      expect(String(table.bytes)).toMatch(/Unit 42,.*,45,/);
     });
   });
 }

@@ -75,7 +75,7 @@ for (const size of ['phone', 'desk'] as const) {
       await expect(page.getByRole('switch', { name: 'Hold' })).toBeChecked();
       await photograph(page, 'safety-footage');
       const film = await savedBy(button(page, /^Download/));
-      expect(String(film.subarray(4, 8))).toBe('ftyp');
+      expect(String(film.bytes.subarray(4, 8))).toBe('ftyp');
       const { items } = await org.admin.call(clipRoutes.list, {
         query: { vehicleId: truck.vehicle.id },
       });

@@ -1,4 +1,4 @@
-// The map's colours, sizes and timings.
+// The map's colors, sizes and timings.
 import type { SketchKind } from '@fleet/core/basemap';
 import { colors } from './colors';
 

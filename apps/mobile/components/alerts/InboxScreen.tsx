@@ -9,7 +9,6 @@ import {
   type EventFilter,
 } from '@fleet/core/safety';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 import { DriverPicker, VehiclePicker } from '@/components/fleet/Pickers';
 import { PermissionBanner } from '@/components/push/PermissionBanner';
 import { Banner, Button, Chip, ChipRow, PagedList, Screen, Select } from '@/components/ui';
@@ -18,6 +17,7 @@ import { eventTypeIcons } from '@/constants/events';
 import { countOf } from '@/lib/format';
 import { useEventList } from '@/lib/hooks/events';
 import { useNotices } from '@/lib/hooks/notices';
+import { useRoom } from '@/lib/layout';
 import { useOnline } from '@/lib/online';
 import { useQueuedActions } from '@/lib/queue';
 import { EventRow } from './EventRow';
@@ -76,14 +76,14 @@ export function InboxScreen() {
   const unread = useNotices().data?.pages[0]?.unread;
   const waiting = useQueuedActions().length;
   const online = useOnline();
-  const wide = useWindowDimensions().width >= size.wideDesk;
+  const wide = useRoom() >= size.wideDesk;
   const isNarrowed = Object.values(filter).some((value) => value && value !== 'open');
   const showAll = () => router.setParams({ ...cleared, show: ALL_STATES });
   const showAllButton = <Button kind="secondary" label="Show all events" onPress={showAll} />;
 
   return (
     <Screen
-      title="Alerts"
+      title="Alerts Inbox"
       layout="fill"
       dataFrom={events.dataUpdatedAt}
       actions={

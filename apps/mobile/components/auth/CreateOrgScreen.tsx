@@ -24,7 +24,7 @@ export function CreateOrgScreen() {
   if (!account || cameAsMember) return <Redirect href="/sign-in" />;
   return (
     <AuthFrame
-      title="Create your organization"
+      title="Create Organization"
       intro="You can change all of this later."
       links={<Button kind="plain" label="Sign out" onPress={() => void signOut()} />}
     >

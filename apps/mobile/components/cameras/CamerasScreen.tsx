@@ -1,6 +1,6 @@
 // The Cameras tab: a grid of road pictures. Opening it starts no stream.
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
   Chip,
@@ -20,6 +20,7 @@ import { cameraStatusLooks, pictureSize } from '@/constants/cameras';
 import { useNow } from '@/lib/clock';
 import { countOf } from '@/lib/format';
 import { useCameraList } from '@/lib/hooks/cameras';
+import { useRoom } from '@/lib/layout';
 import { useCan } from '@/lib/session';
 import { useDebounced } from '@/lib/useDebounced';
 import { TileSkeleton, VehicleTile } from './VehicleTile';
@@ -27,8 +28,11 @@ import { TileSkeleton, VehicleTile } from './VehicleTile';
 const PAGE_SIZE = 40;
 
 function useGrid() {
-  const room = Math.min(useWindowDimensions().width, size.column);
-  const columns = Math.max(2, Math.floor(room / (pictureSize.tile + space.xl)));
+  const room = Math.min(useRoom(), size.column);
+  const columns = Math.max(
+    room < size.cramped ? 1 : 2,
+    Math.floor(room / (pictureSize.tile + space.xl)),
+  );
   const cell = (content: ReactNode, key?: number) => (
     <View key={key} style={[styles.cell, { width: `${100 / columns}%` }]}>
       {content}

@@ -1,12 +1,9 @@
 // One vehicle's or driver's checks, most urgent first.
 import { checkLink, type CheckLine } from '@fleet/core/compliance';
-import { View } from 'react-native';
 import { Badge, Button, Card, ListRow, QueryState, Rows } from '@/components/ui';
-import { space } from '@/constants';
 import { checkLooks, kindIcons } from '@/constants/compliance';
 import { useFormat } from '@/lib/format';
-import { useFitness, useSubjectFile } from '@/lib/hooks/compliance';
-import { UnfitFlag } from './UnfitFlag';
+import { useSubjectFile } from '@/lib/hooks/compliance';
 import { timingOf } from './wording';
 
 export function CheckRows({ checks }: { checks: readonly CheckLine[] }) {
@@ -30,7 +27,6 @@ export function CheckRows({ checks }: { checks: readonly CheckLine[] }) {
 
 export function ComplianceCard({ subjectId }: { subjectId: string }) {
   const file = useSubjectFile(subjectId);
-  const isUnfit = useFitness().ofSubject.has(subjectId);
   return (
     <Card
       flush
@@ -38,11 +34,6 @@ export function ComplianceCard({ subjectId }: { subjectId: string }) {
       icon="shield-checkmark-outline"
       action={<Button kind="plain" label="Open file" href={`/compliance/${subjectId}`} />}
     >
-      {isUnfit && (
-        <View style={{ padding: space.gap }}>
-          <UnfitFlag subjectId={subjectId} />
-        </View>
-      )}
       <QueryState
         query={{ ...file, data: file.data?.checks }}
         empty={{

@@ -2,6 +2,7 @@
 import type { Driver } from '@fleet/core/fleet';
 import { useLocalSearchParams } from 'expo-router';
 import { ComplianceCard } from '@/components/compliance/ComplianceCard';
+import { UnfitFlag } from '@/components/compliance/UnfitFlag';
 import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
 import { PersonalDataCard } from '@/components/operations/PersonalDataCard';
 import {
@@ -76,6 +77,7 @@ export function DriverScreen() {
             {driver.archivedAt && (
               <Banner icon="archive" text={`Archived on ${format.date(driver.archivedAt)}.`} />
             )}
+            <UnfitFlag subjectId={id} />
             {!driver.consentAt && !driver.archivedAt && <ConsentGap driverId={id} />}
             <QueryState query={scorecard}>{(loaded) => <ScoreFigures card={loaded} />}</QueryState>
             <Grid>

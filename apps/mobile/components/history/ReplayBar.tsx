@@ -31,9 +31,14 @@ export function ReplayBar({ vehicleId, history, events, replay, doing }: Props) 
   return (
     <Column gap="xs" style={styles.bar}>
       <Row wrap gap={isDesk ? 'gap' : 'sm'}>
-        <IconButton active icon={isPlaying ? 'pause' : 'play'} label={isPlaying ? 'Pause' : 'Play'} onPress={replay.toggle} />
+        <IconButton
+          active
+          icon={isPlaying ? 'pause' : 'play'}
+          label={isPlaying ? 'Pause' : 'Play'}
+          onPress={replay.toggle}
+        />
         <Column grow gap="none" style={styles.readout}>
-          <Text variant="header" style={styles.clock}>
+          <Text tight variant="header" style={styles.clock}>
             {format.timeWithSeconds(cursor)}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
@@ -41,9 +46,19 @@ export function ReplayBar({ vehicleId, history, events, replay, doing }: Props) 
           </Text>
         </Column>
         {isDesk ? (
-          <Segmented label="Replay speed" options={rateOptions} value={rate} onChange={replay.setRate} />
+          <Segmented
+            label="Replay speed"
+            options={rateOptions}
+            value={rate}
+            onChange={replay.setRate}
+          />
         ) : (
-          <Button kind="secondary" label={`${rate}×`} aria-label={`Replay speed ${rate}×`} onPress={() => replay.setRate(nextRate)} />
+          <Button
+            kind="secondary"
+            label={`${rate}×`}
+            aria-label={`Replay speed ${rate}×`}
+            onPress={() => replay.setRate(nextRate)}
+          />
         )}
         <TitleAction
           kind="secondary"

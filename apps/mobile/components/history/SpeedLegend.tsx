@@ -1,4 +1,4 @@
-// What the route's colours mean.
+// What the route's colors mean.
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
 import { radius, space } from '@/constants';

@@ -3,7 +3,7 @@ import { cameraLabels } from '@fleet/core/devices';
 import type { VehicleCameras } from '@fleet/core/streaming';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CameraBlockCard } from '@/components/clips/CameraBlockCard';
 import {
   Button,
@@ -22,7 +22,7 @@ import { colors, size, space } from '@/constants';
 import { pictureShape } from '@/constants/cameras';
 import { haptics } from '@/lib/haptics';
 import { useVehicleCameras } from '@/lib/hooks/cameras';
-import { useIsDesk } from '@/lib/layout';
+import { useIsDesk, useRoom } from '@/lib/layout';
 import { useOnline } from '@/lib/online';
 import { useCan } from '@/lib/session';
 import { FullScreen } from './FullScreen';
@@ -60,7 +60,7 @@ function LiveVideo({ vehicle, wanted }: { vehicle: VehicleCameras; wanted?: stri
   const [isFullScreen, setIsFullScreen] = useState(false);
   const isDesk = useIsDesk();
   const isConnected = useOnline();
-  const hasSidebar = useWindowDimensions().width >= size.wideDesk;
+  const hasSidebar = useRoom() >= size.wideDesk;
 
   const choose = (camera: Choice) => {
     haptics.shift();

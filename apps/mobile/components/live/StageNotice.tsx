@@ -24,11 +24,11 @@ export function StageNotice({ icon, title, text, children }: Notice & { children
       ) : (
         <ActivityIndicator aria-hidden size={glyphSize} color={colors.accent} />
       )}
-      <Text variant={isCompact ? 'caption' : 'cardTitle'} center>
+      <Text tight variant={isCompact ? 'caption' : 'cardTitle'} center>
         {title}
       </Text>
       {text && !isCompact && (
-        <Text variant="row" center style={styles.text}>
+        <Text tight variant="row" center style={styles.text}>
           {text}
         </Text>
       )}

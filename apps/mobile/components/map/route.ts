@@ -8,7 +8,7 @@ import type { MapLine } from './surface/scene';
 export const speedColor = (speedKmh: number, unit: DistanceUnit) =>
   (speedBands.findLast((band) => fromKm(speedKmh, unit) >= band[unit]) ?? speedBands[0]).color;
 
-/** The route's known stretches in the colours given, with a dashed line across each gap. */
+/** The route's known stretches in the colors given, with a dashed line across each gap. */
 export function routeLines(
   route: readonly RoutePoint[],
   colorOf: (point: RoutePoint) => string,

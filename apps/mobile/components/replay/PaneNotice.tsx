@@ -18,11 +18,11 @@ export function PaneNotice({ icon, color, title, text, small, children }: Props)
   return (
     <Column role="status" gap="xs" align="center" justify="center" style={styles.notice}>
       {!small && <Icon name={icon} color={color} size={size.iconHero} />}
-      <Text variant={small ? 'label' : 'cardTitle'} center>
+      <Text tight variant={small ? 'label' : 'cardTitle'} center>
         {title}
       </Text>
       {!small && text ? (
-        <Text variant="row" color="muted" center numberOfLines={3}>
+        <Text tight variant="row" color="muted" center numberOfLines={3}>
           {text}
         </Text>
       ) : null}

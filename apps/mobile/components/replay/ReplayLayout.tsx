@@ -4,9 +4,9 @@ import type { RoutePoint } from '@fleet/core/tracking';
 import type { Span } from '@fleet/core/fleet';
 import type { LinkedClip } from '@fleet/core/video';
 import { useDeferredValue, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '@/components/ui';
 import { size } from '@/constants';
+import { useRoom } from '@/lib/layout';
 import { bestPerCamera, footageSpan, spanOfAll } from '@/lib/replay/footage';
 import { useReplay } from '@/lib/replay/useReplay';
 import { PlayerCard } from './PlayerCard';
@@ -37,7 +37,7 @@ export function ReplayLayout(props: Props) {
   const footage = footageSpan(clips);
   const bounds = spanOfAll(footage ? [span, footage] : [span]);
   const replay = useReplay(bounds, footage, markAt ?? span.from);
-  const isWide = useWindowDimensions().width >= size.wideDesk;
+  const isWide = useRoom() >= size.wideDesk;
   // The chart and the map are slow to draw, and must not hold up the video's first request.
   const isSettled = useDeferredValue(true, false);
   const side = (

@@ -65,7 +65,7 @@ function SpeedTag({ replay, track }: Pick<Props, 'replay' | 'track'>) {
   });
   return (
     speed && (
-      <Text aria-hidden variant="pill" style={[styles.tag, styles.speed]}>
+      <Text tight aria-hidden variant="pill" style={[styles.tag, styles.speed]}>
         {speed}
       </Text>
     )
@@ -103,7 +103,7 @@ export function Stage({ clips, replay, track, main, onEnlarge }: Props) {
             ) : (
               <Awaited {...{ clip, small }} />
             )}
-            <Text variant="pill" style={[styles.tag, styles.name]}>
+            <Text tight variant="pill" style={[styles.tag, styles.name]}>
               {name}
             </Text>
             {clip === order[0] && clip.status === 'ready' && <SpeedTag {...{ replay, track }} />}

@@ -16,11 +16,11 @@ function Clock({ replay, markAt }: Props) {
   const offsetS = markAt === undefined ? undefined : (at - markAt) / SECOND;
   return (
     <Column grow gap="none" align="flex-end">
-      <Text variant="label" numberOfLines={1} style={styles.digits}>
+      <Text tight variant="label" numberOfLines={1} style={styles.digits}>
         {format.timeWithSeconds(at)}
       </Text>
       {offsetS !== undefined && (
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.digits}>
+        <Text tight variant="caption" color="muted" numberOfLines={1} style={styles.digits}>
           {offsetS
             ? `${Math.abs(offsetS).toFixed(1)} s ${offsetS < 0 ? 'before' : 'after'}`
             : 'The event'}
@@ -62,7 +62,7 @@ export function Transport({ replay, markAt }: Props) {
         onPress={() => replay.setSpeed(nextSpeed)}
         style={styles.speed}
       >
-        <Text variant="strong" color="accent">
+        <Text tight variant="strong" color="accent">
           {speed}×
         </Text>
       </Touchable>

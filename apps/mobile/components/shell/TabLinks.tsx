@@ -28,12 +28,7 @@ export function TabLinks({ desk }: { desk?: boolean }) {
               color={color}
               size={desk ? size.icon : size.iconLarge}
             />
-            <Text
-              variant={desk ? 'strong' : 'pill'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text variant={desk ? 'strong' : 'pill'} color={color} numberOfLines={1} tight>
               {tab.label}
             </Text>
             {count ? (

@@ -34,7 +34,7 @@ export function CountBubble({
   const isDark = fill === 'pressed' || fill === 'onFill';
   return (
     <View style={[styles.bubble, { backgroundColor: colors[fill] }]}>
-      <Text variant="pill" color={isDark ? 'text' : 'onFill'}>
+      <Text variant="pill" tight color={isDark ? 'text' : 'onFill'}>
         {typeof count === 'number' ? formatNumber(count) : count}
       </Text>
     </View>

@@ -92,11 +92,11 @@ function Header({ title, subtitle, actions, backTo, width }: ScreenProps) {
       <Row gap="xxs" style={[columnOf(width), styles.headerRow, !inTab && styles.withBack]}>
         {!inTab && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(backTo)} />}
         <Column grow gap="none">
-          <Text variant={inTab || isDesk ? 'title' : 'header'} heading={1} numberOfLines={1}>
+          <Text variant={inTab || isDesk ? 'title' : 'header'} heading={1} tight numberOfLines={1}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" tight numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}

@@ -1,6 +1,7 @@
 // A switch between a few choices that are all in view.
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, type IconName } from '@/constants';
+import { useIsDesk } from '@/lib/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +23,7 @@ interface Props<Value> {
 }
 
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>) {
+  const isDesk = useIsDesk();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -35,7 +37,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
             pressedColor={checked ? 'accentPressed' : 'pressed'}
-            style={[styles.segment, checked && styles.checked]}
+            style={[styles.segment, isDesk && styles.roomy, checked && styles.checked]}
           >
             {option.icon && <Icon name={option.icon} color={ink} size={size.iconSmall} />}
             <Text variant="label" color={ink} center>
@@ -63,8 +65,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: size.touch,
     minWidth: size.touch,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.button,
   },
+  roomy: { paddingHorizontal: space.md },
   checked: { backgroundColor: colors.accent },
 });

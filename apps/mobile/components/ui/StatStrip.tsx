@@ -1,7 +1,7 @@
 // A strip of figures that shares the width, and wraps into even rows when they do not fit.
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, type ColorName, type IconName } from '@/constants';
-import { useRoom } from '@/lib/layout';
+import { useIsCramped, useRoom } from '@/lib/layout';
 import { cardSurface } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Stacks';
@@ -18,7 +18,8 @@ export interface Stat {
 
 export function StatStrip({ stats }: { stats: readonly Stat[] }) {
   const fitting = Math.floor((useRoom() - 2 * space.lg + space.md) / (size.statTile + space.md));
-  const columns = Math.ceil(stats.length / Math.ceil(stats.length / Math.max(1, fitting)));
+  const rows = Math.ceil(stats.length / (useIsCramped() ? 1 : Math.max(3, fitting)));
+  const columns = Math.ceil(stats.length / rows);
   // Too wide for one more tile in the row, and growing fills the rest.
   const flexBasis = `${100 / (columns + 1) + 1}%` as const;
   return (

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { CameraBlockCard } from '@/components/clips/CameraBlockCard';
 import { ComplianceCard } from '@/components/compliance/ComplianceCard';
+import { UnfitFlag } from '@/components/compliance/UnfitFlag';
 import { AssignmentsCard } from '@/components/fleet/AssignmentsCard';
 import {
   Banner,
@@ -125,6 +126,7 @@ export function VehicleScreen() {
       <QueryState query={query}>
         {(vehicle) => (
           <>
+            <UnfitFlag vehicleId={id} />
             <Overview vehicle={vehicle} />
             <Grid>
               <Column>

@@ -1,10 +1,9 @@
 // The Compliance tab: its four views, and the way to requirements and the audit pack.
 import { router, useLocalSearchParams, type Href } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 import { Banner, Button, IconButton, Screen, Segmented } from '@/components/ui';
 import { size, type IconName } from '@/constants';
 import { useComplianceSummary, useRequirements } from '@/lib/hooks/compliance';
-import { useIsDesk } from '@/lib/layout';
+import { useIsDesk, useRoom } from '@/lib/layout';
 import { useCan } from '@/lib/session';
 import { optionsOf } from '../wording';
 import { ComplianceCalendar } from './ComplianceCalendar';
@@ -41,7 +40,7 @@ export function ComplianceScreen() {
   const params = useLocalSearchParams<{ view?: string }>();
   const summary = useComplianceSummary();
   const isDesk = useIsDesk();
-  const hasRoomForWords = useWindowDimensions().width >= size.wideDesk;
+  const hasRoomForWords = useRoom() >= size.wideDesk;
   const views = allViews.filter(({ value }) => isDesk || value !== 'grid');
   const view = views.find(({ value }) => value === params.view)?.value ?? 'worklist';
   const switcher = (

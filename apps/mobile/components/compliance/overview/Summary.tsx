@@ -72,7 +72,7 @@ function Change({ since, share }: { since: Trend[number]; share: number }) {
 }
 
 /** The strip of figures, small enough to leave a phone's first screen to the list. */
-function Counts({ stats }: { stats: readonly (Stat & { onPress: () => void })[] }) {
+function Counts({ stats }: { stats: readonly Stat[] }) {
   return (
     <>
       <Separator />
