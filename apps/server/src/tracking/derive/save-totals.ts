@@ -1,8 +1,9 @@
 // Saves the daily totals of replays, writing only the rows that differ.
+import { groupBy } from '@fleet/core/common';
 import type { Tally } from '@fleet/core/trips';
 import type { Database } from '@fleet/server/platform';
 import type { TrackId } from '../schema';
-import { forEachTrack, groupBy, ofGiven } from '../store/bulk';
+import { forEachTrack, ofGiven } from '../store/bulk';
 import type { Replay } from './replay';
 
 type Row = TrackId & Omit<Tally, 'metresBySpeed'>;

@@ -1,11 +1,11 @@
 // One transaction of deriving: plan, replay, save, and tell the features above.
-import { HOUR, toIso } from '@fleet/core/common';
+import { HOUR, toIso, groupBy } from '@fleet/core/common';
 import { type DayAt, periodsOf } from '@fleet/core/trips';
 import type { Fleet } from '@fleet/server/fleet';
 import type { Database, Platform } from '@fleet/server/platform';
 import { AHEAD_LIMIT_MS } from '../ingest/marker';
 import type { TrackId } from '../schema';
-import { forEachTrack, groupBy, jsonBytes } from '../store/bulk';
+import { forEachTrack, jsonBytes } from '../store/bulk';
 import { packDueTs } from '../store/closing';
 import { readRanges } from '../store/reading';
 import { assignmentsOf, planTasks, type Task } from './plan';

@@ -1,10 +1,9 @@
 // Puts names to times and points: who was driving, and in which of the fleet's places.
-import { toIso } from '@fleet/core/common';
+import { toIso, groupBy } from '@fleet/core/common';
 import type { Span } from '@fleet/core/fleet';
 import { placeFinder, type Point } from '@fleet/core/tracking';
 import { overlaps } from '@fleet/server/fleet';
 import { type Db, isAnyOf } from '@fleet/server/platform';
-import { groupBy } from '../store/bulk';
 
 export async function placeNamer(db: Db) {
   const find = placeFinder(await db.selectFrom('places').select(['name', 'shape']).execute());

@@ -1,11 +1,11 @@
 // One group commit: drops repeats, stores the rest, and moves the markers, all or nothing.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { MINUTE } from '@fleet/core/common';
+import { MINUTE, groupBy } from '@fleet/core/common';
 import type { IngestResult } from '@fleet/core/tracking';
 import { NEVER } from '@fleet/core/trips';
 import type { Database, Platform } from '@fleet/server/platform';
 import type { TrackId } from '../schema';
-import { forEachTrack, groupBy } from '../store/bulk';
+import { forEachTrack } from '../store/bulk';
 import { compareReports, packReports, type StoredReport } from '../store/packing';
 import { readRanges, type TrackRange, utcDayOf } from '../store/reading';
 import { createMarkerCache, type Head, takeHeads } from './heads';

@@ -1,5 +1,5 @@
 // Which vehicles were inside a shape, and when. It reads stops and trip paths, never raw positions.
-import { MINUTE, toIso } from '@fleet/core/common';
+import { MINUTE, toIso, groupBy } from '@fleet/core/common';
 import type { Span } from '@fleet/core/fleet';
 import {
   type Box,
@@ -15,7 +15,6 @@ import { type Db, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { driverNamer } from '../history/naming';
 import { readPaths, selectSegments, type Stretch } from '../history/stored';
-import { groupBy } from '../store/bulk';
 import { cellsTouchedBy } from '../store/footprint';
 
 const SEGMENTS_PER_PAGE = 1000;

@@ -68,14 +68,3 @@ export const jsonBytes = (value: object) => Buffer.from(JSON.stringify(value));
 /** The condition that joins a table to `given`. */
 export const ofGiven = (table: string) =>
   `${table}.org_id = given.org_id and ${table}.track = given.track`;
-
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

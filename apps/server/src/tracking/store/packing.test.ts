@@ -1,4 +1,5 @@
 // Whatever is admitted comes back from its packing exactly.
+import { fuzzOptions, fuzzTimeoutMs, mangled } from '@fleet/protocols/testing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { admit } from '../ingest/admit';
@@ -36,3 +37,21 @@ test('a block that is cut short is an error, not a wrong position', () => {
   const block = packReports(fc.sample(reports, { seed: 7, numRuns: 1 })[0]);
   expect(() => unpackReports(block.subarray(0, -1))).toThrow('cut short');
 });
+
+test(
+  'fuzz: damaged bytes give an error or few reports, and soon',
+  { timeout: fuzzTimeoutMs },
+  () => {
+    const samples = fc.sample(reports, { seed: 7, numRuns: 6 });
+    fc.assert(
+      fc.property(mangled([...samples.map(packReports), ...samples.map(packTightly)]), (bytes) => {
+        try {
+          return unpackReports(bytes).length < 10_000;
+        } catch (error) {
+          return !(error instanceof RangeError || error instanceof TypeError);
+        }
+      }),
+      fuzzOptions,
+    );
+  },
+);

@@ -65,6 +65,13 @@ class Bytes {
     }
   }
 
+  /** A length, or a count of reports: they all differ, so each takes at least a byte. */
+  readSize(): number {
+    const size = this.read();
+    if (size >= 1 && size <= this.buffer.length) return size;
+    throw new Error('A block of positions is damaged');
+  }
+
   /** `smooth` columns, which change at a steady rate, store the change of the change. */
   writeColumn(values: number[], smooth: boolean) {
     const first = values[0] ?? 0;
@@ -131,7 +138,7 @@ export function packTightly(reports: readonly StoredReport[]): Buffer {
 }
 
 function readBlock(bytes: Bytes, into: StoredReport[]) {
-  const count = bytes.read();
+  const count = bytes.readSize();
   const marks = bytes.readColumn(count, false);
   const times = bytes.readColumn(count, false);
   const lats = bytes.readColumn(count, true);
@@ -160,7 +167,7 @@ export function unpackReports(data: Buffer): StoredReport[] {
     if (data[bytes.at++] === PLAIN) {
       readBlock(bytes, reports);
     } else {
-      const length = bytes.read();
+      const length = bytes.readSize();
       const deflated = data.subarray(bytes.at, (bytes.at += length));
       readBlock(new Bytes(inflateRawSync(deflated)), reports);
     }
