@@ -68,6 +68,28 @@ describe('vehicles', () => {
     expect((await list({ search: 'd 1' })).items).toMatchObject([{ plate: 'D-1' }]);
   });
 
+  test('a blank filter is no filter', async () => {
+    const org = await server.newOrg();
+    await org.addVehicle();
+    const response = await org.admin.send('GET', '/api/vehicles?type&status=&limit=');
+    expect((await response.json()).items).toHaveLength(1);
+  });
+
+  test('its deviceId pairs, swaps and unpairs', async () => {
+    const [org, other] = [await server.newOrg(), await server.newOrg()];
+    const { vehicle, device } = await org.addPairedVehicle();
+    const [spare, foreign] = [await org.addDevice(), await other.addDevice()];
+    const give = (deviceId) =>
+      org.admin.attempt(vehicleRoutes.update, { ...of(vehicle), body: { deviceId } });
+    const paired = async () => (await org.admin.call(vehicleRoutes.read, of(vehicle))).deviceId;
+    expect((await give(foreign.id)).status).toBe(404);
+    expect(await paired()).toBe(device.id);
+    for (const id of [device.id, spare.id, null]) {
+      expect((await give(id)).body.deviceId).toBe(id);
+      expect(await paired()).toBe(id);
+    }
+  });
+
   test('archiving frees the device and the driver', async () => {
     const org = await server.newOrg();
     const { vehicle, device } = await org.addPairedVehicle();
@@ -217,6 +239,8 @@ describe('drivers', () => {
     const org = await server.newOrg();
     const { id } = await org.addDriver({ consentAt: '2026-03-01' });
     await fleet.drivers.withdrawConsent(org.orgId, id, '2026-06-01');
+    const stale = { params: { id }, body: { consentAt: '2026-03-01' } };
+    expect(await fieldsOf(org.admin.attempt(driverRoutes.update, stale))).toEqual(['consentAt']);
     await org.admin.call(driverRoutes.update, {
       params: { id },
       body: { consentAt: '2026-09-01' },

@@ -113,7 +113,13 @@ declare module '@fleet/server/platform' {
       to: string | null;
     };
     /** Removed, or corrected to another vehicle or driver. */
-    assignmentRemoved: { orgId: number; vehicleId: string; driverId: string; from: string };
+    assignmentRemoved: {
+      orgId: number;
+      vehicleId: string;
+      driverId: string;
+      from: string;
+      to: string | null;
+    };
     /** With `first`, the pairing also covers what the device recorded before. */
     pairingChanged: {
       orgId: number;

@@ -1,6 +1,5 @@
 // Gets a stream's media from wherever it is: this server's own feed, or the server that owns it.
 import { Readable } from 'node:stream';
-import type { ReadableStream } from 'node:stream/web';
 import type { Platform } from '@fleet/server/platform';
 import { answerFrom, PLAYLIST, type MediaAnswer, type MediaRequest } from './hls/answer';
 import { LONGEST_WAIT_MS } from './hls/timing';
@@ -35,7 +34,7 @@ export function createMediaSource(platform: Platform, receiver: Receiver) {
       body:
         type === PLAYLIST
           ? Buffer.from(await response.arrayBuffer())
-          : Readable.fromWeb(body as ReadableStream),
+          : Readable.from(body, { objectMode: false }),
       startTs: Number(headers.get(START_HEADER)) || undefined,
     };
   }

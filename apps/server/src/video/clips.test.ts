@@ -251,6 +251,11 @@ test('purging takes files with their rows, and spares what is held or recent', a
   const eventIds = [gone, heldEvent, heldClip].map(({ eventId }) => eventId);
   expect(await holds.heldEvents(org.orgId, eventIds)).toEqual(new Set(eventIds.slice(1)));
 
+  const eventsOf = async (held: boolean) =>
+    (await org.admin.call(clipRoutes.list, { query: { held } })).items.map((clip) => clip.eventId);
+  expect(new Set(await eventsOf(true))).toEqual(new Set(eventIds.slice(1)));
+  expect(await eventsOf(false)).toContain(gone.eventId);
+
   const purge = () => retention.purge(org.orgId, { before: toIso(old + DAY), archivedOnly: true });
   expect(await purge()).toBe(0);
   await org.admin.call(vehicleRoutes.remove, { params: { id: van.vehicle.id } });

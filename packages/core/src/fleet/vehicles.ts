@@ -4,6 +4,7 @@ import {
   crudRoutes,
   defineRoute,
   flagSchema,
+  idSchema,
   optionalText,
   orgIdSchema,
   pageQuery,
@@ -62,6 +63,11 @@ export const vehicleForm = z.object({
 });
 export type VehicleForm = z.output<typeof vehicleForm>;
 
+const vehicleBody = vehicleForm.extend({
+  /** Pairs that device, in place of the present one; null unpairs. */
+  deviceId: idSchema.nullish(),
+});
+
 export const vehicleRoutes = {
   ...crudRoutes({
     path: '/vehicles',
@@ -77,8 +83,8 @@ export const vehicleRoutes = {
       status: vehicleStatusSchema.optional(),
       archived: flagSchema.optional(),
     }),
-    create: vehicleForm,
-    update: vehicleForm.partial(),
+    create: vehicleBody,
+    update: vehicleBody.partial(),
     reads: ['vehicles', 'assignments', 'drivers'],
     changes: ['vehicles', 'devices', 'assignments', 'downtime', 'positions', 'compliance'],
   }),

@@ -35,6 +35,27 @@ const consentedOn = (db: Db, day: string) =>
       ]),
     );
 
+/** A consent dated before its own withdrawal, as from a stale form, would undo that. */
+async function refuseWithdrawn(db: Db, consents: { id: string; consentAt?: string | null }[]) {
+  const given = new Map(
+    consents.flatMap(({ id, consentAt }) => (consentAt ? [[id, consentAt]] : [])),
+  );
+  if (given.size === 0) return;
+  const withdrawals = await db
+    .selectFrom('pastConsents')
+    .select(['driverId', 'withdrawnOn'])
+    .where(isAnyOf('driverId', [...given.keys()]))
+    .orderBy('withdrawnOn', 'desc')
+    .execute();
+  const later = withdrawals.find(
+    ({ driverId, withdrawnOn }) => withdrawnOn > (given.get(driverId) ?? ''),
+  );
+  if (!later) return;
+  throw invalid({
+    consentAt: `Consent was withdrawn on ${later.withdrawnOn}. Use that day or a later one.`,
+  });
+}
+
 export function createDrivers({ database, clock, effects }: Platform, assignments: Assignments) {
   /** Drivers in the API's shape, archived ones included. */
   const select = (db: Db) =>
@@ -81,6 +102,12 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
         const { licenseExpiry = base.licenseExpiry, consentAt = base.consentAt } = form;
         return { id: base.id, name, licenseNo, licenseExpiry, consentAt, createdAt: clock.iso() };
       });
+      await refuseWithdrawn(
+        db,
+        rows.filter(
+          ({ id, consentAt }) => before.has(id) && consentAt !== before.get(id)?.consentAt,
+        ),
+      );
       await db
         .insertInto('drivers')
         .values(rows)

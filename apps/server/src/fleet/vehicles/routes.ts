@@ -4,7 +4,7 @@ import { containsText, paginate, type Platform } from '@fleet/server/platform';
 import type { Devices } from '../devices/devices';
 import type { Assignments } from '../drivers/assignments';
 import { requireListed } from '../expressions';
-import type { Vehicles } from './vehicles';
+import type { Vehicles, VehicleSave } from './vehicles';
 
 export function serveVehicles(
   { http }: Platform,
@@ -47,15 +47,19 @@ export function serveVehicles(
 
   http.route(vehicleRoutes.read, ({ org, params }) => vehicles.get(org.id, params.id));
 
-  http.route(vehicleRoutes.create, async ({ org, body }) => {
-    const [id = ''] = await vehicles.save(org.id, [body]);
-    return vehicles.get(org.id, id);
-  });
+  async function save(orgId: number, form: VehicleSave, deviceId?: string | null) {
+    const [id = ''] = await vehicles.save(orgId, [form]);
+    const saved = await vehicles.get(orgId, id);
+    if (deviceId === undefined || deviceId === saved.deviceId) return saved;
+    if (saved.deviceId) await devices.change(orgId, saved.deviceId, { vehicleId: null });
+    if (deviceId) await devices.change(orgId, deviceId, { vehicleId: id });
+    return { ...saved, deviceId };
+  }
 
-  http.route(vehicleRoutes.update, async ({ org, params: { id }, body }) => {
-    await vehicles.save(org.id, [{ ...body, id }]);
-    return vehicles.get(org.id, id);
-  });
+  http.route(vehicleRoutes.create, ({ org, body }) => save(org.id, body, body.deviceId));
+  http.route(vehicleRoutes.update, ({ org, params: { id }, body }) =>
+    save(org.id, { ...body, id }, body.deviceId),
+  );
 
   http.route(vehicleRoutes.remove, async ({ db, org, params: { id } }) => {
     await requireListed(db, 'vehicles', id);

@@ -4,11 +4,15 @@ import { openAsBlob } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { SECOND } from '@fleet/core/common';
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { ApiError, notFound } from '../errors';
 import { checkedKey, type FileStore } from './file-store';
+
+const ANSWER_WITHIN_MS = 10 * SECOND;
+const SLOWEST_BYTES_PER_MS = 250;
 
 const listing = z.object({
   ListBucketResult: z.object({
@@ -30,9 +34,14 @@ export function s3Store({ url, ...credentials }: S3Settings, scratchDir: string)
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
 
   async function request(path: string, init: RequestInit = {}): Promise<Response> {
+    // Only until the answer begins: a slow viewer may take any time over its body.
+    const silence = new AbortController();
+    const sendingMs = init.body instanceof Blob ? init.body.size / SLOWEST_BYTES_PER_MS : 0;
+    const timer = setTimeout(() => silence.abort(), ANSWER_WITHIN_MS + sendingMs);
     const response = await client
-      .fetch(`${url}/${path}`, { ...init, redirect: 'error' })
-      .catch((cause: unknown) => new Error('No answer', { cause }));
+      .fetch(`${url}/${path}`, { ...init, redirect: 'error', signal: silence.signal })
+      .catch((cause: unknown) => new Error('No answer', { cause }))
+      .finally(() => clearTimeout(timer));
     if (response instanceof Response) {
       if (response.ok || (response.status === 404 && init.method !== 'PUT')) return response;
     }

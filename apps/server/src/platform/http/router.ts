@@ -6,10 +6,12 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod';
 import type { Bus } from '../bus';
 import type { Database } from '../database/database';
-import { tooLarge } from '../errors';
+import { errorCode, tooLarge } from '../errors';
 import { createCallers } from './callers';
 import type { Download, Member, RouteContext, RouteHandler, RouteOptions } from './context';
 import type { Idempotency } from './idempotency';
+
+const DEADLOCK = '40P01';
 
 export interface Change {
   route: RouteDefinition;
@@ -36,6 +38,10 @@ function describe(route: RouteDefinition): FastifySchema {
     },
   };
 }
+
+/** Forms send an unset filter as `?state=`. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
 function uploadedBytes(request: FastifyRequest, maxBytes: number): Readable {
   const refusal = () => tooLarge(`This upload may hold ${maxBytes.toLocaleString('en')} bytes`);
@@ -70,6 +76,14 @@ export function createRouter(parts: {
   const changeListeners: ((change: Change) => Promise<void>)[] = [];
   const routes: RouteDefinition[] = [];
 
+  /** The loser of a deadlock is rolled back whole, so it can simply run again. */
+  async function inTransaction(work: () => Promise<unknown>, triesLeft = 5): Promise<unknown> {
+    return database.transaction(work).catch((error: unknown) => {
+      if (errorCode(error) !== DEADLOCK || triesLeft === 1) throw error;
+      return inTransaction(work, triesLeft - 1);
+    });
+  }
+
   function route<Route extends RouteDefinition>(
     definition: Route,
     handle: RouteHandler<Route>,
@@ -102,7 +116,7 @@ export function createRouter(parts: {
       reply.header('cache-control', 'no-store');
       const work = () => perform(request, reply);
       const workOnce = () => (download ? work() : once(request, callers.idOf(request), work));
-      const answer = await (transactional ? database.transaction(workOnce) : workOnce());
+      const answer = await (transactional ? inTransaction(workOnce) : workOnce());
       return download ? sendDownload(reply, download, answer as Download) : reply.send(answer);
     }
 
@@ -114,6 +128,7 @@ export function createRouter(parts: {
         onRequest: callers.guard(definition, options.perMinute),
         preValidation(request, _reply, done) {
           if (definition.body) request.body ??= {};
+          if (method === 'GET') request.query = withoutBlanks(request.query as object);
           done();
         },
         handler,
