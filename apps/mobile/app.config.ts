@@ -3,11 +3,17 @@ import 'tsx/cjs'; // Lets this file import TypeScript.
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 import { colors } from './constants/colors';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const appId = process.env.FLEET_APP_ID ?? 'org.example.fleet';
+
+const mapKeys = {
+  ios: process.env.FLEET_GOOGLE_MAPS_IOS_KEY,
+  android: process.env.FLEET_GOOGLE_MAPS_ANDROID_KEY,
+};
 
 const ifPresent = (file: string) => (existsSync(join(__dirname, file)) ? `./${file}` : undefined);
 const firebaseFiles = {
@@ -46,6 +52,7 @@ const config: ExpoConfig = {
     package: appId,
     googleServicesFile: firebaseFiles.android,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
@@ -54,6 +61,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   extra: {
+    googleMaps: { ios: Boolean(mapKeys.ios), android: Boolean(mapKeys.android) },
     crashReports: { ios: Boolean(firebaseFiles.ios), android: Boolean(firebaseFiles.android) },
   },
   plugins: [
@@ -71,10 +79,7 @@ const config: ExpoConfig = {
     ],
     [
       'react-native-maps',
-      {
-        iosGoogleMapsApiKey: process.env.FLEET_GOOGLE_MAPS_IOS_KEY,
-        androidGoogleMapsApiKey: process.env.FLEET_GOOGLE_MAPS_ANDROID_KEY,
-      },
+      { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android },
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: colors.accent }],
     [
@@ -93,4 +98,19 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A large fleet's offline map would fill Android's default of 6 MB, and block queued actions. */
+const withRoomyStorage = (base: ExpoConfig) =>
+  withGradleProperties(base, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((line) => !('key' in line && line.key === key));
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '64' }] };
+  });
+
+/** Notifications are local, and a free Apple account cannot sign an app that claims remote ones. */
+const withoutRemotePush = (base: ExpoConfig) =>
+  withEntitlementsPlist(base, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+export default withoutRemotePush(withRoomyStorage(config));

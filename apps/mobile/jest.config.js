@@ -19,5 +19,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: './testing/start-server.js',
   globalTeardown: './testing/stop-server.js',
+  // Each platform compiles the app for itself, so two run side by side even on two cores.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

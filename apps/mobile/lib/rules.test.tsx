@@ -6,6 +6,7 @@ import * as fc from 'fast-check';
 import { colors } from '@/constants';
 import { clockTrouble } from './devices/health';
 import { formatDuration, formatsFor } from './format';
+import { readLongText, writeLongText } from './longText';
 import { parseNumber } from './parseNumber';
 import { entryPathOf, originOf } from './serverAddress';
 
@@ -118,4 +119,12 @@ test('every ink keeps a contrast of 4.5 on every surface, and on its own fill', 
       .map((ink) => `${ink} on ${ground}`),
   );
   expect(faint).toEqual([]);
+});
+
+test("a large fleet's offline copy reads back whole, and a shorter one replaces it", async () => {
+  const text = `x${'🚚車'.repeat(700_000)}`;
+  await writeLongText('copy', text);
+  expect((await readLongText('copy')) === text).toBe(true);
+  await writeLongText('copy', 'short');
+  expect(await readLongText('copy')).toBe('short');
 });

@@ -26,6 +26,8 @@ function prebuild(firebaseFiles: Record<string, string>) {
   assert.match(manifest, /geo\.API_KEY" android:value="android-key"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
   assert.match(read('ios/Fleet/Info.plist'), /Inter_700Bold\.ttf/);
+  assert.match(read('android/gradle.properties'), /AsyncStorage_db_size_in_MB=64/);
+  assert.doesNotMatch(read('ios/Fleet/Fleet.entitlements'), /aps-environment/);
   const appDelegate = read('ios/Fleet/AppDelegate.swift');
   assert.match(appDelegate, /provideAPIKey\("ios-key"\)/);
   const startsFirebase = {

@@ -19,12 +19,10 @@ export default function MapView({ ref, ...props }) {
   return <View testID="map" {...props} />;
 }
 
+export const markers = { redraw: jest.fn() };
+
 export function Marker({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({
-    animateMarkerToCoordinate() {},
-    setCoordinates() {},
-    redraw() {},
-  }));
+  useImperativeHandle(ref, () => markers);
   return <View testID="map-marker" {...props} />;
 }
 

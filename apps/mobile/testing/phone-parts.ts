@@ -1,13 +1,29 @@
 // Stand-ins for the parts of a phone that Node lacks. The network is real.
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories cannot import */
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
+  const getItem = async (key) => {
+    const value = await storage.getItem(key);
+    if (Buffer.byteLength(value ?? '') > 2e6) throw new Error('Row too big for Android');
+    return value;
+  };
+  return { ...storage, getItem };
+});
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { extra: { googleMaps: { ios: true, android: true } } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+jest.mock('expo-file-system', () => require('./files'));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
@@ -40,6 +56,17 @@ jest.mock('expo-notifications', () => ({
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+// The build that phones get. In the one that Jest would pick, the gesture has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+// The sheet needs more of Reanimated than that library's stand-in has.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 
 jest.mock('expo-video', () => require('./video'));
 

@@ -12,14 +12,25 @@ function createPlayer(source) {
     playing: false,
     play: () => void (player.playing = true),
     pause: () => void (player.playing = false),
-    replace: (next) => void (player.source = next),
-    replaceAsync: async (next) => player.replace(next),
     emit: (name, event) => events.emit(name, event),
     addListener(name, listener) {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
     },
   };
+  return player;
+}
+
+/** The players that hold a decoder without being on screen. */
+export const hiddenPlayers = new Set();
+
+export function createVideoPlayer(source) {
+  const player = {
+    ...createPlayer(source),
+    generateThumbnailsAsync: async () => [{ uri: source }],
+    release: () => hiddenPlayers.delete(player),
+  };
+  hiddenPlayers.add(player);
   return player;
 }
 

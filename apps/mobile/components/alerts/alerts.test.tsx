@@ -18,11 +18,6 @@ import {
 } from '@/testing';
 import { staffedVehicle } from '../../../server/src/safety/testing/scenes';
 
-// The build that phones get. In the one that Jest would pick, the gesture has no worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 const stored = (key: string) =>
   waitFor(async () => expect(await AsyncStorage.getItem(key)).not.toBeNull());
 
@@ -74,6 +69,20 @@ test('Check 4: a fatigue event is pushed, shows as critical and open, and its no
   const [onTap] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall;
   act(() => onTap({ notification: { request } }));
   await screen.findByRole('button', { name: 'Mark false positive' });
+});
+
+test('a new Android phone, which calls the permission denied, is still asked for it', async () => {
+  const permission = jest.mocked(Notifications.getPermissionsAsync);
+  await permission.withImplementation(
+    async () => ({ status: 'denied', granted: false, canAskAgain: true }),
+    async () => {
+      await openApp('/alerts', (await newOrg()).admin);
+      await screen.findByRole('button', { name: 'Turn on' });
+      jest.mocked(Notifications.requestPermissionsAsync).mockClear();
+      await press('Turn on');
+      await waitFor(() => expect(Notifications.requestPermissionsAsync).toHaveBeenCalled());
+    },
+  );
 });
 
 test('a denied permission shows the banner, and critical alerts appear in the app', async () => {

@@ -3,30 +3,14 @@ import { dayOf, shiftDay } from '@fleet/core/common';
 import { complianceRecordRoutes, requirementRoutes } from '@fleet/core/compliance';
 import { screen } from '@testing-library/react-native';
 import { answerNextAlert, newOrg, openApp, press } from '@/testing';
+import { disk } from '@/testing/files';
 
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: {},
   requestCameraPermissionsAsync: async () => ({ granted: true }),
   launchCameraAsync: async () => ({
-    assets: [{ uri: 'ffd8ffe000104a46494600010100000100010000ffd9' }],
+    assets: [{ uri: 'file:///photo' }],
   }),
-}));
-
-// The stand-in file's address is its content in hex.
-jest.mock('expo-file-system', () => ({
-  File: function File(uri) {
-    this.upload = async (url, { httpMethod, headers }) => {
-      const { status, data } = await jest.requireActual('axios').request({
-        url,
-        headers,
-        method: httpMethod,
-        data: Buffer.from(uri, 'hex'),
-        adapter: 'http',
-        responseType: 'text',
-      });
-      return { status, body: data };
-    };
-  },
 }));
 
 test('Check 10: a license that expires in 20 days is due soon, in the list and the calendar', async () => {
@@ -50,6 +34,7 @@ test('a failed inspection with a photo grounds the truck until it is undone', as
   await press(/Periodic inspection/);
   await press('Add record');
   await press('Failed', 'radio');
+  disk.set('file:///photo', Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex'));
   await press('Take photo');
   await screen.findByText('photo.jpg');
   await press('Save failure');

@@ -34,8 +34,8 @@ test('a tap starts low-latency HLS, an error falls back to plain, and airplane m
   act(() => player().emit('statusChange', { status: 'error', error: { message: 'No decoder' } }));
   await screen.findByText('Cannot play this video');
 
-  await setAirplaneMode(true);
+  setAirplaneMode(true);
   await screen.findByText('Live video is disabled while you are offline');
   expect(screen.queryByTestId('video')).toBeNull();
-  await setAirplaneMode(false);
+  setAirplaneMode(false);
 });

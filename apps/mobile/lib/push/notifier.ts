@@ -4,10 +4,14 @@ import type { Notifier, PushPermission } from './channel';
 
 const CHANNEL = 'alerts';
 
-const permissionOf = (status: Notifications.NotificationPermissionsStatus): PushPermission => {
-  if (status.granted) return 'granted';
-  return status.status === 'undetermined' ? 'undetermined' : 'denied';
-};
+// Android says "denied" before it has ever asked, and offers no dialog unless the app asks.
+function permissionOf({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
 
 // Android shows its permission dialog, and any notification, only once a channel exists.
 const createChannel = () =>

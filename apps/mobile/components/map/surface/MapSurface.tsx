@@ -1,6 +1,9 @@
 // The map on a phone: Google Maps, through react-native-maps.
+import { metresBetween } from '@fleet/core/tracking';
+import Constants from 'expo-constants';
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   Polygon,
@@ -8,12 +11,23 @@ import MapView, {
   PROVIDER_GOOGLE,
   type Region,
 } from 'react-native-maps';
-import { colors, motionMs, size, tint } from '@/constants';
-import { googleMapStyle, mapMs, mapSize, mapZoom } from '@/constants/map';
+import { Text } from '@/components/ui';
+import { colors, motionMs, size, space, tint } from '@/constants';
+import { googleMapStyle, mapColors, mapMs, mapSize, mapZoom } from '@/constants/map';
 import { fromLatLng, NativePin, toLatLng } from './NativePin';
 import type { CameraMove, MapArea, MapLine, MapSurfaceProps } from './scene';
 
 const margin = mapSize.fitMargin;
+
+const DASHES_PER_LINE = 20;
+
+/** Android counts a dash in pixels. iOS counts it in meters, so there it is a share of the line. */
+function dashesOf(points: MapLine['points']) {
+  const [dash, gap] = mapSize.dash;
+  const lengthM = Math.max(1, metresBetween(points[0]!, points.at(-1)!));
+  const unit = Platform.OS === 'ios' ? lengthM / DASHES_PER_LINE / (dash + gap) : PixelRatio.get();
+  return [dash * unit, gap * unit];
+}
 
 const Lines = memo(function Lines({ lines }: { lines?: readonly MapLine[] }) {
   return lines?.map(({ points, color, style }, index) => (
@@ -23,7 +37,7 @@ const Lines = memo(function Lines({ lines }: { lines?: readonly MapLine[] }) {
       coordinates={points.map(toLatLng)}
       {...(typeof color === 'string' ? { strokeColor: color } : { strokeColors: [...color] })}
       strokeWidth={style ? mapSize.thinRoute : mapSize.route}
-      lineDashPattern={style === 'dashed' ? [...mapSize.dash] : undefined}
+      lineDashPattern={style === 'dashed' ? dashesOf(points) : undefined}
     />
   ));
 });
@@ -41,7 +55,7 @@ const Areas = memo(function Areas({ areas }: { areas?: readonly MapArea[] }) {
   });
 });
 
-export function MapSurface(props: MapSurfaceProps) {
+function GoogleMap(props: MapSurfaceProps) {
   const { label, pins, lines, areas, camera, insets, embedded } = props;
   const { top = 0, bottom = 0, left = 0 } = insets ?? {};
   const map = useRef<MapView>(null);
@@ -105,6 +119,8 @@ export function MapSurface(props: MapSurfaceProps) {
       onMapReady={() => setLoaded(true)}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       onRegionChangeComplete={report}
+      // A tap on one of Google's labels comes here, and not as a press.
+      onPoiClick={({ nativeEvent }) => props.onPress?.(fromLatLng(nativeEvent.coordinate))}
       onPanDrag={props.onUserPan}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press')
@@ -114,8 +130,45 @@ export function MapSurface(props: MapSurfaceProps) {
       <Areas areas={areas} />
       <Lines lines={lines} />
       {pins?.map((pin) => (
-        <NativePin key={pin.id} pin={pin} />
+        // iOS measures a marker's picture once, so another caption needs another marker.
+        <NativePin key={`${pin.id} ${pin.caption}`} pin={pin} />
       ))}
     </MapView>
   );
 }
+
+export function MapSurface(props: MapSurfaceProps) {
+  // Without its key, Google's map ends the app on Android and is not built in on iOS.
+  if (!Constants.expoConfig?.extra?.googleMaps?.[Platform.OS]) {
+    return (
+      <View style={styles.noMap}>
+        <Text color="muted" center>
+          No map: this app was built without a Google Maps key.
+        </Text>
+      </View>
+    );
+  }
+  const top = props.insets?.top;
+  return (
+    <>
+      <GoogleMap {...props} />
+      {top ? (
+        // Keeps the status bar readable over street names.
+        <LinearGradient
+          colors={[mapColors.halo, 'transparent']}
+          style={[styles.shade, { height: top }]}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  noMap: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    padding: space.lg,
+    backgroundColor: mapColors.land,
+  },
+  shade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

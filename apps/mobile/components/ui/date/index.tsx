@@ -1,4 +1,6 @@
 // A day or an instant, chosen with the system's picker.
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { colors } from '@/constants';
@@ -17,18 +19,23 @@ export function DateInput({
   optional,
   invalid,
 }: DateInputProps) {
-  const [open, setOpen] = useState(false);
+  // Fixed while the picker is open: Android opens it anew for each other date.
+  const [openAt, setOpenAt] = useState<Date>();
   const format = useFormat();
   const isDay = mode === 'day';
   const text = value ? (isDay ? formatDay : format.dateTime)(value) : undefined;
+  // On Android the library joins day and time in the phone's zone, whichever zone it is given.
+  // So the picker stays in the phone's zone, set to what the organization's clocks show.
+  const open = () =>
+    setOpenAt(parseISO(isDay ? value || format.today() : format.wallClock(value || serverNow())));
+  const read = (date: Date) =>
+    isDay
+      ? lightFormat(date, 'yyyy-MM-dd')
+      : format.instantAt(lightFormat(date, "yyyy-MM-dd'T'HH:mm"));
   return (
     <Row gap="xxs">
       <Column grow>
-        <SelectBox
-          {...{ label, text, invalid }}
-          icon="calendar-outline"
-          onPress={() => setOpen(true)}
-        />
+        <SelectBox {...{ label, text, invalid }} icon="calendar-outline" onPress={open} />
       </Column>
       {optional && text && (
         <IconButton
@@ -39,19 +46,17 @@ export function DateInput({
         />
       )}
       <DateTimePicker
-        isVisible={open}
+        isVisible={Boolean(openAt)}
         isDarkModeEnabled
         themeVariant="dark"
         accentColor={colors.accent}
         buttonTextColorIOS={colors.accent}
         mode={isDay ? 'date' : 'datetime'}
-        // A day has no zone: it goes in and comes out as a UTC date.
-        timeZoneName={isDay ? 'UTC' : format.timeZone}
-        date={new Date(value || (isDay ? format.today() : serverNow()))}
-        onCancel={() => setOpen(false)}
+        date={openAt}
+        onCancel={() => setOpenAt(undefined)}
         onConfirm={(date) => {
-          setOpen(false);
-          onChange(date.toISOString().slice(0, isDay ? 10 : undefined));
+          setOpenAt(undefined);
+          onChange(read(date));
         }}
       />
     </Row>
