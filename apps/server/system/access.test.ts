@@ -9,6 +9,7 @@ import {
   signedRoutes,
 } from './testing/access-table';
 import { addOneOfEach } from './testing/one-of-each';
+import { sendRequest } from './testing/table-request';
 
 const server = await serverForFile();
 const [org, otherOrg] = [await server.newOrg(), await server.newOrg()];
@@ -21,31 +22,8 @@ const users = {
 };
 await server.tracking.catchUp();
 
-const recordInPath = {
-  'compliance/subjects': 'driver',
-  'compliance/documents': 'document',
-  'compliance/exemptions': 'exemption',
-  compliance: 'item',
-  'alert-rules': 'alertRule',
-  'clip-links': 'clipLink',
-  'clip-media': 'clip',
-  'ingest/clips': 'clip',
-  'ingest/streams': 'stream',
-};
-
-function send(client, { route, query = '', body }, idsInPath = ids, idsInside = ids) {
-  const [method, pattern] = route.split(' ');
-  const many = pattern.slice(1, pattern.indexOf('/{'));
-  const path = pattern
-    .replace('{id}', idsInPath[recordInPath[many] ?? many.replace(/s$/, '')])
-    .replace(/{\w+}/g, 'x');
-  const fill = (text) => text.replace(/{(\w+)}/g, (_, name) => idsInside[name]);
-  return client.send(
-    method,
-    `/api${path}?${fill(query)}`,
-    body && JSON.parse(fill(JSON.stringify(body))),
-  );
-}
+const send = (client, request, idsInPath = ids, idsInside = ids) =>
+  sendRequest(client, request, idsInPath, idsInside);
 
 async function statusOf(...request) {
   const response = await send(...request);

@@ -69,4 +69,3 @@ export async function startPostgres(settings: string[] = []) {
     },
   };
 }
-export type TestPostgres = Awaited<ReturnType<typeof startPostgres>>;

@@ -36,17 +36,3 @@ export const scopeOf = (parts: Parts, { org, user }: Actor): Scope => ({
 /** An organization's compliance changes take turns, so that none works from a stale reading. */
 export const takeTurn = ({ platform, org }: Scope) =>
   platform.database.lock(`compliance:${org.id}`);
-
-export function* slicesOf<Value>(values: readonly Value[], size: number) {
-  for (let start = 0; start < values.length; start += size) yield values.slice(start, start + size);
-}
-
-export function groupBy<Value>(values: readonly Value[], keyOf: (value: Value) => string) {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const group = groups.get(keyOf(value));
-    if (group) group.push(value);
-    else groups.set(keyOf(value), [value]);
-  }
-  return (key: string) => groups.get(key) ?? [];
-}

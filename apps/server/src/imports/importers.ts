@@ -46,7 +46,13 @@ export function createImporters({ fleet, compliance }: { fleet: Fleet; complianc
   const vehiclesOf = ({ db }: Member) =>
     fleet.vehicles.select(db).where('vehicles.archivedAt', 'is', null).execute();
   const driversOf = ({ db }: Member) =>
-    fleet.drivers.select(db).where('drivers.archivedAt', 'is', null).execute();
+    fleet.drivers.select(db).select((driver) =>
+        driver
+          .selectFrom('pastConsents')
+          .select(({ fn }) => fn.max('withdrawnOn').as('day'))
+          .whereRef('pastConsents.driverId', '=', 'drivers.id')
+          .as('withdrawnOn'),
+      ).where('drivers.archivedAt', 'is', null).execute();
 
   return {
     vehicles: async (member, source) =>

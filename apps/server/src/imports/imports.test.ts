@@ -1,6 +1,6 @@
 // Importing through the real server.
 import { randomUUID } from 'node:crypto';
-import { complianceRoutes } from '@fleet/core/compliance';
+import { complianceRoutes, consentRoutes } from '@fleet/core/compliance';
 import { driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import { importKinds, importRoutes } from '@fleet/core/imports';
 import { startTestServer, type OrgOptions } from '@fleet/server/testing';
@@ -74,6 +74,17 @@ describe('vehicles', () => {
 });
 
 describe('drivers', () => {
+  it('never lets an old list bring back a consent that was withdrawn since', async () => {
+    const { admin, send, drivers } = await scene();
+    const list = (day) => `name,license no,expiry,consent\nAna,L1,2099-01-01,${day}`;
+    await send('drivers', list('2024-01-15'));
+    await admin.call(consentRoutes.withdraw, { params: (await drivers())[0], body: { day: '2025-03-01' } });
+    expect(await send('drivers', list('2024-01-15'))).toMatchObject({ unchanged: 1, errors: [] });
+    expect(await drivers()).toMatchObject([{ consentAt: null }]);
+    await send('drivers', list('2025-04-01'));
+    expect(await drivers()).toMatchObject([{ consentAt: '2025-04-01' }]);
+  });
+
   it('asks about ambiguous dates, and reads them as answered', async () => {
     const { org, send, drivers } = await scene();
     const vehicle = await org.addVehicle({ name: 'Van 7' });

@@ -34,7 +34,7 @@ export function createVideo(lower: {
 }) {
   const { platform } = lower;
   const vault = createVault(platform);
-  const blocks = createBlocks(platform);
+  const blocks = createBlocks(platform, lower.accounts);
   const viewLog = createViewLog(platform);
   const catalog = createCatalog(platform, blocks);
   const holds = createHolds(platform);

@@ -1,8 +1,10 @@
 // Who can see footage: the consent block, signed addresses, the view log and the evidence export.
 import { authRoutes } from '@fleet/core/accounts';
-import { HOUR, MINUTE, routeUrl, toIso } from '@fleet/core/common';
+import { DAY, HOUR, MINUTE, routeUrl, toIso } from '@fleet/core/common';
+import { consentRoutes } from '@fleet/core/compliance';
 import { evidenceRoutes } from '@fleet/core/evidence';
 import { assignmentRoutes, driverRoutes } from '@fleet/core/fleet';
+import { personalDataRoutes } from '@fleet/core/operations';
 import { eventNoteRoutes } from '@fleet/core/safety';
 import { positionRoutes } from '@fleet/core/tracking';
 import { cameraBlockRoutes, clipRoutes, viewLogRoutes } from '@fleet/core/video';
@@ -85,6 +87,43 @@ test('deleting the assignment lifts nothing, and a consenting driver does', asyn
   expect(await van.reason()).toBe('after_unassignment');
   await van.assign('2020-01-01', Date.parse(from) - MINUTE);
   expect(await van.reason()).toBeNull();
+});
+
+test.each([
+  ['during it', null, 'after_unassignment'],
+  ['after its end', 5, null],
+])('deleting an assignment whose driver withdrew consent %s', async (_, endedDaysAgo, reason) => {
+  const van = await setUp();
+  const { call } = van.org.admin;
+  const { id, driverId } = await van.assign('2020-01-01', server.clock.now() - 9 * DAY);
+  const to = endedDaysAgo && server.clock.iso(-endedDaysAgo * DAY);
+  await call(assignmentRoutes.update, { params: { id }, body: { to } });
+  const day = server.clock.iso(-2 * DAY).slice(0, 10);
+  await call(consentRoutes.withdraw, { params: { id: driverId }, body: { day } });
+  await call(assignmentRoutes.remove, { params: { id } });
+  expect(await van.reason()).toBe(reason);
+  expect(await van.request(['cabin'], server.clock.now() - 6 * DAY, 30)).toHaveLength(1);
+});
+
+test('deleting an assignment that had not begun blocks nothing', async () => {
+  const van = await setUp();
+  const { id, from } = await van.assign(null, server.clock.now() + HOUR);
+  await van.org.admin.call(assignmentRoutes.remove, { params: { id } });
+  const asked = { params: { id: van.vehicle.id }, query: { from: toIso(Date.parse(from) + HOUR) } };
+  expect(await van.org.admin.call(cameraBlockRoutes.read, asked)).toMatchObject({ blocked: false });
+});
+
+test.each([
+  ['2020-01-01', 200],
+  [null, 403],
+])('after erasure, a held clip of a driver whose consent was %s answers %i', async (consentAt, status) => {
+  const van = await setUp();
+  const { call, attempt } = van.org.admin;
+  const { ids, eventId } = await van.record();
+  const { driverId } = await van.assign(consentAt);
+  await call(evidenceRoutes.hold, { params: { id: eventId } });
+  await call(personalDataRoutes.erase, { params: { id: driverId } });
+  expect((await attempt(clipRoutes.read, { params: { id: ids.dms } })).status).toBe(status);
 });
 
 test('a corrected assignment shuts every way to footage that had already arrived', async () => {

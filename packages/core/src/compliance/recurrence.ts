@@ -1,7 +1,6 @@
 // When a requirement falls due again after it has been met.
 import { z } from 'zod';
-import { fromKm, shiftDay, type DistanceUnit } from '../common';
-import { countOf } from './states';
+import { countOf, fromKm, shiftDay, type DistanceUnit } from '../common';
 
 /** What the next due date counts from. `printed` reads it off the new document. */
 export const renewals = ['completion', 'due_date', 'printed', 'once'] as const;

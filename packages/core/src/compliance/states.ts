@@ -1,5 +1,5 @@
 // An item's state, worked out from its dates on reading.
-import { daysBetween, shiftDay } from '../common';
+import { countOf, daysBetween, shiftDay } from '../common';
 
 export const DUE_SOON_DAYS = 30;
 
@@ -32,9 +32,6 @@ export function stateOn(today: string, { dueOn, lapsesOn }: Deadline): Exclude<I
   if (lapsesOn <= today) return 'overdue';
   return daysBetween(today, dueOn) <= DUE_SOON_DAYS ? 'due_soon' : 'open';
 }
-
-export const countOf = (count: number, noun: string) =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "Due today", "Due in 12 days" or "3 days overdue". */
 export function describeDue(today: string, dueOn: string): string {

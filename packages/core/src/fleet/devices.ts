@@ -21,7 +21,6 @@ export type AlarmDialect = (typeof alarmDialects)[number];
 
 /** OsmAnd senders disagree on the unit of speed. */
 export const speedUnits = ['knots', 'mps', 'kmh'] as const;
-export type SpeedUnit = (typeof speedUnits)[number];
 
 /** JT/T 808 pads serials with zeros to 12 or 20 digits, so leading zeros tell nothing apart. */
 export const serialKey = (serial: string) => serial.replace(/^0+(?=\d+$)/, '').toUpperCase();

@@ -11,7 +11,6 @@ export const noteSchema = z.object({
   text: z.string(),
   createdAt: z.string(),
 });
-export type Note = z.infer<typeof noteSchema>;
 
 export const noteForm = z.object({ text: requiredText(2000) });
 

@@ -50,7 +50,6 @@ export const cameraBlockSchema = z.object({
   blocked: z.boolean(),
   reason: z.enum(blockReasons).nullable(),
 });
-export type CameraBlock = z.infer<typeof cameraBlockSchema>;
 
 export const clearBlockForm = z.object({ note: requiredText(500) });
 

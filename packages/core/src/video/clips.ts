@@ -127,4 +127,3 @@ export const footageRequestForm = z
     path: ['to'],
     error: `Ask for at most ${MAX_FOOTAGE_MINUTES} minutes at a time`,
   });
-export type FootageRequestForm = z.output<typeof footageRequestForm>;

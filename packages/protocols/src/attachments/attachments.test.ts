@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { encodeFrame, terminalOf } from '../jt808';
+import { chunkSizes, cut, fuzzOptions, fuzzTimeoutMs, mangled } from '../testing';
 import {
   AttachmentReader,
   decodeFileEndReply,
@@ -53,7 +54,7 @@ test('frames and chunks decode alike however they are cut, markers in the data i
     fc.property(
       fc.array(data, { maxLength: 6 }),
       fc.integer({ min: 1, max: 200 }),
-      (parts, cut) => {
+      (parts, step) => {
         let size = 0;
         const wire = Buffer.concat(
           parts.flatMap((part, sequence) => [
@@ -64,8 +65,8 @@ test('frames and chunks decode alike however they are cut, markers in the data i
         const reader = new AttachmentReader();
         const file = Buffer.alloc(size);
         const bodies = [];
-        for (let at = 0; at < wire.length; at += cut) {
-          for (const item of reader.read(wire.subarray(at, at + cut))) {
+        for (const bytes of cut(wire, [step])) {
+          for (const item of reader.read(bytes)) {
             if ('body' in item) bodies.push(item.body);
             else if (item.name === name) item.data.copy(file, item.offset);
           }
@@ -84,13 +85,34 @@ test('foreign bytes and endless frames end the connection', () => {
   expect(read(Buffer.alloc(3000, 1).fill(0x7e, 0, 1))).toThrow(LostFramingError);
 });
 
-test('no body makes a decoder throw', () => {
+const fileList = encodeFileList(Buffer.alloc(16), { ticket, resumed: false, files: [{ name, size: 9 }] });
+
+test('fuzz: no body makes a decoder throw', { timeout: fuzzTimeoutMs }, () => {
+  const smallCounts = fc.uint8Array({ maxLength: 200, max: 9, size: 'max' });
+  const reply = encodeFileEndReply({ name, type: 2, size: 9 }, [{ offset: 1, length: 2 }]);
   fc.assert(
-    fc.property(fc.uint8Array({ maxLength: 200, max: 9, size: 'max' }), (bytes) => {
+    fc.property(fc.oneof(smallCounts, mangled([fileList, reply])), (bytes) => {
       for (const decode of [decodeFileList, decodeFileNotice, decodeFileEndReply]) {
         expect(() => decode(Buffer.from(bytes))).not.toThrow();
       }
     }),
-    { seed: 808, numRuns: 500 },
+    fuzzOptions,
+  );
+});
+
+test('fuzz: a damaged stream gives no more than it holds, or loses its framing', { timeout: fuzzTimeoutMs }, () => {
+  const frame = encodeFrame({ ...terminalOf('1'), messageId: 0x1210, sequence: 1, body: fileList });
+  const chunk = encodeChunk({ name, offset: 0, data: Buffer.alloc(9, 0x7e) });
+  fc.assert(
+    fc.property(mangled([Buffer.concat([frame, chunk, frame])]), chunkSizes, (wire, sizes) => {
+      const reader = new AttachmentReader();
+      try {
+        const items = cut(wire, sizes).flatMap((bytes) => [...reader.read(bytes)]);
+        return Buffer.concat(items.map((item) => item.body ?? item.data)).length <= wire.length;
+      } catch (error) {
+        return error instanceof LostFramingError;
+      }
+    }),
+    fuzzOptions,
   );
 });

@@ -87,7 +87,7 @@ test.each(codecs)(
 );
 
 test(
-  'mangled frames never throw, and never give an impossible picture size',
+  'fuzz: mangled frames never throw, and never give an impossible picture size',
   { timeout: fuzzTimeoutMs },
   () => {
     const samples = codecs.map((codec) => testFrame(0, { codec, key: true }).data);

@@ -92,7 +92,7 @@ test('other codecs, other protocols and endless frames are refused', () => {
 });
 
 test(
-  'mangled bytes give frames or a framing error, and nothing else',
+  'fuzz: mangled bytes give frames or a framing error, and nothing else',
   { timeout: fuzzTimeoutMs },
   () => {
     const writer = new MediaPacketWriter(source);

@@ -4,23 +4,6 @@ import type { Frame, Terminal } from './frame';
 
 type Message = Pick<Frame, 'version' | 'body'>;
 
-/** The body of 0x0100. The server needs none of it, and devices fill it in freely. */
-export function encodeRegistration(
-  { version }: Terminal,
-  device: { maker: string; model: string; terminalId: string },
-): Buffer {
-  const [maker, model, terminalId] = version === null ? [5, 20, 7] : [11, 30, 30];
-  const provinceAndCity = Buffer.alloc(4);
-  const noPlate = u8(0);
-  return Buffer.concat([
-    provinceAndCity,
-    writeText(device.maker, maker),
-    writeText(device.model, model),
-    writeText(device.terminalId, terminalId),
-    noPlate,
-  ]);
-}
-
 export const registerResults = { accepted: 0, alreadyRegistered: 3, unknownTerminal: 4 } as const;
 
 /** The body of 0x8100. */

@@ -41,7 +41,7 @@ test('what is not MPEG-TS, has no usable video or never ends a frame is refused 
 });
 
 test(
-  'mangled bytes give frames or a named error, and nothing else',
+  'fuzz: mangled bytes give frames or a named error, and nothing else',
   { timeout: fuzzTimeoutMs },
   () => {
     fc.assert(

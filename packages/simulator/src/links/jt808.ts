@@ -1,10 +1,10 @@
 // A dashcam that speaks JT/T 808, with Guangdong or Jiangsu safety alarms.
 import { createHash } from 'node:crypto';
+import { slicesOf } from '@fleet/core/common';
 import { cameras, type DeviceCommand, type PositionReport } from '@fleet/core/devices';
 import { defaultChannels } from '@fleet/core/fleet';
 import * as jt808 from '@fleet/protocols/jt808';
 import { RefusedError, type DeviceLink, type LinkOptions, type SimulatedAlarm } from './link';
-import { slices } from './retry';
 import { reconnecting, type Wire } from './socket';
 
 const { messageIds } = jt808;
@@ -155,7 +155,7 @@ export function openJt808Link(options: LinkOptions): DeviceLink {
     async report(reports) {
       heading = reports.at(-1)?.heading ?? heading;
       if (reports.length === 1) return sendPosition(positionOf(reports[0]!));
-      for (const slice of slices(reports, positionsPerBatch)) {
+      for (const slice of slicesOf(reports, positionsPerBatch)) {
         await send(messageIds.batch, jt808.encodeBatch(slice.map(positionOf), utcOffsetMin));
       }
     },

@@ -1,8 +1,8 @@
 // A Teltonika tracker that speaks Codec 8 Extended.
+import { slicesOf } from '@fleet/core/common';
 import type { EventType, PositionReport } from '@fleet/core/devices';
 import * as teltonika from '@fleet/protocols/teltonika';
 import { RefusedError, type DeviceLink, type LinkOptions } from './link';
-import { slices } from './retry';
 import { reconnecting } from './socket';
 
 const { elementIds } = teltonika;
@@ -58,7 +58,7 @@ export function openTeltonikaLink(options: LinkOptions): DeviceLink {
   return {
     async report(reports) {
       heading = reports.at(-1)?.heading ?? heading;
-      for (const slice of slices(reports, recordsPerPacket)) await send(slice.map(recordOf));
+      for (const slice of slicesOf(reports, recordsPerPacket)) await send(slice.map(recordOf));
     },
     raise(alarm) {
       const record = recordOf({ ...alarm, heading, ignition: true });

@@ -1,6 +1,6 @@
 // Reads a track from CSV as loggers and spreadsheets save it.
 import { toKm } from '@fleet/core/common';
-import { type Info, parse } from 'csv-parse/sync';
+import { CsvError, type Info, parse } from 'csv-parse/sync';
 import { KMH_PER_METRE_A_SECOND, type TrackRow } from './row';
 
 const speedUnits: Record<string, number> = {
@@ -37,17 +37,26 @@ function findHeader(lines: string[]) {
   throw new Error('No row names the columns. It needs at least ts, lat and lon.');
 }
 
+function recordsOf(lines: string[], { index, delimiter }: ReturnType<typeof findHeader>) {
+  try {
+    return parse(lines.slice(index).join('\n'), {
+      delimiter,
+      info: true,
+      trim: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+    }) as unknown as { record: string[]; info: Info }[];
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Error(`Line ${index + Number(error.lines)} has a stray quotation mark.`, { cause: error });
+  }
+}
+
 export function csvRows(text: string): TrackRow[] {
   const lines = text.split(/\r\n|\r|\n/);
-  const { index, delimiter } = findHeader(lines);
-  const [header, ...records] = parse(lines.slice(index).join('\n'), {
-    delimiter,
-    info: true,
-    trim: true,
-    relax_column_count: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-  }) as unknown as { record: string[]; info: Info }[];
+  const found = findHeader(lines);
+  const [header, ...records] = recordsOf(lines, found);
   const keys = header!.record.map(headerKey);
   const keyOf = (field: Field) => headers[field].find((key) => keys.includes(key));
   const columns = new Map(
@@ -57,7 +66,7 @@ export function csvRows(text: string): TrackRow[] {
   return records
     .filter(({ record }) => record.map(headerKey).join() !== keys.join())
     .map(({ record, info }) => {
-      const where = `Line ${index + info.lines}`;
+      const where = `Line ${found.index + info.lines}`;
       if (record.slice(keys.length).some(Boolean)) {
         throw new Error(`${where} has more cells than the header. Quote values with a comma.`);
       }

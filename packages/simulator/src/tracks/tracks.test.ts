@@ -1,3 +1,5 @@
+// Tracks as loggers and spreadsheets save them read alike, or are refused with the cause.
+import { fuzzOptions, fuzzTimeoutMs, mangled } from '@fleet/protocols/testing';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readTrack, shiftTrack } from '.';
@@ -56,6 +58,25 @@ describe('reading a track', () => {
     ['<gpx><trk><trkseg><trkpt lat="1" lon="1">', /not valid XML/],
   ])('names the cause when it refuses %j', (text, message) => {
     expect(() => read(text)).toThrow(message);
+  });
+
+  it('fuzz: gives possible reports, or a refusal of its own', { timeout: fuzzTimeoutMs }, () => {
+    const samples = [
+      csv('2027-03-08T16:15:00+01:00', '31.03.2027 23:59:58'),
+      'Van 7\nDate;Time;Lat;Lon;Ignition\n3/18/2027;1:00:03 PM;52,5;-1,25;on',
+      '<gpx><trk><trkpt lat="52.5" lon="-1.25"><time>2027-03-08T16:15:00Z</time><speed>3</speed></trkpt></trk></gpx>',
+    ];
+    const isPossible = ({ ts, lat, lon }) => Number.isFinite(ts) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+    fc.assert(
+      fc.property(mangled(samples.map((text) => Buffer.from(text))), (bytes) => {
+        try {
+          return readTrack(bytes).every(isPossible);
+        } catch (error) {
+          return /^(Line \d|Track point \d|The file|No row)/.test(error.message);
+        }
+      }),
+      fuzzOptions,
+    );
   });
 
   it('keeps the gaps between reports when it moves a track to end now', () => {

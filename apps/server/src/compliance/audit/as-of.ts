@@ -1,12 +1,12 @@
 // A subject's file as it stood at the end of a past day.
-import { dayOf } from '@fleet/core/common';
+import { dayOf, lookupBy } from '@fleet/core/common';
 import { checkSubject, makesUnfit, statusOn } from '@fleet/core/compliance';
 import { isAnyOf } from '@fleet/server/platform';
 import { consentPeriods } from '../records/consent';
 import { historyOf, type FullEntry } from '../records/history';
 import type { DatedRequirement } from '../rules/requirements';
 import type { Item } from '../schema';
-import { groupBy, type Scope } from '../scope';
+import type { Scope } from '../scope';
 import { loadSubjects } from '../standing/subjects';
 
 const by = (day: string, happenedOn: string | null) =>
@@ -48,11 +48,11 @@ async function loadRecords({ db }: Scope, ids: readonly string[]) {
     .orderBy('from')
     .execute();
   return {
-    itemsOf: groupBy(items, ({ subjectId }) => subjectId),
-    exemptionsOf: groupBy(exemptions, ({ subjectId }) => subjectId),
-    retirementsOf: groupBy(retirements, ({ vehicleId }) => vehicleId),
-    entriesOf: groupBy(await historyOf(db, ids), ({ subjectId }) => subjectId),
-    consentsOf: groupBy(await consentPeriods(db, ids), ({ driverId }) => driverId),
+    itemsOf: lookupBy(items, ({ subjectId }) => subjectId),
+    exemptionsOf: lookupBy(exemptions, ({ subjectId }) => subjectId),
+    retirementsOf: lookupBy(retirements, ({ vehicleId }) => vehicleId),
+    entriesOf: lookupBy(await historyOf(db, ids), ({ subjectId }) => subjectId),
+    consentsOf: lookupBy(await consentPeriods(db, ids), ({ driverId }) => driverId),
   };
 }
 

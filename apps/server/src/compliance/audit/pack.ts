@@ -1,12 +1,12 @@
 // The audit pack: a PDF report, alone or in a ZIP with the documents and their checksums.
 import type { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
-import { dayBounds, toIso } from '@fleet/core/common';
-import { complianceRecordRoutes, countOf, type AuditPackQuery } from '@fleet/core/compliance';
+import { countOf, dayBounds, slicesOf, toIso } from '@fleet/core/common';
+import { complianceRecordRoutes, type AuditPackQuery } from '@fleet/core/compliance';
 import { invalid, notFound, zipStream } from '@fleet/server/platform';
 import { documentKey, safeName } from '../records/documents';
 import { loadAllRequirements } from '../rules/requirements';
-import { scopeOf, slicesOf, type Parts, type Scope } from '../scope';
+import { scopeOf, type Parts, type Scope } from '../scope';
 import { SLICE } from '../standing/reconcile';
 import { loadSubjects, selectSubjects } from '../standing/subjects';
 import { filesAsOf, type AuditFile } from './as-of';

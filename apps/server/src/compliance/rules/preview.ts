@@ -1,6 +1,7 @@
 // What a new or edited requirement would change: the same plan as saving it, with nothing stored.
+import { slicesOf } from '@fleet/core/common';
 import { makesUnfit, statusOn, type ChangePreview, type Requirement } from '@fleet/core/compliance';
-import { slicesOf, type Scope } from '../scope';
+import type { Scope } from '../scope';
 import { planSubject, type Dossier } from '../standing/plan';
 import { activeSubjectIds, loadDossiers } from '../standing/reconcile';
 import { checkRule } from './changes';

@@ -1,9 +1,10 @@
 // Brings subjects' items and checks in step with the requirements. Safe to repeat at any time.
 import { isDeepStrictEqual } from 'node:util';
+import { lookupBy, slicesOf } from '@fleet/core/common';
 import type { Requirement } from '@fleet/core/compliance';
 import { excluded, isAnyOf, type Db, type Tables } from '@fleet/server/platform';
 import { loadRequirements } from '../rules/requirements';
-import { groupBy, slicesOf, takeTurn, type Scope } from '../scope';
+import { takeTurn, type Scope } from '../scope';
 import { planSubject, type Dossier } from './plan';
 import { appendHistory, datingEntries, isAmong, putItems, replaceChecks } from './store';
 import { loadSubjects, selectSubjects } from './subjects';
@@ -45,8 +46,8 @@ export async function loadDossiers(
     scope,
     metered.map(({ subjectId }) => subjectId),
   );
-  const itemsOf = groupBy(items, ({ subjectId }) => subjectId);
-  const exemptionsOf = groupBy(exemptions, ({ subjectId }) => subjectId);
+  const itemsOf = lookupBy(items, ({ subjectId }) => subjectId);
+  const exemptionsOf = lookupBy(exemptions, ({ subjectId }) => subjectId);
   return subjects.map((who) => ({
     who,
     items: itemsOf(who.id),

@@ -1,5 +1,5 @@
 // The worklist and the grid, page by page or whole.
-import type { PageQuery } from '@fleet/core/common';
+import { lookupBy, slicesOf, type PageQuery } from '@fleet/core/common';
 import {
   CONSENT_KEY,
   CONSENT_TITLE,
@@ -9,7 +9,7 @@ import {
 import { allRows, containsText, paginate } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { loadRequirements } from '../rules/requirements';
-import { groupBy, slicesOf, type Scope } from '../scope';
+import type { Scope } from '../scope';
 import { selectSubjects, type Subject } from '../standing/subjects';
 import { filterChecks, linesOf, rankOf, rankSql, toLines } from './checks';
 
@@ -78,7 +78,7 @@ function selectGrid(scope: Scope, { subject, group, search, status }: GridFilter
 
 async function withChecks(scope: Scope, subjects: Pick<Subject, 'id' | 'label' | 'detail'>[]) {
   const ids = subjects.map(({ id }) => id);
-  const checksOf = groupBy(await linesOf(scope, ids), ({ subjectId }) => subjectId);
+  const checksOf = lookupBy(await linesOf(scope, ids), ({ subjectId }) => subjectId);
   return subjects.map(({ id, ...row }) => ({ ...row, subjectId: id, checks: checksOf(id) }));
 }
 

@@ -1,5 +1,5 @@
 // One mail a day per user, with the reminders that have come up since the last.
-import { countOf } from '@fleet/core/compliance';
+import { countOf } from '@fleet/core/common';
 import type { Scope } from '../scope';
 import { countByStatus } from '../views/checks';
 import { describeTiming, selectDated } from './reminders';

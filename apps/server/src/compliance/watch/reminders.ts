@@ -1,17 +1,11 @@
 // Sends each item's reminders as notices, and marks it for the day's mail.
-import {
-  checkLink,
-  countOf,
-  describeDue,
-  reminderStep,
-  statusOn,
-  type Check,
-} from '@fleet/core/compliance';
+import { countOf, groupBy } from '@fleet/core/common';
+import { checkLink, describeDue, reminderStep, statusOn, type Check } from '@fleet/core/compliance';
 import type { NoticeDraft } from '@fleet/server/notices';
 import { isAnyOf } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import type { StoredCheck } from '../schema';
-import { groupBy, type Scope } from '../scope';
+import type { Scope } from '../scope';
 
 /** More than this at once become one notice, so that an import does not bury the feed. */
 const SINGLE_NOTICES = 5;
@@ -54,15 +48,14 @@ export async function sendReminders(scope: Scope) {
   });
   if (due.length === 0) return;
 
-  const atStep = groupBy(due, ({ step }) => String(step));
-  for (const remindedStep of new Set(due.map(({ step }) => step))) {
+  for (const [remindedStep, checks] of groupBy(due, ({ step }) => step)) {
     await db
       .updateTable('complianceItems')
       .set({ remindedStep, awaitsDigest: platform.mail.enabled })
       .where(
         isAnyOf(
           'id',
-          atStep(String(remindedStep)).map(({ id }) => id),
+          checks.map(({ id }) => id),
         ),
       )
       .execute();

@@ -1,5 +1,6 @@
 // Recorded footage from JT/T 808 dashcams, over real sockets: alarm attachments and playback.
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { HOUR, MINUTE, toIso } from '@fleet/core/common';
 import type { Camera, DeviceCommand } from '@fleet/core/devices';
@@ -23,12 +24,12 @@ beforeAll(async () => void (server = await startTestServer({ devicePorts: true }
 afterAll(() => server.close());
 
 const anHourAgo = () => Math.floor((Date.now() - HOUR) / 1000) * 1000;
-const dial = (offset: number) =>
-  connect(server.jt808Port + offset, '127.0.0.1').on('error', () => {});
+const dial = (offset: number, { jt808Port } = server) =>
+  connect(jt808Port + offset, '127.0.0.1').on('error', () => {});
 
-async function setUp(protocol: 'jt808' | 'http' = 'jt808') {
-  const org = await server.newOrg();
-  const van = await addCameraVehicle(server, org, { protocol });
+async function setUp(protocol: 'jt808' | 'http' = 'jt808', on = server) {
+  const org = await on.newOrg();
+  const van = await addCameraVehicle(on, org, { protocol });
   const { serial, key } = van.device;
   const terminal = terminalOf(serial);
   const commands: DeviceCommand[] = [];
@@ -39,7 +40,7 @@ async function setUp(protocol: 'jt808' | 'http' = 'jt808') {
   async function switchOn(obeys: boolean) {
     const recorder = openRecorder();
     const link = openLink(protocol, {
-      ...{ url: server.url, serial, key, port: server.jt808Port },
+      ...{ url: on.url, serial, key, port: on.jt808Port },
       onCommand: (command, target) =>
         void (obeys ? recorder.obey(command, target) : commands.push(command)),
     });
@@ -63,7 +64,7 @@ async function setUp(protocol: 'jt808' | 'http' = 'jt808') {
   }
 
   const play = (channel: number, camera: Camera, durationS: number) =>
-    playBack(dial(3), { sim: terminal.phone, channel }, footageFrames(camera, { durationS }), 1000);
+    playBack(dial(3, on), { sim: terminal.phone, channel }, footageFrames(camera, { durationS }), 1000);
   return { org, ...van, commands, clips, switchOn, askedForAttachments, play };
 }
 
@@ -211,3 +212,14 @@ test('a device that takes a command and sends nothing gives way, and is asked ag
   const starts = [from, from + MINUTE, from].map((ms) => ({ from: toIso(ms) }));
   await expect.poll(() => van.commands).toMatchObject(starts);
 });
+
+test('a playback that cannot be stored does not hold up shutdown', async () => {
+  const failing = await startTestServer({ devicePorts: true, env: { FLEET_LOG_LEVEL: 'silent' } });
+  const van = await setUp('jt808', failing);
+  await van.request(['road'], anHourAgo(), 60);
+  await van.switchOn(false);
+  await expect.poll(() => van.commands).toHaveLength(1);
+  await rm(failing.platform.scratchDir, { recursive: true });
+  await van.play(1, 'road', 60).catch(() => {});
+  await failing.close();
+}, 30_000);

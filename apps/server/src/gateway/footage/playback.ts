@@ -74,7 +74,11 @@ export class PlaybackSession implements Session {
       if (!clip) continue;
       const stored = video.intake
         .playback(clip, this.#frames)
-        .catch((error: unknown) => error)
+        .catch((error: Error) => {
+          // It may have failed before it read a frame.
+          this.#frames.destroy(error);
+          return error;
+        })
         .finally(() => this.connection.close());
       return { device, clip, channel, stored, reader: new MediaPacketReader(simWidth) };
     }
@@ -114,6 +118,6 @@ export class PlaybackSession implements Session {
     this.#bytes += data.length;
   }
 
-  /** A reader that fails destroys the stream with an error, which ends the wait too. */
+  /** A failure destroys the stream with an error, which ends the wait too. */
   #drained = () => once(this.#frames, 'drain').catch(() => {});
 }

@@ -38,8 +38,9 @@ export function planDrivers(
     });
     refuseRepeat(plateKey(licenseNo), row.number, `License number ${quoted(licenseNo)}`);
     if (vehicle) refuseRepeat(vehicle.id, row.number, `Vehicle ${quoted(vehicle.plate)}`);
-    return current
-      ? { row: row.number, change: { ...differences(form, current), id: current.id } }
-      : { row: row.number, change: form };
+    if (!current) return { row: row.number, change: form };
+    // An old list must not bring back a consent that has since been withdrawn.
+    if ((form.consentAt ?? '') < (current.withdrawnOn ?? '')) delete form.consentAt;
+    return { row: row.number, change: { ...differences(form, current), id: current.id } };
   });
 }

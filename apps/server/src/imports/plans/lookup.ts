@@ -9,7 +9,10 @@ export type KnownVehicle = Pick<
 export type KnownDriver = Pick<
   Driver,
   'id' | 'name' | 'licenseNo' | 'licenseExpiry' | 'consentAt' | 'currentVehicleId'
->;
+> & {
+  /** When they last withdrew a consent. */
+  withdrawnOn: string | null;
+};
 
 /** Tries `keys` in turn. Names compare as plates do: without case, spaces or hyphens. */
 export function lookup<Item>(what: string, items: readonly Item[], keys: (keyof Item)[]) {

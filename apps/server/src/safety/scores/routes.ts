@@ -1,5 +1,5 @@
 // The Drivers list and a driver's scorecard.
-import { dayOf, MINUTE, roundTo, shiftDay } from '@fleet/core/common';
+import { dayOf, MINUTE, roundTo, shiftDay, sum } from '@fleet/core/common';
 import { eventTypes } from '@fleet/core/devices';
 import type { Driver } from '@fleet/core/fleet';
 import {
@@ -28,8 +28,6 @@ const orders = {
   lowest: sql<number>`score`,
   highest: sql<number>`-score`,
 };
-
-const sum = (values: Iterable<number>) => [...values].reduce((total, value) => total + value, 0);
 
 export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
   const { http, clock } = platform;
@@ -112,7 +110,7 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
     const record = await recordOf(
       member,
       { ...period, driverIds: [...km.keys()] },
-      sum(km.values()),
+      sum([...km.values()]),
     );
     if (km.size > LARGE_FLEET) largeFleets.set(orgId, record);
     return record;

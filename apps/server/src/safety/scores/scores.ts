@@ -1,5 +1,5 @@
 // Keeps each driver's stored score true: on change, as they drive, and when the day turns.
-import { MINUTE, SECOND } from '@fleet/core/common';
+import { MINUTE, SECOND, slicesOf } from '@fleet/core/common';
 import { safetyScore } from '@fleet/core/safety';
 import { excluded, isAnyOf, type Organization } from '@fleet/server/platform';
 import type { SafetyDeps } from '../deps';
@@ -39,8 +39,8 @@ export function createScores({ platform, accounts, fleet, tracking }: SafetyDeps
   }
 
   async function refreshInSlices(org: Organization, driverIds: string[]) {
-    for (let at = 0; at < driverIds.length; at += DRIVERS_PER_SLICE) {
-      await database.transaction(() => refresh(org, driverIds.slice(at, at + DRIVERS_PER_SLICE)));
+    for (const slice of slicesOf(driverIds, DRIVERS_PER_SLICE)) {
+      await database.transaction(() => refresh(org, slice));
     }
   }
 

@@ -1,5 +1,5 @@
 // Applies the consent block: gathers who drove and who had consented, and asks the rule.
-import { dayOf, toIso } from '@fleet/core/common';
+import { dayBounds, dayOf, lookupBy, toIso } from '@fleet/core/common';
 import type { Camera } from '@fleet/core/devices';
 import type { Span } from '@fleet/core/fleet';
 import {
@@ -9,6 +9,7 @@ import {
   type BlockReason,
   type DriverHistory,
 } from '@fleet/core/video';
+import type { Accounts } from '@fleet/server/accounts';
 import { forbidden, isAnyOf, type Db, type Platform } from '@fleet/server/platform';
 
 export interface Zoned {
@@ -18,13 +19,8 @@ export interface Zoned {
 
 type Footage = Span & { vehicleId: string };
 
-function byVehicle<Row extends { vehicleId: string }>(rows: Row[]) {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    if (!groups.get(row.vehicleId)?.push(row)) groups.set(row.vehicleId, [row]);
-  }
-  return (vehicleId: string) => groups.get(vehicleId) ?? [];
-}
+const byVehicle = <Row extends { vehicleId: string }>(rows: Row[]) =>
+  lookupBy(rows, ({ vehicleId }) => vehicleId);
 
 /** Those that touch the span, and each vehicle's last one before it. */
 const assignmentsUpTo = (db: Db, vehicleIds: string[], { from, to }: Span) =>
@@ -54,25 +50,39 @@ async function consentReader(db: Db, driverIds: string[], timeZone: string) {
     .select(['drivers.id', 'consentAt', 'grantedOn', 'withdrawnOn'])
     .where(isAnyOf('drivers.id', driverIds))
     .execute();
-  return (driverId: string, at: number) => {
+  const consentsOf = lookupBy(consents, ({ id }) => id);
+
+  function hasConsent(driverId: string, at: number) {
     const day = dayOf(at, timeZone);
-    return consents.some(
-      ({ id, consentAt, grantedOn, withdrawnOn }) =>
-        id === driverId &&
-        ((consentAt && consentAt <= day) ||
-          (grantedOn && withdrawnOn && grantedOn <= day && day < withdrawnOn)),
+    return consentsOf(driverId).some(
+      ({ consentAt, grantedOn, withdrawnOn }) =>
+        (consentAt && consentAt <= day) ||
+        (grantedOn && withdrawnOn && grantedOn <= day && day < withdrawnOn),
     );
-  };
+  }
+
+  /** The moments of a span at which a time without consent began: its start, or a withdrawal. */
+  function lapsesDuring(driverId: string, { from, to }: Span) {
+    const withdrawals = consentsOf(driverId)
+      .flatMap(({ withdrawnOn }) => (withdrawnOn ? dayBounds(withdrawnOn, timeZone).from : []))
+      .filter((at) => from < at && at < to);
+    return [from, ...withdrawals].filter((at) => !hasConsent(driverId, at));
+  }
+
+  return { hasConsent, lapsesDuring };
 }
 
-export function createBlocks({ database, effects }: Platform) {
-  effects.on('assignmentRemoved', ({ orgId, vehicleId, driverId, from }) =>
-    database
-      .forOrg(orgId)
-      .insertInto('removedAssignments')
-      .values({ vehicleId, driverId, from })
-      .execute(),
-  );
+export function createBlocks({ database, clock, effects }: Platform, accounts: Accounts) {
+  // Judged at once, because erasing a driver removes their consents along with their assignments.
+  effects.on('assignmentRemoved', async ({ orgId, vehicleId, driverId, from, to }) => {
+    const db = database.forOrg(orgId);
+    const { timeZone } = await accounts.org(orgId);
+    const { lapsesDuring } = await consentReader(db, [driverId], timeZone);
+    const stint = { from: Date.parse(from), to: to ? Date.parse(to) : Infinity };
+    for (const at of lapsesDuring(driverId, stint).filter((lapse) => lapse <= clock.now())) {
+      await db.insertInto('removedAssignments').values({ vehicleId, driverId, from: toIso(at) }).execute();
+    }
+  });
 
   async function histories(org: Zoned, vehicleIds: string[], span: Span) {
     const db = database.forOrg(org.id);
@@ -88,7 +98,7 @@ export function createBlocks({ database, effects }: Platform) {
         .execute(),
     ]);
     const driverIds = [...assigned, ...removed].map(({ driverId }) => driverId);
-    const hasConsent = await consentReader(db, driverIds, org.timeZone);
+    const { hasConsent } = await consentReader(db, driverIds, org.timeZone);
     const [assignedTo, removedFrom] = [byVehicle(assigned), byVehicle(removed)];
     const clearedOn = byVehicle(cleared);
 
