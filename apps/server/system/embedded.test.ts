@@ -25,7 +25,10 @@ test('dead rows are vacuumed, and a long log is checkpointed', async () => {
 
 test('the server answers while a query runs', async () => {
   const slow = database.query('select pg_sleep(3)').then(() => 'the query');
-  const needsNoDatabase = server.api().send('GET', '/api/no-such-route').then(() => 'the answer');
+  const needsNoDatabase = server
+    .api()
+    .send('GET', '/api/no-such-route')
+    .then(() => 'the answer');
   expect(await Promise.race([slow, needsNoDatabase])).toBe('the answer');
   await slow;
 });

@@ -46,13 +46,17 @@ export function createImporters({ fleet, compliance }: { fleet: Fleet; complianc
   const vehiclesOf = ({ db }: Member) =>
     fleet.vehicles.select(db).where('vehicles.archivedAt', 'is', null).execute();
   const driversOf = ({ db }: Member) =>
-    fleet.drivers.select(db).select((driver) =>
+    fleet.drivers
+      .select(db)
+      .select((driver) =>
         driver
           .selectFrom('pastConsents')
           .select(({ fn }) => fn.max('withdrawnOn').as('day'))
           .whereRef('pastConsents.driverId', '=', 'drivers.id')
           .as('withdrawnOn'),
-      ).where('drivers.archivedAt', 'is', null).execute();
+      )
+      .where('drivers.archivedAt', 'is', null)
+      .execute();
 
   return {
     vehicles: async (member, source) =>
@@ -67,7 +71,10 @@ export function createImporters({ fleet, compliance }: { fleet: Fleet; complianc
       ),
     compliance: async (member, source) =>
       planOf(
-        planDueDates(source, { vehicles: await vehiclesOf(member), drivers: await driversOf(member) }),
+        planDueDates(source, {
+          vehicles: await vehiclesOf(member),
+          drivers: await driversOf(member),
+        }),
         (rows, dryRun) => compliance.importDueDates(member, rows, { dryRun }),
       ),
   } satisfies Record<ImportKind, (member: Member, source: Source) => Promise<Plan>>;

@@ -24,7 +24,8 @@ async function scene(options?: OrgOptions) {
 }
 
 describe('vehicles', () => {
-  const file = 'plate,type,name,group\nAB-1,Lorry,=1+1,North\n,van,,\nab 1,van,,\nCD-2,,,\nEF-3,rocket,,\nGH-4,van,a,b,c\n';
+  const file =
+    'plate,type,name,group\nAB-1,Lorry,=1+1,North\n,van,,\nab 1,van,,\nCD-2,,,\nEF-3,rocket,,\nGH-4,van,a,b,c\n';
   const errors = [
     { row: 3, message: 'The plate is blank.' },
     { row: 4, message: 'Plate "ab 1" is repeated from row 2.' },
@@ -34,10 +35,19 @@ describe('vehicles', () => {
 
   it('previews, imports the good rows, and adds nothing the second time', async () => {
     const { send, vehicles } = await scene();
-    expect(await send('vehicles', file, { dryRun: true })).toMatchObject({ created: 2, updated: 0, errors });
+    expect(await send('vehicles', file, { dryRun: true })).toMatchObject({
+      created: 2,
+      updated: 0,
+      errors,
+    });
     expect(await vehicles()).toEqual([]);
     expect(await send('vehicles', file)).toMatchObject({ created: 2, updated: 0, errors });
-    expect(await send('vehicles', file)).toMatchObject({ created: 0, updated: 0, unchanged: 2, errors });
+    expect(await send('vehicles', file)).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 2,
+      errors,
+    });
     expect((await vehicles()).sort((a, b) => a.plate.localeCompare(b.plate))).toMatchObject([
       { plate: 'AB-1', type: 'truck', name: '=1+1', group: 'North' },
       { plate: 'CD-2', type: 'other', name: null },
@@ -46,8 +56,16 @@ describe('vehicles', () => {
 
   it('changes only what the file fills in, and never turns an odometer back', async () => {
     const { org, send, vehicles } = await scene({ unit: 'mi' });
-    await org.addVehicle({ plate: 'AB-1', type: 'bus', name: 'Old', group: 'North', odometerKm: 2000 });
-    expect(await send('vehicles', 'Reg;Name;Depot;Mileage\nab1;New;;1000')).toMatchObject({ updated: 1 });
+    await org.addVehicle({
+      plate: 'AB-1',
+      type: 'bus',
+      name: 'Old',
+      group: 'North',
+      odometerKm: 2000,
+    });
+    expect(await send('vehicles', 'Reg;Name;Depot;Mileage\nab1;New;;1000')).toMatchObject({
+      updated: 1,
+    });
     expect(await vehicles()).toMatchObject([
       { plate: 'AB-1', type: 'bus', name: 'New', group: 'North', odometerKm: 2000 },
     ]);
@@ -63,8 +81,13 @@ describe('vehicles', () => {
     await expect(send('vehicles', unknown)).rejects.toThrow(/422.*no plate column/);
     await expect(send('vehicles', unknown, { columns: 'plate:2' })).rejects.toThrow(/422/);
     const layout = await admin.send('POST', '/api/imports/layout?kind=vehicles', unknown);
-    expect(await layout.json()).toMatchObject({ rows: 1, headers: [{}, { name: 'Mark', example: 'AB-1' }] });
-    expect(await send('vehicles', unknown, { columns: 'plate:1,type:0' })).toMatchObject({ created: 1 });
+    expect(await layout.json()).toMatchObject({
+      rows: 1,
+      headers: [{}, { name: 'Mark', example: 'AB-1' }],
+    });
+    expect(await send('vehicles', unknown, { columns: 'plate:1,type:0' })).toMatchObject({
+      created: 1,
+    });
   });
 
   it('refuses a file over the size limit', async () => {
@@ -78,7 +101,10 @@ describe('drivers', () => {
     const { admin, send, drivers } = await scene();
     const list = (day) => `name,license no,expiry,consent\nAna,L1,2099-01-01,${day}`;
     await send('drivers', list('2024-01-15'));
-    await admin.call(consentRoutes.withdraw, { params: (await drivers())[0], body: { day: '2025-03-01' } });
+    await admin.call(consentRoutes.withdraw, {
+      params: (await drivers())[0],
+      body: { day: '2025-03-01' },
+    });
     expect(await send('drivers', list('2024-01-15'))).toMatchObject({ unchanged: 1, errors: [] });
     expect(await drivers()).toMatchObject([{ consentAt: null }]);
     await send('drivers', list('2025-04-01'));
@@ -88,13 +114,27 @@ describe('drivers', () => {
   it('asks about ambiguous dates, and reads them as answered', async () => {
     const { org, send, drivers } = await scene();
     const vehicle = await org.addVehicle({ name: 'Van 7' });
-    const file = 'First Name,Last Name,Driver License Number,Expiration Date,Vehicle\nAna,Ruiz,007,03/04/2030,van 7';
-    expect(await send('drivers', file)).toMatchObject({ created: 0, ambiguousDate: '03/04/2030', errors: [{ row: 2 }] });
+    const file =
+      'First Name,Last Name,Driver License Number,Expiration Date,Vehicle\nAna,Ruiz,007,03/04/2030,van 7';
+    expect(await send('drivers', file)).toMatchObject({
+      created: 0,
+      ambiguousDate: '03/04/2030',
+      errors: [{ row: 2 }],
+    });
     await send('drivers', file, { dateOrder: 'dmy' });
     expect(await drivers()).toMatchObject([
-      { name: 'Ana Ruiz', licenseNo: '007', licenseExpiry: '2030-04-03', currentVehicleId: vehicle.id, consentAt: null },
+      {
+        name: 'Ana Ruiz',
+        licenseNo: '007',
+        licenseExpiry: '2030-04-03',
+        currentVehicleId: vehicle.id,
+        consentAt: null,
+      },
     ]);
-    expect(await send('drivers', `${file}\nBo,Li,008,12/25/2030,`)).toMatchObject({ created: 1, updated: 1 });
+    expect(await send('drivers', `${file}\nBo,Li,008,12/25/2030,`)).toMatchObject({
+      created: 1,
+      updated: 1,
+    });
     expect((await drivers())[0]!.licenseExpiry).toBe('2030-03-04');
   });
 
@@ -106,7 +146,10 @@ describe('drivers', () => {
     const results = await Promise.all([send('drivers', file, { runId }), send('drivers', file)]);
     expect(results.map(({ created }) => created).sort()).toEqual([0, 450]);
     expect(await drivers()).toHaveLength(450);
-    expect(await admin.call(importRoutes.progress, { query: { runId } })).toEqual({ done: 450, total: 450 });
+    expect(await admin.call(importRoutes.progress, { query: { runId } })).toEqual({
+      done: 450,
+      total: 450,
+    });
   });
 });
 
@@ -126,13 +169,20 @@ describe('due dates', () => {
         { row: 5, message: expect.stringContaining('No vehicle matches "ZZ-9"') },
       ],
     });
-    expect(await send('compliance', file('2030-05-02'))).toMatchObject({ created: 0, updated: 1, unchanged: 1 });
+    expect(await send('compliance', file('2030-05-02'))).toMatchObject({
+      created: 0,
+      updated: 1,
+      unchanged: 1,
+    });
 
     const own = `subject,subjectId,kind,dueDate\ndriver,${driver.id},coaching,2030-01-01\nvehicle,AB-1,service,2030-01-01`;
     expect(await send('compliance', own)).toMatchObject({ created: 2, errors: [] });
     expect(await send('compliance', own)).toMatchObject({ created: 0, updated: 0 });
     const { items } = await admin.call(complianceRoutes.list, { query: { subjectId: vehicle.id } });
-    expect(items).toMatchObject([{ kind: 'service' }, { title: 'Brake test', dueDate: '2030-05-02' }]);
+    expect(items).toMatchObject([
+      { kind: 'service' },
+      { title: 'Brake test', dueDate: '2030-05-02' },
+    ]);
   });
 });
 
@@ -140,7 +190,10 @@ it('recognizes every column of its own templates', async () => {
   const { admin } = await scene();
   for (const kind of importKinds) {
     for (const format of ['csv', 'xlsx']) {
-      const template = await admin.send('GET', `/api/imports/template?kind=${kind}&format=${format}`);
+      const template = await admin.send(
+        'GET',
+        `/api/imports/template?kind=${kind}&format=${format}`,
+      );
       const bytes = new Uint8Array(await template.arrayBuffer());
       const answer = await admin.send('POST', `/api/imports/layout?kind=${kind}`, bytes);
       const { columns } = (await answer.json()) as { columns: object };

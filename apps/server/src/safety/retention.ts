@@ -28,14 +28,28 @@ export function createRetention({ platform, accounts, video }: SafetyDeps, score
     for (let last = batch.at(-1); last && !lifecycle.stopping.aborted; last = batch.at(-1)) {
       const ids = batch.map(({ id }) => id);
       const held = await video.holds.heldEvents(orgId, ids);
-      await video.retention.removeEventClips(orgId, ids.filter((id) => !held.has(id)));
+      await video.retention.removeEventClips(
+        orgId,
+        ids.filter((id) => !held.has(id)),
+      );
       removed += await database.transaction(async () => {
         // Asked again, since a hold may have been set while the files were going.
         await video.holds.locked(orgId);
         const kept = await video.holds.heldEvents(orgId, ids);
         const going = batch.filter(({ id }) => !held.has(id) && !kept.has(id));
-        await db.deleteFrom('safetyEvents').where(isAnyOf('id', going.map(({ id }) => id))).execute();
-        await scores.markStale(orgId, going.flatMap(({ driverId }) => driverId ?? []));
+        await db
+          .deleteFrom('safetyEvents')
+          .where(
+            isAnyOf(
+              'id',
+              going.map(({ id }) => id),
+            ),
+          )
+          .execute();
+        await scores.markStale(
+          orgId,
+          going.flatMap(({ driverId }) => driverId ?? []),
+        );
         return going.length;
       });
       batch = await old.where(sql<boolean>`(ts, id) > (${last.ts}, ${last.id})`).execute();

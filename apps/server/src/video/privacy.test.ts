@@ -116,15 +116,18 @@ test('deleting an assignment that had not begun blocks nothing', async () => {
 test.each([
   ['2020-01-01', 200],
   [null, 403],
-])('after erasure, a held clip of a driver whose consent was %s answers %i', async (consentAt, status) => {
-  const van = await setUp();
-  const { call, attempt } = van.org.admin;
-  const { ids, eventId } = await van.record();
-  const { driverId } = await van.assign(consentAt);
-  await call(evidenceRoutes.hold, { params: { id: eventId } });
-  await call(personalDataRoutes.erase, { params: { id: driverId } });
-  expect((await attempt(clipRoutes.read, { params: { id: ids.dms } })).status).toBe(status);
-});
+])(
+  'after erasure, a held clip of a driver whose consent was %s answers %i',
+  async (consentAt, status) => {
+    const van = await setUp();
+    const { call, attempt } = van.org.admin;
+    const { ids, eventId } = await van.record();
+    const { driverId } = await van.assign(consentAt);
+    await call(evidenceRoutes.hold, { params: { id: eventId } });
+    await call(personalDataRoutes.erase, { params: { id: driverId } });
+    expect((await attempt(clipRoutes.read, { params: { id: ids.dms } })).status).toBe(status);
+  },
+);
 
 test('a corrected assignment shuts every way to footage that had already arrived', async () => {
   const van = await setUp();

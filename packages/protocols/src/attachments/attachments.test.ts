@@ -85,7 +85,11 @@ test('foreign bytes and endless frames end the connection', () => {
   expect(read(Buffer.alloc(3000, 1).fill(0x7e, 0, 1))).toThrow(LostFramingError);
 });
 
-const fileList = encodeFileList(Buffer.alloc(16), { ticket, resumed: false, files: [{ name, size: 9 }] });
+const fileList = encodeFileList(Buffer.alloc(16), {
+  ticket,
+  resumed: false,
+  files: [{ name, size: 9 }],
+});
 
 test('fuzz: no body makes a decoder throw', { timeout: fuzzTimeoutMs }, () => {
   const smallCounts = fc.uint8Array({ maxLength: 200, max: 9, size: 'max' });
@@ -100,19 +104,28 @@ test('fuzz: no body makes a decoder throw', { timeout: fuzzTimeoutMs }, () => {
   );
 });
 
-test('fuzz: a damaged stream gives no more than it holds, or loses its framing', { timeout: fuzzTimeoutMs }, () => {
-  const frame = encodeFrame({ ...terminalOf('1'), messageId: 0x1210, sequence: 1, body: fileList });
-  const chunk = encodeChunk({ name, offset: 0, data: Buffer.alloc(9, 0x7e) });
-  fc.assert(
-    fc.property(mangled([Buffer.concat([frame, chunk, frame])]), chunkSizes, (wire, sizes) => {
-      const reader = new AttachmentReader();
-      try {
-        const items = cut(wire, sizes).flatMap((bytes) => [...reader.read(bytes)]);
-        return Buffer.concat(items.map((item) => item.body ?? item.data)).length <= wire.length;
-      } catch (error) {
-        return error instanceof LostFramingError;
-      }
-    }),
-    fuzzOptions,
-  );
-});
+test(
+  'fuzz: a damaged stream gives no more than it holds, or loses its framing',
+  { timeout: fuzzTimeoutMs },
+  () => {
+    const frame = encodeFrame({
+      ...terminalOf('1'),
+      messageId: 0x1210,
+      sequence: 1,
+      body: fileList,
+    });
+    const chunk = encodeChunk({ name, offset: 0, data: Buffer.alloc(9, 0x7e) });
+    fc.assert(
+      fc.property(mangled([Buffer.concat([frame, chunk, frame])]), chunkSizes, (wire, sizes) => {
+        const reader = new AttachmentReader();
+        try {
+          const items = cut(wire, sizes).flatMap((bytes) => [...reader.read(bytes)]);
+          return Buffer.concat(items.map((item) => item.body ?? item.data)).length <= wire.length;
+        } catch (error) {
+          return error instanceof LostFramingError;
+        }
+      }),
+      fuzzOptions,
+    );
+  },
+);

@@ -49,7 +49,9 @@ function recordsOf(lines: string[], { index, delimiter }: ReturnType<typeof find
     }) as unknown as { record: string[]; info: Info }[];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Error(`Line ${index + Number(error.lines)} has a stray quotation mark.`, { cause: error });
+    throw new Error(`Line ${index + Number(error.lines)} has a stray quotation mark.`, {
+      cause: error,
+    });
   }
 }
 

@@ -66,7 +66,8 @@ describe('reading a track', () => {
       'Van 7\nDate;Time;Lat;Lon;Ignition\n3/18/2027;1:00:03 PM;52,5;-1,25;on',
       '<gpx><trk><trkpt lat="52.5" lon="-1.25"><time>2027-03-08T16:15:00Z</time><speed>3</speed></trkpt></trk></gpx>',
     ];
-    const isPossible = ({ ts, lat, lon }) => Number.isFinite(ts) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+    const isPossible = ({ ts, lat, lon }) =>
+      Number.isFinite(ts) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
     fc.assert(
       fc.property(mangled(samples.map((text) => Buffer.from(text))), (bytes) => {
         try {

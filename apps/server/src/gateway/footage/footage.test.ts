@@ -64,7 +64,12 @@ async function setUp(protocol: 'jt808' | 'http' = 'jt808', on = server) {
   }
 
   const play = (channel: number, camera: Camera, durationS: number) =>
-    playBack(dial(3, on), { sim: terminal.phone, channel }, footageFrames(camera, { durationS }), 1000);
+    playBack(
+      dial(3, on),
+      { sim: terminal.phone, channel },
+      footageFrames(camera, { durationS }),
+      1000,
+    );
   return { org, ...van, commands, clips, switchOn, askedForAttachments, play };
 }
 

@@ -14,33 +14,57 @@ const timeout = fuzzTimeoutMs;
 const mangledText = (...samples: string[]) => mangled(samples.map((text) => Buffer.from(text)));
 const isReadOrRefused = (file: Uint8Array) =>
   readTable(Buffer.from(file), 'vehicles').then(
-    ({ rows }) => expect(rows.flatMap(({ cells }) => cells).filter((cell) => typeof cell !== 'string')).toEqual([]),
+    ({ rows }) =>
+      expect(rows.flatMap(({ cells }) => cells).filter((cell) => typeof cell !== 'string')).toEqual(
+        [],
+      ),
     (error) => expect(error).toBeInstanceOf(FileProblem),
   );
 
 test('fuzz: delimited text', { timeout }, async () => {
   const files = fc.oneof(
-    mangledText('plate,name\r\nAB 1,"Zoë, ""Z"""\n', 'sep=;\nFleet\n\nplate;km\nAB 1;1,5\n', 'PK\x03\x04'),
-    fc.string({ unit: fc.constantFrom(...'a1,;"\n\r\t é', 'sep=') }).map((text) => Buffer.from(text)),
+    mangledText(
+      'plate,name\r\nAB 1,"Zoë, ""Z"""\n',
+      'sep=;\nFleet\n\nplate;km\nAB 1;1,5\n',
+      'PK\x03\x04',
+    ),
+    fc
+      .string({ unit: fc.constantFrom(...'a1,;"\n\r\t é', 'sep=') })
+      .map((text) => Buffer.from(text)),
   );
-  await fc.assert(fc.asyncProperty(files, async (file) => void (await isReadOrRefused(file))), fuzzOptions);
+  await fc.assert(
+    fc.asyncProperty(files, async (file) => void (await isReadOrRefused(file))),
+    fuzzOptions,
+  );
 });
 
 // Most of a workbook's time is the library's, so it gets a tenth of the inputs.
 test('fuzz: workbooks, damaged outside or inside', { timeout }, async () => {
-  const workbook = await writeXlsxFile([['Plate', 'Odometer'], ['AB 1', 1200]]).toBuffer();
+  const workbook = await writeXlsxFile([
+    ['Plate', 'Odometer'],
+    ['AB 1', 1200],
+  ]).toBuffer();
   const parts = unzipSync(workbook);
   const inside = Object.entries(parts).map(([name, xml]) =>
-    mangled([Buffer.from(xml)]).map((damaged) => zipSync({ ...parts, [name]: damaged }, { level: 0 })),
+    mangled([Buffer.from(xml)]).map((damaged) =>
+      zipSync({ ...parts, [name]: damaged }, { level: 0 }),
+    ),
   );
   await fc.assert(
-    fc.asyncProperty(fc.oneof(mangled([workbook]), ...inside), async (file) => void (await isReadOrRefused(file))),
+    fc.asyncProperty(
+      fc.oneof(mangled([workbook]), ...inside),
+      async (file) => void (await isReadOrRefused(file)),
+    ),
     { ...fuzzOptions, numRuns: Math.ceil(fuzzOptions.numRuns / 10) },
   );
 });
 
 test.each([
-  ['dates', ['2027-03-08T10:00', 'Mon 8th of Mar 27', '31/01/2028', '46454,5', '20270308'], (text) => daySchema.safeParse(readDate(text, 'dmy')).success],
+  [
+    'dates',
+    ['2027-03-08T10:00', 'Mon 8th of Mar 27', '31/01/2028', '46454,5', '20270308'],
+    (text) => daySchema.safeParse(readDate(text, 'dmy')).success,
+  ],
   ['distances', ['84,213.5 km', "84'213", '1e3', '12 mi'], (text) => readDistance(text, 'km') >= 0],
 ])('fuzz: %s', { timeout }, (_, samples, readsWell) => {
   fc.assert(

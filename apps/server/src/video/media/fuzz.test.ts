@@ -31,14 +31,22 @@ test('fuzz: MP4 boxes', { timeout: fuzzTimeoutMs }, async () => {
 // Most of the time is the library's and the disk's, so it gets a tenth of the inputs.
 test('fuzz: an MP4 index, and the start of a bare stream', { timeout: fuzzTimeoutMs }, async () => {
   const mp4 = await footageMp4('road', { durationS: 0.2 });
-  const bare = Buffer.concat([...footageFrames('road', { durationS: 0.2 })].map(({ data }) => data));
+  const bare = Buffer.concat(
+    [...footageFrames('road', { durationS: 0.2 })].map(({ data }) => data),
+  );
   const damagedUpTo = (file: Buffer, end: number) =>
     mangled([file.subarray(0, end)]).map((head) => Buffer.concat([head, file.subarray(end)]));
   await fc.assert(
-    fc.asyncProperty(fc.oneof(damagedUpTo(mp4, mp4.indexOf('mdat')), damagedUpTo(bare, 64)), async (bytes) => {
-      await receive(bytes);
-      await makePlayable(path, folder, 1).then(({ durationS }) => expect(durationS).toBeGreaterThanOrEqual(0), refusedAsSuch);
-    }),
+    fc.asyncProperty(
+      fc.oneof(damagedUpTo(mp4, mp4.indexOf('mdat')), damagedUpTo(bare, 64)),
+      async (bytes) => {
+        await receive(bytes);
+        await makePlayable(path, folder, 1).then(
+          ({ durationS }) => expect(durationS).toBeGreaterThanOrEqual(0),
+          refusedAsSuch,
+        );
+      },
+    ),
     { ...fuzzOptions, numRuns: Math.ceil(fuzzOptions.numRuns / 10) },
   );
 });

@@ -80,7 +80,10 @@ export function createBlocks({ database, clock, effects }: Platform, accounts: A
     const { lapsesDuring } = await consentReader(db, [driverId], timeZone);
     const stint = { from: Date.parse(from), to: to ? Date.parse(to) : Infinity };
     for (const at of lapsesDuring(driverId, stint).filter((lapse) => lapse <= clock.now())) {
-      await db.insertInto('removedAssignments').values({ vehicleId, driverId, from: toIso(at) }).execute();
+      await db
+        .insertInto('removedAssignments')
+        .values({ vehicleId, driverId, from: toIso(at) })
+        .execute();
     }
   });
 
