@@ -2,12 +2,17 @@
 import {
   EncodedVideoPacketSource,
   FilePathTarget,
+  Logging,
+  LogLevel,
   Mp4OutputFormat,
   Output,
   type EncodedPacket,
   type VideoCodec,
   type VideoTrackMetadata,
 } from 'mediabunny';
+
+// It would print its remarks on a device's file into the server's structured log.
+Logging.level = LogLevel.Silent;
 
 export interface Mp4Writer {
   add(packet: EncodedPacket): Promise<void>;

@@ -40,6 +40,21 @@ test.each([
   expect(judgeVideo(playable.posterPath)).toMatchObject({ frames: 1, errors: '' });
 });
 
+test.each(['', ' -movflags faststart', ' -an -movflags faststart'])(
+  "a camera's own data after the video does not make it damaged, and a cut does (%j)",
+  async (options) => {
+    const { folder, path } = encode('a.mp4', `-c:v libx264${options}`);
+    const whole = readFileSync(path);
+    for (const trailer of ['\n', '$GPRMC,161500,A,5230.00,N,00115.00,W']) {
+      writeFileSync(path, Buffer.concat([whole, Buffer.from(trailer)]));
+      const playable = await makePlayable(path, folder, 3);
+      expect(judgeVideo(playable.path)).toMatchObject({ frames: 60, errors: '' });
+    }
+    writeFileSync(path, whole.subarray(0, -1));
+    await expect(makePlayable(path, folder, 3)).rejects.toThrow('cut short');
+  },
+);
+
 test('bare H.265 is spread over the span that was asked for', async () => {
   const { folder, path } = encode('a.hevc', `${h265}:bframes=0`);
   const { path: playPath } = await makePlayable(path, folder, 6);
