@@ -21,7 +21,7 @@ function below(node: unknown, name: string): unknown[] {
 export function gpxRows(text: string): TrackRow[] {
   const check = XMLValidator.validate(text);
   if (check !== true) throw new Error(`Line ${check.err.line} is not valid XML: ${check.err.msg}`);
-  return below(parser.parse(text), 'trkpt').map((point, index) => {
+  const rows = below(parser.parse(text), 'trkpt').map((point, index) => {
     const read = (name: string) => String(below(point, name)[0] ?? '');
     return {
       where: `Track point ${index + 1}`,
@@ -34,4 +34,10 @@ export function gpxRows(text: string): TrackRow[] {
       ignition: '',
     };
   });
+  // Receivers drop the times from a saved route, and export it beside the recorded ones.
+  const recorded = rows.filter(({ ts }) => ts !== '');
+  if (recorded.length === 0 && rows.length > 0) {
+    throw new Error('The track points have no times. Export a recorded track, not a planned one.');
+  }
+  return recorded;
 }
