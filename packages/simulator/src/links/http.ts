@@ -1,8 +1,9 @@
 // A device that uses the server's own HTTP API.
 import { setMaxListeners } from 'node:events';
+import { slicesOf } from '@fleet/core/common';
 import { deviceCommandSchema, type Camera, type DeviceCommand } from '@fleet/core/devices';
 import { RefusedError, type DeviceLink, type LinkOptions, type MediaTarget } from './link';
-import { requestUntilAcknowledged, slices } from './retry';
+import { requestUntilAcknowledged } from './retry';
 
 const positionsPerRequest = 5_000;
 const eventClipMarginMs = 10_000;
@@ -54,7 +55,7 @@ export function openHttpLink({ url, key, onCommand }: LinkOptions): DeviceLink {
 
   return {
     async report(positions) {
-      for (const slice of slices(positions, positionsPerRequest)) {
+      for (const slice of slicesOf(positions, positionsPerRequest)) {
         // The API writes "no fix" as 0,0.
         const reports = slice.map((p) => ({
           ...p,

@@ -36,7 +36,3 @@ export const requestUntilAcknowledged = (closed: AbortSignal, url: string, init:
       closed.removeEventListener('abort', abort);
     }
   });
-
-export function* slices<Item>(items: Item[], size: number): Generator<Item[]> {
-  for (let at = 0; at < items.length; at += size) yield items.slice(at, at + size);
-}

@@ -37,7 +37,7 @@ export function gpxRows(text: string): TrackRow[] {
   // Receivers drop the times from a saved route, and export it beside the recorded ones.
   const recorded = rows.filter(({ ts }) => ts !== '');
   if (recorded.length === 0 && rows.length > 0) {
-    throw new Error('The track points have no times. Export a recorded track, not a planned one.');
+    throw new Error("The file's points have no times. Export a recorded track, not a planned one.");
   }
   return recorded;
 }

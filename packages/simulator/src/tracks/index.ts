@@ -9,7 +9,7 @@ import { toReports } from './row';
 export function readTrack(bytes: Buffer): PositionReport[] {
   const text = decodeText(bytes).text.trimEnd();
   if (text.includes('\0'))
-    throw new Error('This is not a CSV or GPX file. Save it as one of those.');
+    throw new Error('The file is neither CSV nor GPX. Save it as one of those.');
   return toReports(/^\s*</.test(text) ? gpxRows(text.trimStart()) : csvRows(text));
 }
 
