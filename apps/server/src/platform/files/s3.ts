@@ -4,6 +4,7 @@ import { openAsBlob } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@fleet/core/common';
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
@@ -13,6 +14,8 @@ import { checkedKey, type FileStore } from './file-store';
 
 const ANSWER_WITHIN_MS = 10 * SECOND;
 const SLOWEST_BYTES_PER_MS = 250;
+
+const MAX_TRIES = 3;
 
 const listing = z.object({
   ListBucketResult: z.object({
@@ -31,15 +34,26 @@ interface S3Settings {
 }
 
 export function s3Store({ url, ...credentials }: S3Settings, scratchDir: string): FileStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  const client = new AwsClient({ ...credentials, service: 's3' });
+
+  /** Not `client.fetch`: its signal stops working once the signed request is garbage collected. */
+  async function send(path: string, init: RequestInit, signal: AbortSignal): Promise<Response> {
+    for (let tries = 1; ; tries++) {
+      const signed = await client.sign(`${url}/${path}`, init);
+      const response = await fetch(signed, { redirect: 'error', signal });
+      if (tries === MAX_TRIES || (response.status < 500 && response.status !== 429))
+        return response;
+      await response.body?.cancel();
+      await sleep(50 * tries);
+    }
+  }
 
   async function request(path: string, init: RequestInit = {}): Promise<Response> {
     // Only until the answer begins: a slow viewer may take any time over its body.
     const silence = new AbortController();
     const sendingMs = init.body instanceof Blob ? init.body.size / SLOWEST_BYTES_PER_MS : 0;
     const timer = setTimeout(() => silence.abort(), ANSWER_WITHIN_MS + sendingMs);
-    const response = await client
-      .fetch(`${url}/${path}`, { ...init, redirect: 'error', signal: silence.signal })
+    const response = await send(path, init, silence.signal)
       .catch((cause: unknown) => new Error('No answer', { cause }))
       .finally(() => clearTimeout(timer));
     if (response instanceof Response) {
