@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { baseMapRoutes } from '@fleet/core/basemap';
 import { vehicleRoutes } from '@fleet/core/fleet';
+import { writeBackup } from '@fleet/server/operations';
 import { readConfig } from '@fleet/server/platform';
 import {
   createTestStorage,
@@ -13,6 +15,7 @@ import {
 } from '@fleet/server/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { assemble } from '../src/cli/assemble';
+import { mapFile, waterTile } from '../testing/map-file';
 import { addOneOfEach } from './testing/one-of-each';
 import { startTraffic } from './testing/traffic';
 
@@ -80,6 +83,25 @@ test('every row and file comes back equal', async () => {
   const original = await everythingIn(source);
   expect(Object.keys(original).filter((name) => name.includes('/')).length).toBeGreaterThan(2);
   expect(await everythingIn(await restored(inSource('still.tar')))).toEqual(original);
+}, 180_000);
+
+test('a file that is replaced during a backup comes back as the rows knew it', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const { admin } = await server.newOrg();
+  const [older, newer] = ['older', 'newer one'].map((by) => mapFile(waterTile(), 'vector', by));
+  const upload = async (file) => {
+    const { method, path } = baseMapRoutes.upload;
+    expect((await admin.send(method, `/api${path}`, file)).ok).toBe(true);
+  };
+  await upload(older);
+  const readSnapshot = (read) => server.platform.readSnapshot(read).then(() => upload(newer));
+  await writeBackup({ ...server.platform, readSnapshot }, inSource('replaced.tar'), () => {});
+
+  const copy = await startTestServer({ storage: await restored(inSource('replaced.tar')) });
+  onTestFinished(copy.close);
+  const { url } = await copy.api(admin.token).call(baseMapRoutes.read);
+  expect(await buffer((await copy.api().send('GET', url)).body)).toEqual(older);
 }, 180_000);
 
 test('nothing is overwritten, and a damaged backup is refused', async () => {
