@@ -1,7 +1,7 @@
 // The one place that wires the features together, lowest first.
 import { accountsMigrations, createAccounts } from '@fleet/server/accounts';
 import { complianceMigrations, createCompliance } from '@fleet/server/compliance';
-import { createEvidence, evidenceMigrations } from '@fleet/server/evidence';
+import { createEvidence } from '@fleet/server/evidence';
 import { createFleet, fleetMigrations } from '@fleet/server/fleet';
 import { createGateway } from '@fleet/server/gateway';
 import { createImports, importsMigrations } from '@fleet/server/imports';
@@ -16,7 +16,7 @@ import {
   type Config,
   type Platform,
 } from '@fleet/server/platform';
-import { createReports, reportsMigrations } from '@fleet/server/reports';
+import { createReports } from '@fleet/server/reports';
 import { createSafety, safetyMigrations } from '@fleet/server/safety';
 import { createStreaming, streamingMigrations } from '@fleet/server/streaming';
 import { createTracking, trackingMigrations } from '@fleet/server/tracking';
@@ -33,8 +33,6 @@ export const migrations = {
   ...safetyMigrations,
   ...complianceMigrations,
   ...importsMigrations,
-  ...evidenceMigrations,
-  ...reportsMigrations,
   ...operationsMigrations,
 };
 

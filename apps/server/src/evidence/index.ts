@@ -2,12 +2,10 @@
 import { evidenceFileName, evidenceRoutes } from '@fleet/core/evidence';
 import type { SafetyEvent } from '@fleet/core/safety';
 import type { ViewAction } from '@fleet/core/video';
-import type { Member, Migrations } from '@fleet/server/platform';
+import type { Member } from '@fleet/server/platform';
 import { requireOriginals } from '@fleet/server/video';
 import { packIncident } from './archive';
 import { gatherEvidence, type EvidenceDeps } from './gather';
-
-export const evidenceMigrations: Migrations = {};
 
 export function createEvidence(deps: EvidenceDeps): void {
   const { platform, video, safety, fleet } = deps;

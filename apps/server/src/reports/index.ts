@@ -1,10 +1,8 @@
 // The fleet report and its export. It reads daily totals, never positions.
 import { reportRoutes } from '@fleet/core/reports';
-import { type Migrations, spreadsheetDownload } from '@fleet/server/platform';
+import { spreadsheetDownload } from '@fleet/server/platform';
 import { buildReport, type ReportDeps } from './report';
 import { reportTables } from './tables';
-
-export const reportsMigrations: Migrations = {};
 
 export function createReports(deps: ReportDeps) {
   const { http } = deps.platform;
