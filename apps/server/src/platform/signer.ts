@@ -28,11 +28,16 @@ export async function createSigner(db: Db, clock: Clock) {
   const seal = (purpose: string, body: string) =>
     `${body}.${digest(purpose, body).toString('base64url', 0, 18)}`;
 
+  /** A token safe in a URL's path or query. Its holder can read `claims`, but not change them. */
+  const sign = (purpose: string, claims: unknown, expiresAt: number) =>
+    seal(purpose, Buffer.from(JSON.stringify([expiresAt, claims])).toString('base64url'));
+
   return {
     digest,
-    /** A token safe in a URL's path or query. Its holder can read `claims`, but not change them. */
-    sign: (purpose: string, claims: unknown, expiresAt: number) =>
-      seal(purpose, Buffer.from(JSON.stringify([expiresAt, claims])).toString('base64url')),
+    sign,
+    /** Stays the same for a period, so that what it names can be cached, and lasts one more. */
+    signForCaching: (purpose: string, claims: unknown, periodMs: number) =>
+      sign(purpose, claims, (Math.floor(clock.now() / periodMs) + 2) * periodMs),
     /** The claims, unless the token is altered, expired or for another purpose. */
     verify<Claims>(purpose: string, token: string): Claims | undefined {
       const [body = ''] = token.split('.', 1);

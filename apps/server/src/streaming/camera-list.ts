@@ -47,11 +47,10 @@ export function serveCameraList({
 
   function stillOf(orgId: number, { vehicleId, stillTs: ts }: Row) {
     if (!ts) return null;
-    const expiresAt = (Math.floor(clock.now() / STILL_PERIOD_MS) + 2) * STILL_PERIOD_MS;
-    const token = signer.sign(
+    const token = signer.signForCaching(
       STILL_PURPOSE,
       [orgId, vehicleId, ts] satisfies StillClaims,
-      expiresAt,
+      STILL_PERIOD_MS,
     );
     const url = platform.publicUrl() + routeUrl(cameraRoutes.still, { params: { token } });
     return { kind: 'still', url, ts } as const;

@@ -11,7 +11,7 @@ export { baseMapMigrations } from './schema';
 const PURPOSE = 'base-map';
 
 export function createBaseMap({ platform }: { platform: Platform }) {
-  const { http, database, files, signer, clock } = platform;
+  const { http, database, files, signer } = platform;
 
   const rowOf = (orgId: number) =>
     database
@@ -26,7 +26,7 @@ export function createBaseMap({ platform }: { platform: Platform }) {
     if (row.choice.kind !== 'pmtiles') return row.choice;
     const { key, ...file } = row.choice;
     // The same address all day, so that open maps do not load their tiles again at each poll.
-    const token = signer.sign(PURPOSE, key, (Math.floor(clock.now() / DAY) + 2) * DAY);
+    const token = signer.signForCaching(PURPOSE, key, DAY);
     return { ...file, url: routeUrl(baseMapRoutes.file, { query: { token } }) };
   }
 

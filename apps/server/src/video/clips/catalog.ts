@@ -56,8 +56,7 @@ export function createCatalog({ database, clock, signer, publicUrl }: Platform, 
   type Row = InferResult<ReturnType<typeof select>>[number];
 
   function posterUrl(orgId: number, id: string): string {
-    const expiresAt = (Math.floor(clock.now() / POSTER_PERIOD_MS) + 2) * POSTER_PERIOD_MS;
-    const token = signer.sign(POSTER_PURPOSE, { orgId, id }, expiresAt);
+    const token = signer.signForCaching(POSTER_PURPOSE, { orgId, id }, POSTER_PERIOD_MS);
     return publicUrl() + routeUrl(clipRoutes.poster, { params: { id }, query: { token } });
   }
 
