@@ -16,4 +16,3 @@ export function createReports(deps: ReportDeps) {
   });
   return {};
 }
-export type Reports = ReturnType<typeof createReports>;

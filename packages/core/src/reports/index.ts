@@ -21,7 +21,6 @@ export const vehicleFiguresSchema = figures.extend({
   label: z.string(),
   group: z.string().nullable(),
 });
-export type VehicleFigures = z.infer<typeof vehicleFiguresSchema>;
 
 export const driverRankSchema = figures
   .pick({ distanceKm: true, events: true, eventsPer100Km: true })

@@ -94,7 +94,6 @@ export const vehicleSummarySchema = z.object({
   utilizationPct: z.number(),
   downtimeHours: z.number(),
 });
-export type VehicleSummary = z.infer<typeof vehicleSummarySchema>;
 
 const ofVehicle = { method: 'GET', access: 'view', params: idParams } as const;
 /** Today when left out. */

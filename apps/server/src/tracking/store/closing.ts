@@ -62,7 +62,7 @@ async function takeBatches(database: Database, due: readonly Due[]): Promise<Pac
   }));
 }
 
-async function pack(database: Database, due: readonly Due[], now: number) {
+async function pack(database: Database, due: readonly Due[]) {
   const closedTracks = new Set(due.filter(({ closed }) => closed).map(({ track }) => track));
   const packed = await takeBatches(database, due);
   const days = packed.filter(({ track }) => closedTracks.has(track));
@@ -70,11 +70,6 @@ async function pack(database: Database, due: readonly Due[], now: number) {
     count: ['int', ({ reports }: Packed) => reports.length],
     data: ['bytea', ({ reports }: Packed) => packTightly(reports)],
   } as const;
-  await addPartitions(
-    database,
-    days.map(({ day }) => day),
-    now,
-  );
   await forEachTrack(
     database,
     days,
@@ -133,10 +128,12 @@ export async function packDueBatches(platform: Platform, { isEager = false } = {
     progressed = false;
     const now = clock.now();
     const due = await findDue(database, now, isEager);
+    const closedDays = due.filter(({ closed }) => closed).map(({ day }) => day);
+    if (!(await addPartitions(platform, closedDays))) return;
     const meanSize = due.reduce((sum, { size }) => sum + size, 1) / due.length;
     const perSlice = Math.min(MOST_TRACKS_PER_SLICE, Math.ceil(REPORTS_PER_SLICE / meanSize));
     await inSlices(platform, due, perSlice, async (slice) => {
-      await pack(database, slice, now);
+      await pack(database, slice);
       progressed ||= slice.some(({ closed }) => closed) || due.length === TRACKS_PER_ROUND;
     });
   }

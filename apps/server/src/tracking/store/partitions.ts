@@ -1,13 +1,13 @@
 // Gives each recent month of closed days a partition of its own; other days share a default one.
 import { DAY } from '@fleet/core/common';
-import type { Database } from '@fleet/server/platform';
+import { type Database, errorCode, type Platform } from '@fleet/server/platform';
 import { utcDayOf } from './reading';
+import { exclusively } from './slices';
 
 /** Keeps a device with a wandering clock from making a partition for every month since 1970. */
 const RECENT_DAYS = 400;
 
-/** Call it under the tracking lock. */
-export async function addPartitions(database: Database, days: readonly number[], now: number) {
+async function attachMissing(database: Database, days: readonly number[], now: number) {
   const recent = days.filter((day) => day > utcDayOf(now) - RECENT_DAYS);
   for (const month of new Set(recent.map((day) => new Date(day * DAY).toISOString().slice(0, 7)))) {
     const name = `position_days_${month.replace('-', '_')}`;
@@ -24,8 +24,23 @@ export async function addPartitions(database: Database, days: readonly number[],
     if (taken.rowCount) continue;
     // Unlike `create table ... partition of`, attaching lets reads of the other months go on.
     await database.query(
-      `create table ${name} (like position_days including storage);
+      `set local lock_timeout = '200ms';
+       create table ${name} (like position_days including storage);
        alter table position_days attach partition ${name} for values from (${first}) to (${next})`,
     );
+  }
+}
+
+const LOCK_NOT_AVAILABLE = '55P03';
+
+/** False while a long read, such as a backup, is in the way: waiting would hold up all others. */
+export async function addPartitions(platform: Platform, days: readonly number[]) {
+  if (days.length === 0) return true;
+  try {
+    await exclusively(platform, () => attachMissing(platform.database, days, platform.clock.now()));
+    return true;
+  } catch (error) {
+    if (errorCode(error) === LOCK_NOT_AVAILABLE) return false;
+    throw error;
   }
 }

@@ -43,7 +43,6 @@ export async function addTracked(server: TestServer, org: TestOrg, form?: Partia
     },
   };
 }
-export type Tracked = Awaited<ReturnType<typeof addTracked>>;
 
 /** Trips without what names their vehicle, to compare those of two vehicles. */
 export const anonymous = <Item extends { id: string; vehicleId: string }>(trips: Item[]) =>

@@ -1,8 +1,9 @@
-// Two servers on one PostgreSQL database take the same devices' positions at once.
-import { HOUR, toIso } from '@fleet/core/common';
+// Tracking on a PostgreSQL database that others use at the same time.
+import { DAY, HOUR, toIso } from '@fleet/core/common';
 import { Journey } from '@fleet/core/testing';
 import { positionRoutes } from '@fleet/core/tracking';
 import { createTestStorage, startTestServer } from '@fleet/server/testing';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { addTracked, postReports } from './testing/tracked';
 
@@ -40,4 +41,26 @@ test('each position is stored once, and a poller on either server misses no chan
   }
   expect(stored).toBe(vans.length * reports.length);
   for (const van of vans) expect((await van.vehicle()).odometerKm).toBe(5);
+});
+
+test("a backup's long read postpones packing, and holds up nothing", async () => {
+  const storage = await createTestStorage();
+  const server = await startTestServer({ storage });
+  const backup = new pg.Client(storage.env.FLEET_DATABASE_URL);
+  onTestFinished(() => backup.end().then(server.close).finally(storage.remove));
+  await backup.connect();
+  await backup.query('begin; select from position_days');
+  const packedIn = async () =>
+    (await backup.query('select tableoid::regclass from position_days')).rows;
+
+  const van = await addTracked(server, await server.newOrg());
+  const start = (Math.floor(Date.now() / DAY) - 3) * DAY;
+  await van.post(new Journey(start).drive(5).reports);
+  expect((await van.vehicle()).odometerKm).toBe(5);
+  await server.tracking.pack();
+  expect(await packedIn()).toEqual([]);
+  await backup.query('commit');
+  await server.tracking.pack();
+  const month = toIso(start).slice(0, 7).replace('-', '_');
+  expect(await packedIn()).toEqual([{ tableoid: `position_days_${month}` }]);
 });
