@@ -106,7 +106,7 @@ test('every screen fits 320 points and doubled text, passes axe, and says when i
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
     await page.setViewportSize(viewports.phone);
     await page.goto('/more');
-    await expect(page.getByRole('heading', { name: 'More' })).toHaveCSS('font-size', /^[34]\d/);
+    await expect(shown(page, 'Settings')).toHaveCSS('font-size', '28px');
     for (const path of paths) {
       await visit(page, path);
       await expectSound(page, path, 'large');

@@ -19,5 +19,5 @@ export async function expectFramesToAdvance(picture: Locator) {
     });
     return pictures.add(pixels).size;
   };
-  await expect.poll(look, { intervals: [50], timeout: 10_000 }).toBeGreaterThanOrEqual(5);
+  await expect.poll(look, { intervals: [50] }).toBeGreaterThanOrEqual(5);
 }
