@@ -1,6 +1,6 @@
 // Times and figures as the organization reads them: in its zone and its unit.
 import { tzOffset } from '@date-fns/tz';
-import { DAY, dayOf, fromKm, HOUR, MINUTE, SECOND, toIso, toKm } from '@fleet/core/common';
+import { countOf, DAY, dayOf, fromKm, HOUR, MINUTE, SECOND, toIso, toKm } from '@fleet/core/common';
 import type { Org } from '@fleet/core/accounts';
 import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
@@ -14,9 +14,7 @@ const LOCALE = 'en-US';
 export const formatNumber = (value: number, decimals = 0) =>
   value.toLocaleString(LOCALE, { maximumFractionDigits: decimals });
 
-/** "1 vehicle", "1,200 vehicles". */
-export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${formatNumber(count)} ${count === 1 ? one : many}`;
+export { countOf };
 
 /** "45 s", "12 min", "2 h 5 min", "3 d 4 h". */
 export function formatDuration(ms: number): string {

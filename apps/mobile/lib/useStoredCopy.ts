@@ -1,7 +1,7 @@
 // Keeps a copy of fetched data on the device, to stand in for it when the app opens offline.
 import { SECOND } from '@fleet/core/common';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useRef, useState } from 'react';
+import { readLongText, writeLongText } from './longText';
 import { cacheKey, useSession } from './session';
 
 /** Writing blocks a browser, so a copy is renewed less often the longer it is. */
@@ -15,7 +15,7 @@ export function useStoredCopy<Data>(name: string, fresh: Data | undefined): Data
   useEffect(() => {
     if (!isMissing) return;
     // A copy that cannot be read or written only means that there is nothing to show offline.
-    AsyncStorage.getItem(cacheKey(name))
+    readLongText(cacheKey(name))
       .then((text) => text && setStored(JSON.parse(text) as Data))
       .catch(() => {});
   }, [name, isMissing]);
@@ -27,7 +27,7 @@ export function useStoredCopy<Data>(name: string, fresh: Data | undefined): Data
         if (!useSession.getState().token) return;
         const text = JSON.stringify(fresh);
         restUntil.current = Date.now() + Math.max(SECOND, text.length * REST_MS_PER_CHARACTER);
-        AsyncStorage.setItem(cacheKey(name), text).catch(() => {});
+        writeLongText(cacheKey(name), text).catch(() => {});
       },
       Math.max(0, restUntil.current - Date.now()),
     );

@@ -2,7 +2,7 @@
 import type { VehicleCameras } from '@fleet/core/streaming';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, Row, Text } from '@/components/ui';
 import { colors, space } from '@/constants';
 import { Stage } from './Stage';
@@ -40,25 +40,28 @@ export function FullScreen({ vehicle, controls, onClose, children }: Props) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <SafeAreaView style={styles.ground}>
-        <Row style={styles.bar}>
-          <Row grow>
-            <Text variant="header" numberOfLines={1}>
-              {vehicle.label}
-            </Text>
+      {/* A modal is a window of its own on iOS, and has its own safe area. */}
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.ground}>
+          <Row style={styles.bar}>
+            <Row grow>
+              <Text variant="header" numberOfLines={1}>
+                {vehicle.label}
+              </Text>
+            </Row>
+            {controls}
+            <IconButton icon="contract" label="Leave full screen" onPress={onClose} />
           </Row>
-          {controls}
-          <IconButton icon="contract" label="Leave full screen" onPress={onClose} />
-        </Row>
-        <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-          <View style={styles.centred}>
-            <Stage room={room} isWide={room.width > room.height}>
-              {children}
-            </Stage>
+          <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+            <View style={styles.centred}>
+              <Stage room={room} isWide={room.width > room.height}>
+                {children}
+              </Stage>
+            </View>
+            <InsetMap vehicleId={vehicle.vehicleId} />
           </View>
-          <InsetMap vehicleId={vehicle.vehicleId} />
-        </View>
-      </SafeAreaView>
+        </SafeAreaView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,12 +1,26 @@
 // Adds or changes a place: a name, and a circle or polygon drawn on the map.
-import { type Place, placeForm, type PlaceForm, placeRoutes, placeShapeSchema } from '@fleet/core/tracking';
+import {
+  type Place,
+  placeForm,
+  type PlaceForm,
+  placeRoutes,
+  placeShapeSchema,
+} from '@fleet/core/tracking';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { z } from 'zod';
 import { EditGate } from '@/components/fleet/EditGate';
 import { RemoveButton } from '@/components/fleet/RemoveButton';
-import { Button, FieldFrame, Screen, Segmented, SubmitButton, TextField, useDiscardGuard } from '@/components/ui';
+import {
+  Button,
+  FieldFrame,
+  Screen,
+  Segmented,
+  SubmitButton,
+  TextField,
+  useDiscardGuard,
+} from '@/components/ui';
 import { space } from '@/constants';
 import { useApiMutation } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
@@ -26,7 +40,8 @@ const kinds = [
 const drawnForm = placeForm.extend({
   shape: z.custom<PlaceForm['shape'] | null>().transform((shape, context) => {
     const { data, error } = placeShapeSchema.safeParse(shape);
-    if (error) context.addIssue(shape ? error.issues[0]!.message : 'Tap the map where the place is');
+    if (error)
+      context.addIssue(shape ? error.issues[0]!.message : 'Tap the map where the place is');
     return data ?? z.NEVER;
   }),
 });
@@ -50,12 +65,21 @@ function PlaceEditor({ place }: { place?: Place }) {
   const hint = !shape
     ? 'Tap the map where the place is.'
     : shape.kind === 'circle'
-      ? `Radius ${radiusText(shape.radiusM, unit)}. Drag the handles to move or resize it.`
-      : 'Tap each corner in turn. Drag a corner to move it.';
+      ? `Radius ${radiusText(shape.radiusM, unit)}. Hold and drag the handles to move or resize it.`
+      : 'Tap each corner in turn. Hold and drag a corner to move it.';
   return (
-    <Screen title={place ? 'Edit place' : 'Add place'} layout="fill" width="full" needs="manageFleet" backTo="/places">
+    <Screen
+      title={place ? 'Edit place' : 'Add place'}
+      layout="fill"
+      width="full"
+      needs="manageFleet"
+      backTo="/places"
+    >
       <MapLayout map={<DrawingMap shape={shape} onChange={field.onChange} placeId={place?.id} />}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: space.lg, gap: space.gap }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ padding: space.lg, gap: space.gap }}
+        >
           <TextField form={form} name="name" label="Name" placeholder="North depot" />
           <FieldFrame hint={hint} error={fieldState.error?.message}>
             <Segmented
@@ -63,15 +87,26 @@ function PlaceEditor({ place }: { place?: Place }) {
               options={kinds}
               value={shape?.kind ?? 'circle'}
               onChange={(kind) => {
-                if (kind !== shape?.kind) field.onChange(kind === 'polygon' ? { kind, points: [] } : null);
+                if (kind !== shape?.kind)
+                  field.onChange(kind === 'polygon' ? { kind, points: [] } : null);
               }}
             />
           </FieldFrame>
           {shape?.kind === 'circle' && (
-            <Segmented label="Radius" options={radiusOptions(unit)} value={shape.radiusM} onChange={(radiusM) => field.onChange({ ...shape, radiusM })} />
+            <Segmented
+              label="Radius"
+              options={radiusOptions(unit)}
+              value={shape.radiusM}
+              onChange={(radiusM) => field.onChange({ ...shape, radiusM })}
+            />
           )}
           {shape?.kind === 'polygon' && shape.points.length > 0 && (
-            <Button kind="secondary" icon="arrow-undo-outline" label="Remove the last corner" onPress={() => field.onChange({ ...shape, points: shape.points.slice(0, -1) })} />
+            <Button
+              kind="secondary"
+              icon="arrow-undo-outline"
+              label="Remove the last corner"
+              onPress={() => field.onChange({ ...shape, points: shape.points.slice(0, -1) })}
+            />
           )}
           <SubmitButton form={form} onSubmit={save} />
           {place && (
@@ -80,7 +115,9 @@ function PlaceEditor({ place }: { place?: Place }) {
               kind="place"
               name={place.name}
               consequence="Stops there lose its name. Trips and positions stay."
-              remove={() => remove.mutateAsync({ params: { id: place.id } }).then(() => form.reset())}
+              remove={() =>
+                remove.mutateAsync({ params: { id: place.id } }).then(() => form.reset())
+              }
               list="/places"
             />
           )}

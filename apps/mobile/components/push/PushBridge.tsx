@@ -1,5 +1,5 @@
 // Runs for as long as someone is signed in: shows pushed alerts, and sends queued actions.
-import type { Href } from 'expo-router';
+import { usePathname, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { pollMs } from '@/lib/api';
@@ -33,7 +33,9 @@ function usePushedAlerts(userId: string) {
       usePush.setState({ inApp: undefined });
     };
   }, [channel, userId]);
-  useEffect(() => notifier.onOpen(openLink), []);
+  // The start's own move to the map would replace the screen of a notification that began it.
+  const isStarting = usePathname() === '/';
+  useEffect(() => (isStarting ? undefined : notifier.onOpen(openLink)), [isStarting]);
   useEffect(() => {
     // Alerts arrive without the token, so a failure can wait for the next connection.
     if (permission === 'granted' && online) turnOnPush().catch(() => {});

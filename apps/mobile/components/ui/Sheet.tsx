@@ -30,7 +30,10 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isDesk && styles.centered]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top }, isDesk && styles.centered]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[

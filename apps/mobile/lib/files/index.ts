@@ -5,7 +5,7 @@ import { sendFile } from './transfer';
 import type { OnProgress, PickedFile } from './types';
 
 export * from './pick';
-export { saveFile, saveUrl } from './transfer';
+export { saveFile } from './transfer';
 export type { PickedFile } from './types';
 
 /** Sends a picked file as the raw body of an `upload` route. */

@@ -29,8 +29,6 @@ async function download(url: string, name: string, headers?: Record<string, stri
   await shareAsync(file.uri);
 }
 
-export const saveUrl = (url: string, name: string) => download(url, name);
-
 export const saveFile = <Route extends RouteDefinition>(
   route: Route,
   input: RouteInput<Route>,

@@ -3,7 +3,7 @@ import { MINUTE, type RouteDefinition, type RouteInput } from '@fleet/core/commo
 import { callApi } from '../api';
 import type { OnProgress, PickedFile } from './types';
 
-export async function saveUrl(url: string, name: string) {
+async function saveUrl(url: string, name: string) {
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
 }
 

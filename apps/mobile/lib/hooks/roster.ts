@@ -8,7 +8,10 @@ import { callApi, pollMs } from '../api';
 import { useStoredCopy } from '../useStoredCopy';
 import { useLatestPositions } from './positions';
 
-type Listed = Pick<Vehicle, 'id' | 'plate' | 'name' | 'type' | 'group' | 'status' | 'driverName' | 'deviceId'>;
+type Listed = Pick<
+  Vehicle,
+  'id' | 'plate' | 'name' | 'type' | 'group' | 'status' | 'driverName' | 'deviceId'
+>;
 
 export interface TrackedVehicle {
   vehicle: Listed;
@@ -25,8 +28,7 @@ async function fetchRoster(signal: AbortSignal) {
     }
     cursor = page.next ?? undefined;
   } while (cursor);
-  const byName = new Intl.Collator(undefined, { numeric: true }).compare;
-  return roster.sort((a, b) => byName(a.name ?? a.plate, b.name ?? b.plate));
+  return roster;
 }
 
 /** In order of name, with Van 9 before Van 10. */
