@@ -71,6 +71,17 @@ test('Check 4: a fatigue event is pushed, shows as critical and open, and its no
   await screen.findByRole('button', { name: 'Mark false positive' });
 });
 
+test('a tapped notification that starts the app opens its incident', async () => {
+  const org = await newOrg();
+  const { id } = await (await staffedVehicle(org)).report();
+  const request = { content: { data: { link: `/incidents/${id}` } } };
+  jest
+    .mocked(Notifications.getLastNotificationResponse)
+    .mockReturnValueOnce({ notification: { request } });
+  await openApp('/', org.admin);
+  await screen.findByRole('button', { name: 'Mark false positive' });
+});
+
 test('a new Android phone, which calls the permission denied, is still asked for it', async () => {
   const permission = jest.mocked(Notifications.getPermissionsAsync);
   await permission.withImplementation(
