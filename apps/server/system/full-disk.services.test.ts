@@ -28,12 +28,10 @@ test('a full disk refuses changes clearly, keeps reading, and recovers by itself
   let attempts = 0;
   const add = () =>
     org.admin.attempt(vehicleRoutes.create, { body: { plate: `FULL-${attempts++}`, type: 'van' } });
-  await expect
-    .poll(add)
-    .toMatchObject({
-      status: 507,
-      body: { error: { message: expect.stringContaining('disk is full') } },
-    });
+  await expect.poll(add).toMatchObject({
+    status: 507,
+    body: { error: { message: expect.stringContaining('disk is full') } },
+  });
   for (const path of [
     '/api/vehicles',
     '/api/devices',

@@ -40,14 +40,22 @@ export function createImports(deps: { platform: Platform; fleet: Fleet; complian
   const runs = createRuns(deps.platform);
 
   /** If someone changed a record since the plan was made, only that record's row fails. */
-  async function apply(plan: Plan, start: number, end: number, dryRun: boolean): Promise<Outcome[]> {
+  async function apply(
+    plan: Plan,
+    start: number,
+    end: number,
+    dryRun: boolean,
+  ): Promise<Outcome[]> {
     try {
       return await database.transaction(() => plan.apply(start, end, dryRun));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (end - start === 1) return [{ error: `${error.message}.` }];
       const middle = Math.floor((start + end) / 2);
-      return [...(await apply(plan, start, middle, dryRun)), ...(await apply(plan, middle, end, dryRun))];
+      return [
+        ...(await apply(plan, start, middle, dryRun)),
+        ...(await apply(plan, middle, end, dryRun)),
+      ];
     }
   }
 
@@ -68,7 +76,10 @@ export function createImports(deps: { platform: Platform; fleet: Fleet; complian
     return result;
   }
 
-  async function importFile(kind: ImportKind, context: Member & { query: ImportQuery; body: Readable }) {
+  async function importFile(
+    kind: ImportKind,
+    context: Member & { query: ImportQuery; body: Readable },
+  ) {
     const { query, org } = context;
     const table = await readTable(await buffer(context.body), kind);
     const columns = query.columns ? decodeColumns(query.columns) : table.columns;
@@ -85,7 +96,9 @@ export function createImports(deps: { platform: Platform; fleet: Fleet; complian
   }
 
   http.route(importRoutes.layout, async ({ query, body }) => {
-    const { headers, columns, rows } = await readTable(await buffer(body), query.kind).catch(refuseFile);
+    const { headers, columns, rows } = await readTable(await buffer(body), query.kind).catch(
+      refuseFile,
+    );
     const exampleOf = (index: number) => rows.find(({ cells }) => cells[index])?.cells[index] ?? '';
     return {
       rows: rows.length,
@@ -98,7 +111,10 @@ export function createImports(deps: { platform: Platform; fleet: Fleet; complian
   });
 
   // A run that is still reading its file has no row yet.
-  http.route(importRoutes.progress, async ({ db, query }) => (await runs.read(db, query.runId)) ?? { done: 0, total: 0 });
+  http.route(
+    importRoutes.progress,
+    async ({ db, query }) => (await runs.read(db, query.runId)) ?? { done: 0, total: 0 },
+  );
 
   http.route(importRoutes.template, ({ org, query: { kind, format } }) =>
     spreadsheetDownload(kind, format, [templateHeaders(org.unit)[kind]]),

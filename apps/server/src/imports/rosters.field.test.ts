@@ -8,7 +8,8 @@ import { stringify } from 'csv-stringify/sync';
 import { afterAll, expect, it } from 'vitest';
 import { sendImport } from './testing/send';
 
-const roster = (name: string) => readFileSync(join(process.env.FLEET_FIELD_DATA!, 'rosters', name), 'utf8');
+const roster = (name: string) =>
+  readFileSync(join(process.env.FLEET_FIELD_DATA!, 'rosters', name), 'utf8');
 const active = roster('seattle-active-fleet.csv');
 const records: string[][] = parse(active);
 const plates = records.map((record) => record[1]!.trim());
@@ -19,20 +20,29 @@ afterAll(() => server.close());
 it.each([
   ['as published', active, 0],
   ['with semicolons', stringify(records, { delimiter: ';' }), 0],
-  ['with a byte-order mark and CRLF', stringify(records, { bom: true, record_delimiter: 'windows' }), 0],
+  [
+    'with a byte-order mark and CRLF',
+    stringify(records, { bom: true, record_delimiter: 'windows' }),
+    0,
+  ],
   ['with upper-case headers', active.replace(/.*/, (header) => header.toUpperCase()), 0],
   ['with empty rows', active.replace('\n', '\n\n,,,\n'), 2],
   ['with a title row', `Active fleet, 2015\n${active}`, 1],
 ])('imports the active fleet %s', async (_, file, rowsAdded) => {
   const { admin } = await server.newOrg();
   const { created, errors } = await sendImport(admin, 'vehicles', file);
-  const reported = (reason: RegExp) => errors.filter(({ message }) => reason.test(message)).map(({ row }) => row);
+  const reported = (reason: RegExp) =>
+    errors.filter(({ message }) => reason.test(message)).map(({ row }) => row);
   const rowsWhere = (test: (plate: string, index: number) => boolean) =>
     plates.flatMap((plate, index) => (test(plate, index) ? [index + 1 + rowsAdded] : []));
 
-  expect([created, reported(/blank/).length, reported(/repeated/).length, errors.length]).toEqual([172, 17, 10, 27]);
+  expect([created, reported(/blank/).length, reported(/repeated/).length, errors.length]).toEqual([
+    172, 17, 10, 27,
+  ]);
   expect(reported(/blank/)).toEqual(rowsWhere((plate) => !plate));
-  expect(reported(/repeated/)).toEqual(rowsWhere((plate, index) => !!plate && plates.indexOf(plate) < index));
+  expect(reported(/repeated/)).toEqual(
+    rowsWhere((plate, index) => !!plate && plates.indexOf(plate) < index),
+  );
 
   const [unit, plate] = records[1]!;
   const { items } = await admin.call(vehicleRoutes.list, { query: { search: plate } });
@@ -44,6 +54,8 @@ it.each(['seattle-surplus-auction-list.csv', 'geotab-import-devices-template.csv
   'refuses %s for having no plate column',
   async (name) => {
     const { admin } = await server.newOrg();
-    await expect(sendImport(admin, 'vehicles', roster(name))).rejects.toThrow(/422.*no plate column/);
+    await expect(sendImport(admin, 'vehicles', roster(name))).rejects.toThrow(
+      /422.*no plate column/,
+    );
   },
 );

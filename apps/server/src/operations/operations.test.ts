@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { DAY } from '@fleet/core/common';
 import { personalDataRoutes, retentionRoutes } from '@fleet/core/operations';
 import { serverForFile } from '@fleet/server/testing/shared-server';
@@ -17,8 +18,8 @@ async function populatedOrg() {
 
 async function kept({ admin, orgId }) {
   const { used } = await admin.call(retentionRoutes.read);
-  let hasClipFiles = false;
-  for await (const _ of files.list(`${orgId}/clips/`)) hasClipFiles = true;
+  const clipFiles = await Readable.from(files.list(`${orgId}/clips/`)).toArray();
+  const hasClipFiles = clipFiles.length > 0;
   return {
     clips: used.video.count,
     events: used.events.count,

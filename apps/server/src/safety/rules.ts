@@ -7,7 +7,14 @@ import {
   eventTypeLabels,
   type AlertRule,
 } from '@fleet/core/safety';
-import { found, invalid, paginate, whenTaken, type Db, type Platform } from '@fleet/server/platform';
+import {
+  found,
+  invalid,
+  paginate,
+  whenTaken,
+  type Db,
+  type Platform,
+} from '@fleet/server/platform';
 
 type Settings = Omit<AlertRule, 'id' | 'orgId'>;
 

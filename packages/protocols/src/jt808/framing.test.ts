@@ -106,14 +106,12 @@ test.each(['000000000000', '270229000000', '271301000000', '270101240000', '2a01
 
 describe('split messages', () => {
   const partsOf = (body: Buffer, sequenceOf: (index: number) => number) =>
-    jt808
-      .splitBody(body)
-      .map((piece, index) => ({
-        ...old,
-        messageId: 0x0704,
-        sequence: sequenceOf(index) & 0xffff,
-        ...piece,
-      }));
+    jt808.splitBody(body).map((piece, index) => ({
+      ...old,
+      messageId: 0x0704,
+      sequence: sequenceOf(index) & 0xffff,
+      ...piece,
+    }));
   const joined = (frames: jt808.Frame[], joiner = new jt808.PartJoiner()) =>
     frames
       .map((frame) => joiner.add(frame, 0))

@@ -7,7 +7,15 @@ export function serveEventIngest({ platform, safety }: GatewayFeatures): void {
     const { id, ts, type, lat = null, lon = null, speedKmh = null, sensorData } = body;
     const recorded = await safety.record(
       device,
-      { key: String(id), ts: Date.parse(ts), type, lat, lon, speedKmh, sensorData: sensorData ?? {} },
+      {
+        key: String(id),
+        ts: Date.parse(ts),
+        type,
+        lat,
+        lon,
+        speedKmh,
+        sensorData: sensorData ?? {},
+      },
       { deviceIsTold: true },
     );
     if (recorded.eventId === null) throw recorded.refusal;

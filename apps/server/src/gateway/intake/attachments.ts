@@ -27,7 +27,8 @@ export function createAttachments({ platform, fleet }: GatewayFeatures) {
       await earlier;
       // If the database is away, the device comes back later like any other.
       const now = await fleet.devices.byId(id).catch(() => undefined);
-      const isSame = now?.serial === serial && now.protocol === protocol && now.keyHash.equals(keyHash);
+      const isSame =
+        now?.serial === serial && now.protocol === protocol && now.keyHash.equals(keyHash);
       attachment.device = isSame ? now : undefined;
       if (!isSame) connection.close();
     }

@@ -24,12 +24,22 @@ const refusals: Partial<Record<DeviceCommand['type'], string>> = {
   notice: 'It could not show the notice of a live view in the cab.',
 };
 
-function onTheWire(command: DeviceCommand, { channels }: KnownDevice, { platform, port }: Jt808Gateway): Command {
+function onTheWire(
+  command: DeviceCommand,
+  { channels }: KnownDevice,
+  { platform, port }: Jt808Gateway,
+): Command {
   const host = new URL(platform.publicUrl()).hostname.replace(/^\[|\]$/g, '');
   switch (command.type) {
     case 'attachments.upload': {
       const identification = Buffer.from(command.attachmentRef, 'hex');
-      return { kind: 'attachments', host, port: port + 1, identification, alarmNumber: command.ticket };
+      return {
+        kind: 'attachments',
+        host,
+        port: port + 1,
+        identification,
+        alarmNumber: command.ticket,
+      };
     }
     case 'stream.start':
       return { kind: 'liveStart', host, port: port + 2, channel: channels[command.camera] };
@@ -81,7 +91,9 @@ export class Courier {
   #inTurn(round: () => Promise<void>) {
     this.#round = this.#round
       .then(round)
-      .catch((error: unknown) => this.gateway.platform.log.warn({ err: error }, 'Could not deliver commands'));
+      .catch((error: unknown) =>
+        this.gateway.platform.log.warn({ err: error }, 'Could not deliver commands'),
+      );
   }
 
   async #deliver() {
@@ -96,12 +108,17 @@ export class Courier {
     for (const { id, command } of pending) {
       if (this.#sent.some((sent) => sent.id === id)) continue;
       const wire = onTheWire(command, device, this.gateway);
-      const { messageId, body } = encodeCommand(wire, { ...terminal, utcOffsetMin: device.utcOffsetMin });
+      const { messageId, body } = encodeCommand(wire, {
+        ...terminal,
+        utcOffsetMin: device.utcOffsetMin,
+      });
       const sequence = outbox.send(terminal, messageId, body);
       this.#sent.push({ id, type: command.type, sequence, at: platform.clock.now() });
     }
 
-    const unanswered = this.#sent.filter(({ at }) => this.heardAt > at + answerWithinMs).map(({ id }) => id);
+    const unanswered = this.#sent
+      .filter(({ at }) => this.heardAt > at + answerWithinMs)
+      .map(({ id }) => id);
     if (unanswered.length > 0) await fleet.commands.markDelivered(device, unanswered);
   }
 }

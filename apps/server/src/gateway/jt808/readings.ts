@@ -10,7 +10,8 @@ const unknownSpeedKmh = 6553.5;
 
 function reportOf(position: jt808.Position, ts: number): PositionReport {
   // Without its time, a fix cannot be placed on a route.
-  const isPlaced = position.hasFix && position.ts !== null && (position.lat !== 0 || position.lon !== 0);
+  const isPlaced =
+    position.hasFix && position.ts !== null && (position.lat !== 0 || position.lon !== 0);
   return {
     ts,
     lat: isPlaced ? position.lat : null,
@@ -22,13 +23,21 @@ function reportOf(position: jt808.Position, ts: number): PositionReport {
 }
 
 /** An item has no hemisphere of its own, and a report without a fix may have the wrong one. */
-function placeOf(item: jt808.SafetyItem, { lat, lon }: PositionReport): Pick<AlarmReport, 'lat' | 'lon'> {
+function placeOf(
+  item: jt808.SafetyItem,
+  { lat, lon }: PositionReport,
+): Pick<AlarmReport, 'lat' | 'lon'> {
   const isUsable = (item.lat !== 0 || item.lon !== 0) && item.lat <= 90 && item.lon <= 180;
   if (lat === null || lon === null || !isUsable) return { lat, lon };
   return { lat: lat < 0 ? -item.lat : item.lat, lon: lon < 0 ? -item.lon : item.lon };
 }
 
-function readItem(item: jt808.SafetyItem, report: PositionReport, device: KnownDevice, into: Readings) {
+function readItem(
+  item: jt808.SafetyItem,
+  report: PositionReport,
+  device: KnownDevice,
+  into: Readings,
+) {
   if (item.flag === jt808.safetyFlags.end) return;
   const code = jt808.alarmCodeName(item);
   const type = device.alarmCodes[code] ?? jt808.meaningOf(item, device.dialect);
@@ -55,7 +64,11 @@ function cameraConditions({ signalLost, lensBlocked }: jt808.Extras, device: Kno
   for (const camera of device.cameras) {
     const channel = device.channels[camera];
     const isSet = (channels: number) => channel <= 32 && (channels >>> (channel - 1)) & 1;
-    conditions[camera] = isSet(signalLost) ? 'signal_lost' : isSet(lensBlocked) ? 'lens_blocked' : 'ok';
+    conditions[camera] = isSet(signalLost)
+      ? 'signal_lost'
+      : isSet(lensBlocked)
+        ? 'lens_blocked'
+        : 'ok';
   }
   return conditions;
 }
@@ -79,7 +92,9 @@ export class PositionReader {
     const extras = jt808.decodeExtras(position.extras, device.utcOffsetMin);
     for (const item of extras.safetyItems) readItem(item, report, device, into);
     if (extras.vendorHarshBrake && this.onsets.begins('harsh_brake', report.ts, repeatMs)) {
-      into.alarms.push(alarmAt(report, { name: 'harsh_brake', type: 'harsh_brake', sensorData: {} }));
+      into.alarms.push(
+        alarmAt(report, { name: 'harsh_brake', type: 'harsh_brake', sensorData: {} }),
+      );
     }
     if (!(position.alarmBits & jt808.overspeedAlarmBit)) {
       this.onsets.ends('overspeed', report.ts);

@@ -63,13 +63,22 @@ export class Jt808Session implements Session {
   async #signIn(frame: jt808.Frame) {
     const signedIn = await signIn(this.gateway, frame, this.#outbox);
     if (!signedIn) return undefined;
-    const attachment = (this.#attachment = this.gateway.intake.attach(signedIn.device, this.connection));
+    const attachment = (this.#attachment = this.gateway.intake.attach(
+      signedIn.device,
+      this.connection,
+    ));
     const terminal = { phone: frame.phone, version: frame.version };
-    this.#conversation = new Conversation(this.gateway, { ...signedIn, attachment, terminal, outbox: this.#outbox });
+    this.#conversation = new Conversation(this.gateway, {
+      ...signedIn,
+      attachment,
+      terminal,
+      outbox: this.#outbox,
+    });
     return signedIn.device;
   }
 }
 
 /** A device may change header form from one frame to the next, but not its identity. */
 const isFrom = (device: KnownDevice, { phone }: jt808.Frame, signedInAs: jt808.Terminal) =>
-  phone === signedInAs.phone || jt808.serialsOf(phone).map(serialKey).includes(serialKey(device.serial));
+  phone === signedInAs.phone ||
+  jt808.serialsOf(phone).map(serialKey).includes(serialKey(device.serial));

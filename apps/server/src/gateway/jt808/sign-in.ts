@@ -7,7 +7,8 @@ import type { Outbox } from './outbox';
 
 const { messageIds, registerResults, replyResults } = jt808;
 
-const resetAdvice = "If the unit was reset or replaced, replace the device's key to let it register anew.";
+const resetAdvice =
+  "If the unit was reset or replaced, replace the device's key to let it register anew.";
 
 export interface SignedIn {
   device: KnownDevice;
@@ -24,7 +25,11 @@ export async function signIn(
 
   if (frame.messageId === messageIds.register) {
     const answer = (result: number, code?: string) =>
-      void outbox.send(frame, messageIds.registerReply, jt808.encodeRegisterReply(frame.sequence, result, code));
+      void outbox.send(
+        frame,
+        messageIds.registerReply,
+        jt808.encodeRegisterReply(frame.sequence, result, code),
+      );
     if (!device) return answer(registerResults.unknownTerminal);
     // Sixteen characters: the longest code that devices can keep is not known.
     const code = randomBytes(8).toString('hex');
@@ -46,7 +51,10 @@ export async function signIn(
       outbox.reply(frame);
       return { device, code };
     }
-    devices.noteTrouble(device, `It gave the wrong authentication code, and was refused. ${resetAdvice}`);
+    devices.noteTrouble(
+      device,
+      `It gave the wrong authentication code, and was refused. ${resetAdvice}`,
+    );
   } else if (device) {
     devices.noteTrouble(device, 'It sent data without authenticating first, and was refused.');
   }

@@ -25,9 +25,15 @@ export function serveOsmand({ platform: { http, clock }, fleet, tracking }: Gate
     done();
   });
 
-  async function receive({ device, request }: Pick<RouteContext<typeof asQuery>, 'device' | 'request'>, body: string) {
+  async function receive(
+    { device, request }: Pick<RouteContext<typeof asQuery>, 'device' | 'request'>,
+    body: string,
+  ) {
     const query = /\?(.*)/.exec(request.url)?.[1] ?? '';
-    const message = decodeRequest({ query, body }, { now: clock.now(), speedUnit: device.speedUnit });
+    const message = decodeRequest(
+      { query, body },
+      { now: clock.now(), speedUnit: device.speedUnit },
+    );
     if (!message?.deviceId) {
       const fault = message ? 'has no device identifier. Add id= to the URL' : 'is not valid JSON';
       fleet.devices.noteTrouble(device, `A report was refused: it ${fault}.`);

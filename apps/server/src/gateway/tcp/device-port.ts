@@ -22,9 +22,12 @@ export function serveDevicePort(
 
   lifecycle.onStart(async () => {
     const secureContext = config.deviceTls ? certificate?.secureContext : undefined;
-    const listener = await listenForDevices({ ...options, host: config.host, secureContext, onError }).catch(
-      explainListenFailure(setting, options.port),
-    );
+    const listener = await listenForDevices({
+      ...options,
+      host: config.host,
+      secureContext,
+      onError,
+    }).catch(explainListenFailure(setting, options.port));
     lifecycle.onStop(listener.close);
   });
 }

@@ -1,5 +1,9 @@
 // The Teltonika port: a handshake, then packets of records, each acknowledged once stored.
-import { encodeAcknowledgement, encodeHandshakeReply, PacketReader } from '@fleet/protocols/teltonika';
+import {
+  encodeAcknowledgement,
+  encodeHandshakeReply,
+  PacketReader,
+} from '@fleet/protocols/teltonika';
 import type { GatewayFeatures } from '../features';
 import type { Attachment } from '../intake/attachments';
 import { createIntake, positionsPerStore, trackerLimits } from '../intake/intake';
@@ -28,7 +32,8 @@ export function serveTeltonika(features: GatewayFeatures): void {
         if (!device) return;
         await intake.store(device, readings);
         readings = noReadings();
-        if (counts.length > 0) connection.write(Buffer.concat(counts.splice(0).map(encodeAcknowledgement)));
+        if (counts.length > 0)
+          connection.write(Buffer.concat(counts.splice(0).map(encodeAcknowledgement)));
       }
 
       for (const message of reader.read(chunk)) {
@@ -44,7 +49,10 @@ export function serveTeltonika(features: GatewayFeatures): void {
         if (readings.positions.length >= positionsPerStore) await acknowledge();
       }
       if (device && reader.damaged > damagedBefore) {
-        fleet.devices.noteTrouble(device, 'A packet arrived damaged, and was left for the device to resend.');
+        fleet.devices.noteTrouble(
+          device,
+          'A packet arrived damaged, and was left for the device to resend.',
+        );
       }
       await acknowledge();
     }

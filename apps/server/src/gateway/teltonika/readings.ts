@@ -20,7 +20,10 @@ function reportOf(record: teltonika.AvlRecord): PositionReport {
   };
 }
 
-function sensorValuesOf({ elements }: teltonika.AvlRecord, type: EventType): AlarmReport['sensorData'] {
+function sensorValuesOf(
+  { elements }: teltonika.AvlRecord,
+  type: EventType,
+): AlarmReport['sensorData'] {
   const scaled = (name: string, id: number, divisor: number) =>
     elements.get(id) ? { [name]: elements.get(id)! / divisor } : {};
   if (type === 'harsh_brake') {
@@ -29,20 +32,35 @@ function sensorValuesOf({ elements }: teltonika.AvlRecord, type: EventType): Ala
       ...scaled('durationS', elementIds.greenDrivingDurationMs, 1000),
     };
   }
-  return type === 'forward_collision' ? scaled('timeToCollisionS', elementIds.timeToCollision, 10) : {};
+  return type === 'forward_collision'
+    ? scaled('timeToCollisionS', elementIds.timeToCollision, 10)
+    : {};
 }
 
-function readRecord(record: teltonika.AvlRecord, device: KnownDevice, onsets: Onsets, into: Readings) {
+function readRecord(
+  record: teltonika.AvlRecord,
+  device: KnownDevice,
+  onsets: Onsets,
+  into: Readings,
+) {
   const { ts, eventId, elements } = record;
   const report = reportOf(record);
   into.positions.push(report);
 
-  function raise(id: number, value: number, standard: EventType | 'ignore' | undefined, withinMs: number) {
+  function raise(
+    id: number,
+    value: number,
+    standard: EventType | 'ignore' | undefined,
+    withinMs: number,
+  ) {
     const code = teltonika.elementCodeName(id, value);
     const type = device.alarmCodes[code] ?? standard;
     if (!type || type === 'ignore' || !onsets.begins(code, ts, withinMs)) return;
     const sensorData = { code, ...sensorValuesOf(record, type) };
-    into.alarms.push({ ...alarmAt(report, { name: code, type, sensorData }), speedKmh: record.speedKmh });
+    into.alarms.push({
+      ...alarmAt(report, { name: code, type, sensorData }),
+      speedKmh: record.speedKmh,
+    });
   }
 
   let causeIsCamera = false;
@@ -70,7 +88,13 @@ function readRecord(record: teltonika.AvlRecord, device: KnownDevice, onsets: On
   }
 }
 
-export function readRecords(records: teltonika.AvlRecord[], device: KnownDevice, onsets: Onsets, into: Readings) {
+export function readRecords(
+  records: teltonika.AvlRecord[],
+  device: KnownDevice,
+  onsets: Onsets,
+  into: Readings,
+) {
   // Packets may list their records newest first.
-  for (const record of records.toSorted((a, b) => a.ts - b.ts)) readRecord(record, device, onsets, into);
+  for (const record of records.toSorted((a, b) => a.ts - b.ts))
+    readRecord(record, device, onsets, into);
 }

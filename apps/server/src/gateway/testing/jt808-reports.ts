@@ -27,7 +27,14 @@ export function alarmBody(count: number, alarm: Alarm, identificationBytes: 16 |
     480,
     identificationBytes,
   );
-  const item = { ...place, flag: 0, counter: 1, detail: Buffer.of(2, 0, 0, 0, 0, 0), vehicleState: 0, identification };
+  const item = {
+    ...place,
+    flag: 0,
+    counter: 1,
+    detail: Buffer.of(2, 0, 0, 0, 0, 0),
+    vehicleState: 0,
+    identification,
+  };
   return positionBody(count, {
     extras: jt808.encodeExtra(alarm.source, jt808.encodeSafetyItem({ ...item, ...alarm }, 480)),
   });

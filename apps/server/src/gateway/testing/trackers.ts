@@ -15,9 +15,11 @@ export async function addTracker(server: TestServer, org: TestOrg, form: Partial
     vehicle,
     ref: { id: device.id, orgId: org.orgId },
     positions: async () =>
-      (await call(positionRoutes.list, { params: { id: vehicle.id }, query: { limit: 1000 } })).items,
+      (await call(positionRoutes.list, { params: { id: vehicle.id }, query: { limit: 1000 } }))
+        .items,
     /** Oldest first. */
-    events: async () => (await call(eventRoutes.list, { query: { vehicleId: vehicle.id } })).items.reverse(),
+    events: async () =>
+      (await call(eventRoutes.list, { query: { vehicleId: vehicle.id } })).items.reverse(),
     async status() {
       await server.fleet.devices.flush();
       return call(deviceRoutes.read, { params: { id: device.id } });
@@ -28,7 +30,8 @@ export async function addTracker(server: TestServer, org: TestOrg, form: Partial
 /** A JT/T 808 device on an authenticated connection. */
 export async function addDashcam(server: TestServer, org: TestOrg, form: Partial<DeviceForm> = {}) {
   const tracker = await addTracker(server, org, { protocol: 'jt808', ...form });
-  const dial = (edition?: 2013 | 2019) => dialJt808(server.jt808Port, terminalOf(tracker.serial, edition));
+  const dial = (edition?: 2013 | 2019) =>
+    dialJt808(server.jt808Port, terminalOf(tracker.serial, edition));
   async function connect(edition?: 2013 | 2019) {
     const wire = await dial(edition);
     expect(await wire.authenticate()).toBe(0);

@@ -28,7 +28,8 @@ async function dial<Item>(port: number, parse: (chunk: Buffer) => Iterable<Item>
     },
     async take(count: number) {
       while (received.length < count) {
-        if (socket.destroyed) throw new Error(`Closed after ${received.length} of ${count} answers`);
+        if (socket.destroyed)
+          throw new Error(`Closed after ${received.length} of ${count} answers`);
         await new Promise<void>((resolve) => (wake = resolve));
       }
       return received.splice(0, count);
@@ -50,7 +51,11 @@ export async function dialJt808(port: number, terminal: jt808.Terminal) {
   let sequence = 0;
   /** One frame, or one for each part of a long body. */
   const frames = (messageId: number, body: Buffer = Buffer.of()) =>
-    jt808.splitBody(body).map((piece) => jt808.encodeFrame({ ...terminal, messageId, sequence: ++sequence, ...piece }));
+    jt808
+      .splitBody(body)
+      .map((piece) =>
+        jt808.encodeFrame({ ...terminal, messageId, sequence: ++sequence, ...piece }),
+      );
   const results = async (count: number) => (await wire.take(count)).map(({ body }) => body[4]);
 
   async function ask(messageId: number, body?: Buffer) {

@@ -4,7 +4,9 @@ import type { DateOrder } from '@fleet/core/imports';
 import { quoted, RowProblem } from './problems';
 
 const months =
-  'january february march april may june july august september october november december'.split(' ');
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
 
 const EXCEL_DAY_ZERO = '1899-12-30';
 

@@ -31,21 +31,31 @@ export function followCorrections(deps: SafetyDeps, scores: Scores): void {
     const consents = new Map<string, boolean>();
     async function mayLink(driverId: string, ts: string) {
       const day = dayOf(Date.parse(ts), org.timeZone);
-      const known = consents.get(driverId + day) ?? (await fleet.drivers.hasConsent(orgId, driverId, day));
+      const known =
+        consents.get(driverId + day) ?? (await fleet.drivers.hasConsent(orgId, driverId, day));
       consents.set(driverId + day, known);
       return known;
     }
 
-    const moves = new Map<string, { driverId: string | null; driverWithheld: boolean; ids: string[] }>();
+    const moves = new Map<
+      string,
+      { driverId: string | null; driverWithheld: boolean; ids: string[] }
+    >();
     const affected = new Set<string>();
     for (const event of candidates) {
       const { assignedId } = event;
       const lacksConsent =
-        assignedId !== null && monitoringTypes.includes(event.type) && !(await mayLink(assignedId, event.ts));
+        assignedId !== null &&
+        monitoringTypes.includes(event.type) &&
+        !(await mayLink(assignedId, event.ts));
       const driverId = lacksConsent ? null : assignedId;
       const driverWithheld = lacksConsent && afresh;
       if (driverId === event.driverId && driverWithheld === event.driverWithheld) continue;
-      const move = moves.get(`${driverId} ${driverWithheld}`) ?? { driverId, driverWithheld, ids: [] };
+      const move = moves.get(`${driverId} ${driverWithheld}`) ?? {
+        driverId,
+        driverWithheld,
+        ids: [],
+      };
       move.ids.push(event.id);
       moves.set(`${driverId} ${driverWithheld}`, move);
       for (const id of [driverId, event.driverId]) if (id) affected.add(id);
@@ -54,7 +64,12 @@ export function followCorrections(deps: SafetyDeps, scores: Scores): void {
 
     await scores.lock(orgId, [...affected]);
     for (const { ids, ...link } of moves.values()) {
-      await database.forOrg(orgId).updateTable('safetyEvents').set(link).where(isAnyOf('id', ids)).execute();
+      await database
+        .forOrg(orgId)
+        .updateTable('safetyEvents')
+        .set(link)
+        .where(isAnyOf('id', ids))
+        .execute();
       await video.clips.setEventDriver(orgId, ids, link.driverId);
     }
     await scores.refresh(org, [...affected]);

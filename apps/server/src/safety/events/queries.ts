@@ -15,13 +15,15 @@ import type { SafetyDeps } from '../deps';
 const newestFirst = { 'safetyEvents.ts': 'ts', 'safetyEvents.id': 'id' } as const;
 
 const matching = (db: Db, { from, to, ...equal }: EventFilter) =>
-  db.selectFrom('safetyEvents').where((is) =>
-    is.and([
-      is.and(equal),
-      ...(from ? [is('ts', '>=', from)] : []),
-      ...(to ? [is('ts', '<', to)] : []),
-    ]),
-  );
+  db
+    .selectFrom('safetyEvents')
+    .where((is) =>
+      is.and([
+        is.and(equal),
+        ...(from ? [is('ts', '>=', from)] : []),
+        ...(to ? [is('ts', '<', to)] : []),
+      ]),
+    );
 
 const choices = (chosen: string | undefined, all: readonly string[]) =>
   sql<object>`unnest(${chosen ? [chosen] : all}::text[])`;
@@ -38,7 +40,8 @@ function newestOfEachKind(db: Db, { limit, cursor }: PageQuery, filter: EventFil
     .orderBy('ts', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
-  if (cursor) newest = newest.where(sql<boolean>`(ts, id) < (${sql.join(decodeCursor(cursor, 2))})`);
+  if (cursor)
+    newest = newest.where(sql<boolean>`(ts, id) < (${sql.join(decodeCursor(cursor, 2))})`);
   return db
     .selectFrom([
       choices(state, eventStates).as('eachState'),
@@ -93,7 +96,10 @@ export function createEventQueries({ platform: { database }, video }: SafetyDeps
     openCount(orgId: number) {
       const db = database.forOrg(orgId);
       // The order makes the planner take the index, not search the table for the first few.
-      const some = matching(db, { state: 'open' }).select('type').orderBy('type').limit(MAX_OPEN_COUNT);
+      const some = matching(db, { state: 'open' })
+        .select('type')
+        .orderBy('type')
+        .limit(MAX_OPEN_COUNT);
       return db
         .selectFrom(some.as('some'))
         .select(({ fn }) => fn.countAll<number>().as('open'))

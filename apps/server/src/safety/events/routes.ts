@@ -27,7 +27,10 @@ export function serveEvents(deps: SafetyDeps, events: EventQueries, scores: Scor
     assignee?: { id: string; name: string },
   ) {
     const { from, to } = transitions[action];
-    const current = db.selectFrom('safetyEvents').select(['state', 'driverId']).where('id', '=', params.id);
+    const current = db
+      .selectFrom('safetyEvents')
+      .select(['state', 'driverId'])
+      .where('id', '=', params.id);
     // Only marking a false positive, or taking that back, changes a score.
     const movesScore = [...from, to].includes('false_positive');
 
@@ -46,7 +49,13 @@ export function serveEvents(deps: SafetyDeps, events: EventQueries, scores: Scor
 
     await db
       .insertInto('safetyLog')
-      .values({ eventId: params.id, userId: user.id, action, text: assignee?.name, at: clock.iso() })
+      .values({
+        eventId: params.id,
+        userId: user.id,
+        action,
+        text: assignee?.name,
+        at: clock.iso(),
+      })
       .execute();
     if (movesScore && moved.driverId) await scores.refresh(org, [moved.driverId]);
     return events.read(org.id, params.id);

@@ -38,7 +38,9 @@ export function counted(db: Db, { from, to, vehicleIds, driverIds }: Scope) {
     .$if(driverIds !== undefined, (query) => query.where(isAnyOf('driverId', driverIds ?? [])));
 }
 
-const weightCases = severities.map((each) => sql`when ${sql.lit(each)} then ${sql.lit(severityWeights[each])}`);
+const weightCases = severities.map(
+  (each) => sql`when ${sql.lit(each)} then ${sql.lit(severityWeights[each])}`,
+);
 const totalWeight = sql<number>`sum(case severity ${sql.join(weightCases, sql` `)} end)`;
 
 export async function tallyBy(db: Db, column: 'vehicleId' | 'driverId' | 'type', scope: Scope) {

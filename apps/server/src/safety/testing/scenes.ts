@@ -17,8 +17,15 @@ export const eventBody = (report: Report = {}) => ({
 });
 
 /** A vehicle with three cameras, and a driver who has had it for 100 days. */
-export async function staffedVehicle(org: TestOrg, form: Partial<DriverForm> = {}, name = 'Van 12') {
-  const { vehicle, device } = await org.addPairedVehicle({ name }, { cameras: ['road', 'cabin', 'dms'] });
+export async function staffedVehicle(
+  org: TestOrg,
+  form: Partial<DriverForm> = {},
+  name = 'Van 12',
+) {
+  const { vehicle, device } = await org.addPairedVehicle(
+    { name },
+    { cameras: ['road', 'cabin', 'dms'] },
+  );
   const driver = await org.addDriver({ name: 'Ana Ruiz', consentAt: '2020-01-01', ...form });
   const assignment = await org.admin.call(assignmentRoutes.create, {
     body: { driverId: driver.id, vehicleId: vehicle.id, from: ago(100 * DAY) },
