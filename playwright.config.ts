@@ -5,7 +5,7 @@ import { launchOptions, viewports } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/install-browser.ts',
-  workers: 1,
+  workers: '50%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

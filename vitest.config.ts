@@ -1,4 +1,5 @@
 // Three suites: the default one, the one that needs outside programs, and the one on field data.
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const suite = (name: string, include: string[], exclude: string[] = []) => ({
@@ -6,6 +7,8 @@ const suite = (name: string, include: string[], exclude: string[] = []) => ({
     name,
     include,
     exclude: ['**/node_modules/**', ...exclude],
+    // Loading the server once for each worker, and not for each file, halves the run.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },
@@ -14,6 +17,7 @@ const suite = (name: string, include: string[], exclude: string[] = []) => ({
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       suite(
         'default',

@@ -2,7 +2,12 @@ import { MINUTE } from '@fleet/core/common';
 import { button, expect, shown, test } from '../support';
 import { marker, markerColor, report } from '../support/map';
 
-test('Check 3: after 11 silent minutes the marker and Live Video show offline', async ({ page, server, org, open }) => {
+test('Check 3: after 11 silent minutes the marker and Live Video show offline', async ({
+  page,
+  server,
+  org,
+  open,
+}) => {
   const { device } = await org.addPairedVehicle({ plate: 'QUIET-1' }, { cameras: ['road'] });
   const ts = Date.now();
   await report(device, { ts, lat: 52.52, lon: 13.405, speedKmh: 40, ignition: true });

@@ -3,7 +3,11 @@ import { eventRoutes } from '@fleet/core/safety';
 import { staffedVehicle } from '../../apps/server/src/safety/testing/scenes';
 import { button, expect, field, photograph, test } from '../support';
 
-test('Check 5: acknowledge, assign and close in order; a manager cannot reopen', async ({ page, org, open }) => {
+test('Check 5: acknowledge, assign and close in order; a manager cannot reopen', async ({
+  page,
+  org,
+  open,
+}) => {
   const event = await (await staffedVehicle(org)).report();
   const manager = await org.addUser('manager', 'Mia Berg');
   const state = page.getByTestId('incident-state');
@@ -19,7 +23,9 @@ test('Check 5: acknowledge, assign and close in order; a manager cannot reopen',
   await button(page, 'Add note').click();
   await field(page, 'Note').fill('Called the driver, who has stopped for a break.');
   await button(page, 'Save note').click();
-  await expect(page.getByTestId('log-entry').last()).toContainText(/Mia Berg added a note.*\d:\d\d/);
+  await expect(page.getByTestId('log-entry').last()).toContainText(
+    /Mia Berg added a note.*\d:\d\d/,
+  );
   await photograph(page, 'incident-review');
   await button(page, 'Close incident').click();
   await expect(state).toContainText('Closed');

@@ -2,7 +2,11 @@
 import { staffedVehicle } from '../../apps/server/src/safety/testing/scenes';
 import { button, expect, shown, test } from '../support';
 
-test('Check 6: marking the only event a false positive takes the score from 97.5 to 100', async ({ page, org, open }) => {
+test('Check 6: marking the only event a false positive takes the score from 97.5 to 100', async ({
+  page,
+  org,
+  open,
+}) => {
   const { drive, report } = await staffedVehicle(org);
   await drive(200);
   const event = await report();

@@ -2,9 +2,16 @@
 import { staffedVehicle } from '../../apps/server/src/safety/testing/scenes';
 import { expect, shown, test } from '../support';
 
-test('Check 9: a distraction event of a driver without consent is stored with no driver', async ({ page, org, open }) => {
+test('Check 9: a distraction event of a driver without consent is stored with no driver', async ({
+  page,
+  org,
+  open,
+}) => {
   const { vehicle, driver, report } = await staffedVehicle(org, { consentAt: null });
-  expect(await report({ type: 'distraction' })).toMatchObject({ vehicleId: vehicle.id, driverId: null });
+  expect(await report({ type: 'distraction' })).toMatchObject({
+    vehicleId: vehicle.id,
+    driverId: null,
+  });
 
   await open('/alerts');
   await expect(page.getByTestId('event-row')).toHaveText(/Distraction.*Van 12 · No driver/);

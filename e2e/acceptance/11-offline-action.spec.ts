@@ -3,7 +3,12 @@ import { eventRoutes } from '@fleet/core/safety';
 import { staffedVehicle } from '../../apps/server/src/safety/testing/scenes';
 import { button, expect, field, photograph, test } from '../support';
 
-test('Check 11: an alert acknowledged offline is acknowledged on the server after reconnecting', async ({ page, context, org, open }) => {
+test('Check 11: an alert acknowledged offline is acknowledged on the server after reconnecting', async ({
+  page,
+  context,
+  org,
+  open,
+}) => {
   const params = await (await staffedVehicle(org)).report();
   const stateOnServer = async () => (await org.admin.call(eventRoutes.read, { params })).state;
   await open('/alerts');

@@ -24,9 +24,15 @@ export const marker = (page: Page, name: string) =>
   page.locator(`.fleet-map-pin[aria-label^="${name}"]`).filter({ visible: true });
 
 export async function expectAt(pin: Locator, { lat, lon }: Fix, timeout?: number) {
-  const place = async () => [Number(await pin.getAttribute('data-lat')), Number(await pin.getAttribute('data-lon'))];
-  await expect.poll(place, { timeout, intervals: [100] }).toEqual([expect.closeTo(lat, 4), expect.closeTo(lon, 4)]);
+  const place = async () => [
+    Number(await pin.getAttribute('data-lat')),
+    Number(await pin.getAttribute('data-lon')),
+  ];
+  await expect
+    .poll(place, { timeout, intervals: [100] })
+    .toEqual([expect.closeTo(lat, 4), expect.closeTo(lon, 4)]);
 }
 
 /** The fill of the marker's disc, which is the last circle drawn. */
-export const markerColor = (pin: Locator) => pin.locator('svg > circle').last().getAttribute('fill');
+export const markerColor = (pin: Locator) =>
+  pin.locator('svg > circle').last().getAttribute('fill');

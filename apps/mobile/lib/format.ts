@@ -1,7 +1,8 @@
 // Times and figures as the organization reads them: in its zone and its unit.
 import { tzOffset } from '@date-fns/tz';
-import { countOf, DAY, dayOf, fromKm, HOUR, MINUTE, SECOND, toIso, toKm } from '@fleet/core/common';
+import { countOf, dayOf, fromKm, MINUTE, SECOND, toIso, toKm } from '@fleet/core/common';
 import type { Org } from '@fleet/core/accounts';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { serverNow } from './clock';
@@ -34,11 +35,8 @@ export function formatBytes(bytes: number): string {
 
 /** "just now", "5 minutes ago", "3 days ago". */
 export function formatAgo(at: Instant, now = serverNow()): string {
-  const age = now - +new Date(at);
-  if (age < MINUTE) return 'just now';
-  if (age < HOUR) return `${countOf(Math.floor(age / MINUTE), 'minute')} ago`;
-  if (age < DAY) return `${countOf(Math.floor(age / HOUR), 'hour')} ago`;
-  return `${countOf(Math.floor(age / DAY), 'day')} ago`;
+  if (now - +new Date(at) < MINUTE) return 'just now';
+  return formatDistanceStrict(at, now, { addSuffix: true, roundingMethod: 'floor' });
 }
 
 function pattern(options: Intl.DateTimeFormatOptions) {

@@ -33,19 +33,17 @@ export function DayChips(props: Props) {
             <Chip
               key={each}
               label={names[each] ?? `${weekdayName(each)}, ${formatShortDay(each)}`}
-              {...(driven?.some((item) => item.day === each) && { icon: 'navigate', color: 'good' })}
+              {...(driven?.some((item) => item.day === each) && {
+                icon: 'navigate',
+                color: 'good',
+              })}
               selected={each === day}
               onPress={() => onChange(each)}
             />
           ))}
         </ChipRow>
       </Column>
-      {isChoosing && (
-        <MonthSheet
-          {...props}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      {isChoosing && <MonthSheet {...props} onClose={() => setChoosing(false)} />}
     </Row>
   );
 }

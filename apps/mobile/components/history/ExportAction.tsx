@@ -6,7 +6,15 @@ import { saveFile } from '@/lib/files';
 import { formatDay } from '@/lib/format';
 import { toastError } from '@/lib/toast';
 
-export function ExportAction({ vehicleId, plate, day }: { vehicleId: string; plate: string; day: string }) {
+export function ExportAction({
+  vehicleId,
+  plate,
+  day,
+}: {
+  vehicleId: string;
+  plate: string;
+  day: string;
+}) {
   const [isOpen, setOpen] = useState(false);
   const save = (type: 'gpx' | 'csv') => () => {
     const name = `${plate.replace(/[^\p{L}\d]+/gu, '-')}-${day}.${type}`;
@@ -16,12 +24,27 @@ export function ExportAction({ vehicleId, plate, day }: { vehicleId: string; pla
   };
   return (
     <>
-      <TitleAction kind="secondary" icon="download-outline" label="Export" onPress={() => setOpen(true)} />
+      <TitleAction
+        kind="secondary"
+        icon="download-outline"
+        label="Export"
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title={`Export ${formatDay(day)}`} onClose={() => setOpen(false)}>
           <RowGroup>
-            <ListRow icon="map-outline" title="GPX" subtitle="The route, for mapping programs" onPress={save('gpx')} />
-            <ListRow icon="grid-outline" title="CSV" subtitle="Every position, for a spreadsheet" onPress={save('csv')} />
+            <ListRow
+              icon="map-outline"
+              title="GPX"
+              subtitle="The route, for mapping programs"
+              onPress={save('gpx')}
+            />
+            <ListRow
+              icon="grid-outline"
+              title="CSV"
+              subtitle="Every position, for a spreadsheet"
+              onPress={save('csv')}
+            />
           </RowGroup>
         </Sheet>
       )}

@@ -29,7 +29,9 @@ export function MonthSheet({ vehicleId, day, onChange, onClose }: Props) {
   const driven = useDrivingDays(vehicleId, first, shiftDay(next, -1)).data?.items;
   const weekStart = (getCalendars()[0]?.firstWeekday ?? 2) - 1;
   const blanks = (new Date(first).getUTCDay() - weekStart + 7) % 7;
-  const cells = Array.from({ length: blanks + daysBetween(first, next) }, (_, cell) => shiftDay(first, cell - blanks));
+  const cells = Array.from({ length: blanks + daysBetween(first, next) }, (_, cell) =>
+    shiftDay(first, cell - blanks),
+  );
 
   function dayCell(cell: string) {
     if (cell < first) return <View key={cell} style={styles.cell} />;
@@ -60,9 +62,18 @@ export function MonthSheet({ vehicleId, day, onChange, onClose }: Props) {
   return (
     <Sheet title="Choose a day" onClose={onClose}>
       <Row justify="space-between">
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => setFirst(firstOfMonth(shiftDay(first, -1)))} />
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => setFirst(firstOfMonth(shiftDay(first, -1)))}
+        />
         <Text variant="header">{monthName(first)}</Text>
-        <IconButton icon="chevron-forward" label="Next month" disabled={next > format.today()} onPress={() => setFirst(next)} />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={next > format.today()}
+          onPress={() => setFirst(next)}
+        />
       </Row>
       <Row wrap gap="none" style={styles.grid}>
         {cells.slice(0, 7).map((cell) => (
@@ -82,6 +93,11 @@ export function MonthSheet({ vehicleId, day, onChange, onClose }: Props) {
 const styles = StyleSheet.create({
   grid: { rowGap: space.xxs, marginHorizontal: -space.md },
   cell: { width: '14.28%' },
-  day: { minHeight: size.touch, alignItems: 'center', justifyContent: 'center', borderRadius: radius.button },
+  day: {
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+  },
   chosen: { backgroundColor: colors.accent },
 });

@@ -1,6 +1,11 @@
 // A small map for a card: an incident's pin, a stretch of route, and a vehicle's marker.
 import type { Severity } from '@fleet/core/common';
-import { MOVING_ABOVE_KMH, type Point, type RoutePoint, type VehicleState } from '@fleet/core/tracking';
+import {
+  MOVING_ABOVE_KMH,
+  type Point,
+  type RoutePoint,
+  type VehicleState,
+} from '@fleet/core/tracking';
 import { useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { mapSize, mapZoom } from '@/constants/map';
@@ -43,7 +48,14 @@ export function RouteMap({ label, pin, route, vehicle, follow, style }: Props) {
   if (vehicle) {
     const state = vehicle.state ?? ((vehicle.speedKmh ?? 0) > MOVING_ABOVE_KMH ? 'moving' : 'idle');
     const look = { kind: 'vehicle', state, heading: vehicle.heading ?? 0 } as const;
-    pins.push({ id: 'vehicle', lat: vehicle.lat, lon: vehicle.lon, label: 'Vehicle', look, glides: follow });
+    pins.push({
+      id: 'vehicle',
+      lat: vehicle.lat,
+      lon: vehicle.lon,
+      label: 'Vehicle',
+      look,
+      glides: follow,
+    });
   }
   return (
     <View style={[styles.frame, style]}>

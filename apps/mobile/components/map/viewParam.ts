@@ -19,7 +19,8 @@ function readView(view = ''): CameraMove | undefined {
   return isBox ? { fit: { south, west, north, east } } : undefined;
 }
 
-export const fitFleet = (points: Parameters<typeof fitPoints>[0]) => fitPoints(points, FLEET_REACH_M);
+export const fitFleet = (points: Parameters<typeof fitPoints>[0]) =>
+  fitPoints(points, FLEET_REACH_M);
 
 export function useOpeningCamera(first?: CameraMove) {
   const { view } = useLocalSearchParams<{ view?: string }>();

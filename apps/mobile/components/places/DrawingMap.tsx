@@ -41,7 +41,11 @@ export function DrawingMap({ shape, onChange, placeId }: Props) {
       />
       <MapButtons onMove={setCamera}>
         {viewport && (
-          <FloatingButton icon="pin-outline" label="Mark the middle of the map" onPress={() => draw(boxCentre(viewport.box))} />
+          <FloatingButton
+            icon="pin-outline"
+            label="Mark the middle of the map"
+            onPress={() => draw(boxCentre(viewport.box))}
+          />
         )}
       </MapButtons>
     </>

@@ -14,7 +14,10 @@ import { VisitList } from './VisitList';
 function PlaceVisits({ place: { id, name, shape } }: { place: Place }) {
   const choice = useSpanChoice(7);
   const visits = usePlaceVisits(id, choice.span);
-  const scene = useMemo(() => ({ areas: [{ shape, selected: true }], camera: fitBox(shapeBox(shape)) }), [shape]);
+  const scene = useMemo(
+    () => ({ areas: [{ shape, selected: true }], camera: fitBox(shapeBox(shape)) }),
+    [shape],
+  );
   return (
     <MapLayout map={<MapSurface label={name} {...scene} />}>
       <VisitList query={visits}>
@@ -36,7 +39,16 @@ export function PlaceScreen() {
       width="full"
       backTo="/places"
       dataFrom={query.dataUpdatedAt}
-      actions={mayEdit && <TitleAction kind="secondary" icon="create-outline" label="Edit" href={`/places/${id}/edit`} />}
+      actions={
+        mayEdit && (
+          <TitleAction
+            kind="secondary"
+            icon="create-outline"
+            label="Edit"
+            href={`/places/${id}/edit`}
+          />
+        )
+      }
     >
       <QueryState query={query}>{(place) => <PlaceVisits place={place} />}</QueryState>
     </Screen>

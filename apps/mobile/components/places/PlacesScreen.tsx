@@ -1,7 +1,15 @@
 // The organization's places, on a map and in a list.
 import { shapeCentre } from '@fleet/core/tracking';
 import { useMemo, useState } from 'react';
-import { Button, Column, ListRow, PagedList, Screen, SearchBox, TitleAction } from '@/components/ui';
+import {
+  Button,
+  Column,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchBox,
+  TitleAction,
+} from '@/components/ui';
 import { space } from '@/constants';
 import { countOf } from '@/lib/format';
 import { usePlaces } from '@/lib/hooks/places';
@@ -32,9 +40,19 @@ export function PlacesScreen() {
     setFitted(items);
     setCamera(fitFleet(items.map(({ shape }) => shapeCentre(shape))));
   }
-  const add = { icon: 'add', label: 'Add place', href: `/places/new${viewParam(viewport)}` } as const;
+  const add = {
+    icon: 'add',
+    label: 'Add place',
+    href: `/places/new${viewParam(viewport)}`,
+  } as const;
   return (
-    <Screen title="Places" layout="fill" width="full" dataFrom={query.dataUpdatedAt} actions={mayEdit && <TitleAction {...add} />}>
+    <Screen
+      title="Places"
+      layout="fill"
+      width="full"
+      dataFrom={query.dataUpdatedAt}
+      actions={mayEdit && <TitleAction {...add} />}
+    >
       <MapLayout
         head={
           Boolean(query.items?.length) && (
@@ -45,7 +63,12 @@ export function PlacesScreen() {
         }
         map={
           <>
-            <MapSurface label="Places" {...{ camera, areas }} pins={placeNames(items ?? [], viewport)} onViewport={setViewport} />
+            <MapSurface
+              label="Places"
+              {...{ camera, areas }}
+              pins={placeNames(items ?? [], viewport)}
+              onViewport={setViewport}
+            />
             <MapButtons onMove={setCamera} />
           </>
         }
@@ -57,7 +80,11 @@ export function PlacesScreen() {
             <ListRow
               icon={shape.kind === 'circle' ? 'ellipse-outline' : 'shapes-outline'}
               title={name}
-              subtitle={shape.kind === 'circle' ? `Radius ${radiusText(shape.radiusM, unit)}` : countOf(shape.points.length, 'corner')}
+              subtitle={
+                shape.kind === 'circle'
+                  ? `Radius ${radiusText(shape.radiusM, unit)}`
+                  : countOf(shape.points.length, 'corner')
+              }
               href={`/places/${id}`}
             />
           )}

@@ -16,11 +16,16 @@ export function useSpanChoice(firstDays: number) {
   const { today, timeZone } = useFormat();
   const lastDays = (days: number) => ({
     days,
-    span: { from: toIso(dayBounds(shiftDay(today(), 1 - days), timeZone).from) } as { from: string; to?: string },
+    span: { from: toIso(dayBounds(shiftDay(today(), 1 - days), timeZone).from) } as {
+      from: string;
+      to?: string;
+    },
   });
   const [{ days, span }, setChoice] = useState(() => lastDays(firstDays));
-  const setSpan = (ends: Partial<typeof span>) => setChoice({ days: 0, span: { ...span, ...ends } });
-  const setDays = (chosen: number) => (chosen ? setChoice(lastDays(chosen)) : setSpan({ to: span.to ?? toIso(serverNow()) }));
+  const setSpan = (ends: Partial<typeof span>) =>
+    setChoice({ days: 0, span: { ...span, ...ends } });
+  const setDays = (chosen: number) =>
+    chosen ? setChoice(lastDays(chosen)) : setSpan({ to: span.to ?? toIso(serverNow()) });
   return { days, span, setDays, setSpan };
 }
 
@@ -31,10 +36,20 @@ export function SpanChoice({ days, span, setDays, setSpan }: ReturnType<typeof u
       {days === 0 && (
         <>
           <FieldFrame label="From">
-            <DateInput mode="instant" label="From" value={span.from} onChange={(from) => from && setSpan({ from })} />
+            <DateInput
+              mode="instant"
+              label="From"
+              value={span.from}
+              onChange={(from) => from && setSpan({ from })}
+            />
           </FieldFrame>
           <FieldFrame label="To">
-            <DateInput mode="instant" label="To" value={span.to} onChange={(to) => to && setSpan({ to })} />
+            <DateInput
+              mode="instant"
+              label="To"
+              value={span.to}
+              onChange={(to) => to && setSpan({ to })}
+            />
           </FieldFrame>
         </>
       )}

@@ -23,15 +23,31 @@ export function WhoWasHereScreen() {
   const [circle, setCircle] = useState<Extract<PlaceShape, { kind: 'circle' }>>();
   const choice = useSpanChoice(7);
   const asked = useDebounced(circle);
-  const visits = useWhoWasHere(asked && { lat: asked.lat, lon: asked.lon, radiusM: asked.radiusM, ...choice.span });
+  const visits = useWhoWasHere(
+    asked && { lat: asked.lat, lon: asked.lon, radiusM: asked.radiusM, ...choice.span },
+  );
   return (
     <Screen title="Who was here?" layout="fill" width="full">
-      <MapLayout map={<DrawingMap shape={circle} onChange={(shape) => shape.kind === 'circle' && setCircle(shape)} />}>
+      <MapLayout
+        map={
+          <DrawingMap
+            shape={circle}
+            onChange={(shape) => shape.kind === 'circle' && setCircle(shape)}
+          />
+        }
+      >
         <VisitList query={visits} prompt={circle ? undefined : prompt}>
           <SpanChoice {...choice} />
           {circle && (
-            <FieldFrame hint={`Within ${radiusText(circle.radiusM, unit)} of ${coordinatesText(circle)}`}>
-              <Segmented label="Radius" options={radiusOptions(unit)} value={circle.radiusM} onChange={(radiusM) => setCircle({ ...circle, radiusM })} />
+            <FieldFrame
+              hint={`Within ${radiusText(circle.radiusM, unit)} of ${coordinatesText(circle)}`}
+            >
+              <Segmented
+                label="Radius"
+                options={radiusOptions(unit)}
+                value={circle.radiusM}
+                onChange={(radiusM) => setCircle({ ...circle, radiusM })}
+              />
             </FieldFrame>
           )}
         </VisitList>

@@ -18,17 +18,26 @@ export function AboutCard({ vehicle }: { vehicle: Vehicle }) {
         <Fact label="Plate">{vehicle.plate}</Fact>
         <Fact label="Type">{label}</Fact>
         {vehicle.group && <Fact label="Group">{vehicle.group}</Fact>}
-        <Fact label="Status">{vehicle.archivedAt ? 'Archived' : vehicleStatusLabels[vehicle.status]}</Fact>
+        <Fact label="Status">
+          {vehicle.archivedAt ? 'Archived' : vehicleStatusLabels[vehicle.status]}
+        </Fact>
         <Fact label="Odometer">{format.distance(vehicle.odometerKm)}</Fact>
         <Fact label="Engine hours">{`${formatNumber(vehicle.engineHours, 1)} h`}</Fact>
-        <Fact label="Cameras">{device?.cameras.map((camera) => cameraLabels[camera]).join(', ') || 'None'}</Fact>
+        <Fact label="Cameras">
+          {device?.cameras.map((camera) => cameraLabels[camera]).join(', ') || 'None'}
+        </Fact>
       </Column>
       <Separator />
       {vehicle.deviceId ? (
         <ListRow
           icon="hardware-chip-outline"
           title={`Device ${device?.serial ?? ''}`}
-          subtitle={device && (device.lastSeenAt ? `Last heard ${formatAgo(device.lastSeenAt)}` : 'Not heard from yet')}
+          subtitle={
+            device &&
+            (device.lastSeenAt
+              ? `Last heard ${formatAgo(device.lastSeenAt)}`
+              : 'Not heard from yet')
+          }
           href={`/devices/${vehicle.deviceId}`}
         />
       ) : (

@@ -8,7 +8,11 @@ const SKETCH_REACH_M = 20_000;
 export const useBaseMap = () => useApiQuery(baseMapRoutes.read, {}, { poll: 'slow' });
 
 export const useSketch = (choice?: BaseMap) =>
-  useApiQuery(baseMapRoutes.sketch, {}, { poll: false, enabled: choice?.kind === 'none' && choice.hasSketch });
+  useApiQuery(
+    baseMapRoutes.sketch,
+    {},
+    { poll: false, enabled: choice?.kind === 'none' && choice.hasSketch },
+  );
 
 /** Whether a point lies near one of the sketch's labels. */
 export const isOverSketch = (sketch: Sketch | undefined, point: Point) =>

@@ -24,7 +24,10 @@ const known = () => queryClient.getQueryData<FleetPositions>(queryKey);
 
 async function fetchChanges() {
   const previous = known();
-  return applyFeed(previous, await callApi(positionRoutes.feed, { query: { since: previous?.cursor } }));
+  return applyFeed(
+    previous,
+    await callApi(positionRoutes.feed, { query: { since: previous?.cursor } }),
+  );
 }
 
 let hasNews = false;

@@ -1,5 +1,7 @@
 // Calendar days (`YYYY-MM-DD`) and their place in a time zone.
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -14,7 +16,8 @@ export const dayOf = (ms: number, timeZone: string) =>
 
 export const shiftDay = (day: string, days: number) => utcDay(Date.parse(day) + days * DAY);
 
-export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
+export const daysBetween = (from: string, to: string) =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
 
 function startOf(day: string, timeZone: string): number {
   const date = new Date(day);

@@ -37,7 +37,10 @@ export function KindChips({ filter, counts, onChange }: Props) {
         chip
         label="Type"
         noneLabel="All types"
-        options={counted(counts.type).map((option) => ({ ...option, ...vehicleTypeLooks[option.value] }))}
+        options={counted(counts.type).map((option) => ({
+          ...option,
+          ...vehicleTypeLooks[option.value],
+        }))}
         value={filter.type}
         onChange={(type) => onChange({ ...filter, type })}
       />

@@ -20,7 +20,11 @@ function Message({ fleet: { items, error, refetch } }: { fleet: Fleet }) {
       <EmptyState
         icon="car-outline"
         title="No vehicles yet"
-        text={mayAdd ? 'Add one and pair a device with it.' : 'They appear here once an admin adds them.'}
+        text={
+          mayAdd
+            ? 'Add one and pair a device with it.'
+            : 'They appear here once an admin adds them.'
+        }
         action={mayAdd && <Button icon="add" label="Add vehicle" href="/vehicles/new" />}
       />
     );
@@ -71,7 +75,12 @@ export function StreetsHint({ viewport }: { viewport: MapViewport }) {
       action={
         <Row gap="none">
           <Button kind="plain" label="Choose a base map" href="/base-map" />
-          <IconButton icon="close" color="muted" label="Dismiss" onPress={() => setDismissed(true)} />
+          <IconButton
+            icon="close"
+            color="muted"
+            label="Dismiss"
+            onPress={() => setDismissed(true)}
+          />
         </Row>
       }
     />

@@ -11,7 +11,11 @@ export function MapTools({ viewport }: { viewport?: MapViewport }) {
   const close = () => setOpen(false);
   return (
     <>
-      <FloatingButton icon="layers-outline" label="Places and map tools" onPress={() => setOpen(true)} />
+      <FloatingButton
+        icon="layers-outline"
+        label="Places and map tools"
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title="Map tools" onClose={close}>
           <RowGroup>

@@ -60,7 +60,12 @@ export function MapSurface(props: MapSurfaceProps) {
     setMeridian(Math.round(moved.getCenter().lng / 90) * 90);
     props.onViewport?.({
       zoom: moved.getZoom(),
-      box: { south: view.getSouth(), north: view.getNorth(), west: view.getWest(), east: view.getEast() },
+      box: {
+        south: view.getSouth(),
+        north: view.getNorth(),
+        west: view.getWest(),
+        east: view.getEast(),
+      },
     });
   });
   const onPress = useEffectEvent((at: L.LatLng) => props.onPress?.(fromLeaflet(at)));
@@ -94,7 +99,8 @@ export function MapSurface(props: MapSurfaceProps) {
   }, [map, hasSize, camera]);
 
   useEffect(() => {
-    const scale = map && L.control.scale({ metric: unit === 'km', imperial: unit === 'mi' }).addTo(map);
+    const scale =
+      map && L.control.scale({ metric: unit === 'km', imperial: unit === 'mi' }).addTo(map);
     return () => void scale?.remove();
   }, [map, unit]);
 
@@ -110,11 +116,23 @@ export function MapSurface(props: MapSurfaceProps) {
       <style href="fleet-map" precedence="default">
         {leafletStyles}
       </style>
-      <div role="group" aria-label={label} style={{ position: 'absolute', inset: 0, ...{ '--covered': `${covered}px` } }}>
+      <div
+        role="group"
+        aria-label={label}
+        style={{ position: 'absolute', inset: 0, ...{ '--covered': `${covered}px` } }}
+      >
         <div ref={element} className="fleet-map" role="application" aria-label="Map" />
       </div>
       {problem && (
-        <div style={{ position: 'absolute', left: space.gap, right: size.header, bottom: covered + size.touch, maxWidth: size.dialog }}>
+        <div
+          style={{
+            position: 'absolute',
+            left: space.gap,
+            right: size.header,
+            bottom: covered + size.touch,
+            maxWidth: size.dialog,
+          }}
+        >
           <Banner tone="warning" text={problem} />
         </div>
       )}

@@ -88,7 +88,11 @@ function body(look: PinLook): string {
 /** A square of `size.touch` around the pin's position. It holds none of the users' text. */
 export function pinArt({ look, selected }: MapPin): string {
   const half = size.touch / 2;
-  const halo = circle(half - 2, colors.accent, `fill-opacity="0.3" stroke="${colors.accent}" stroke-width="2"`);
+  const halo = circle(
+    half - 2,
+    colors.accent,
+    `fill-opacity="0.3" stroke="${colors.accent}" stroke-width="2"`,
+  );
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" width="${size.touch}" height="${size.touch}" ` +
     `viewBox="${-half} ${-half} ${size.touch} ${size.touch}">${selected ? halo : ''}${body(look)}</svg>`

@@ -71,7 +71,11 @@ export async function googleLayer(map: L.Map, settings: GoogleMap): Promise<L.Gr
   });
   const logo = new L.Control({ position: 'bottomleft' });
   logo.onAdd = () =>
-    Object.assign(new Image(), { src: GOOGLE_LOGO_URL, alt: 'Google Maps', height: size.iconLarge });
+    Object.assign(new Image(), {
+      src: GOOGLE_LOGO_URL,
+      alt: 'Google Maps',
+      height: size.iconLarge,
+    });
 
   return layer.on('add', () => {
     let credit = '';
