@@ -1,7 +1,7 @@
 // What holds on every screen: the keyboard and a lost connection.
 import { vehicleRoutes } from '@fleet/core/fleet';
 import type { Route } from '@playwright/test';
-import { button, expect, field, photograph, shown, test, viewports } from './support';
+import { button, choose, expect, field, photograph, shown, test, viewports } from './support';
 
 test.use({ expectedErrors: /status of 500/ });
 
@@ -113,4 +113,17 @@ test('a line stays in order around a name written right to left', async ({ page,
   );
   expect(lefts).toEqual(lefts.toSorted((a, b) => a - b));
   await expect(shown(page, 'شاحنة')).toHaveCSS('direction', 'rtl');
+});
+
+test('a failure that comes while a sheet is open shows above it', async ({ page, open }) => {
+  await open('/storage');
+  await page.route('**/api/retention', async (route) => {
+    if (route.request().method() !== 'PATCH') return route.continue();
+    await expect(page.getByRole('dialog', { name: 'Events retention' })).toBeVisible();
+    await route.fulfill({ status: 409, json: { error: { code: 'conflict', message: 'Not now' } } });
+  });
+  await choose(page, 'Video retention', 'Keep for 30 days');
+  await button(page, 'Delete them').click();
+  await button(page, /^Events retention/).click();
+  await expect(page.getByRole('dialog').getByText('Not now')).toBeVisible();
 });

@@ -10,6 +10,8 @@ const inWords = (field: string) =>
 /** An action is its route's summary in the API reference, which may go on to explain itself. */
 const headline = (action: string) => action.replace(/[,;:].*/, '');
 
+const withOwnPage = ['vehicles', 'devices', 'drivers', 'places', 'requirements'];
+
 function Entries() {
   const entries = usePagedQuery(orgRoutes.auditLog);
   const format = useFormat();
@@ -17,8 +19,14 @@ function Entries() {
     <PagedList
       query={entries}
       empty={{ icon: 'receipt-outline', title: 'Nothing has been changed yet' }}
-      renderItem={({ action, userName, fields, at }) => (
-        <ListRow title={headline(action)} subtitle={`${userName} · ${format.dateTime(at)}`}>
+      renderItem={({ action, userName, fields, at, collection, targetId }) => (
+        <ListRow
+          title={headline(action)}
+          subtitle={`${userName} · ${format.dateTime(at)}`}
+          href={
+            targetId && withOwnPage.includes(collection) ? `/${collection}/${targetId}` : undefined
+          }
+        >
           {fields.length > 0 && (
             <Text variant="caption" color="muted" numberOfLines={1}>
               Fields: {fields.map(inWords).join(', ')}

@@ -7,6 +7,7 @@ import { useIsDesk } from '@/lib/layout';
 import { IconButton } from './Button';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 export interface SheetProps {
   title: string;
@@ -65,6 +66,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps) {
             </Column>
           )}
         </View>
+        <ToastHost />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,12 +1,29 @@
 // Draws the current toast, and takes it away again.
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { motionMs, radius, shadows, size, space } from '@/constants';
 import { useToast } from '@/lib/toast';
 import { Banner } from './Banner';
 
+/** A sheet covers everything beneath it, so each has a host, and the newest one draws. */
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function useIsTopHost() {
+  const id = useId();
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useHosts(({ ids }) => ids.at(-1) === id);
+}
+
 export function ToastHost() {
+  return useIsTopHost() ? <Toast /> : null;
+}
+
+function Toast() {
   const { shown } = useToast();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {

@@ -150,7 +150,9 @@ test('the audit log names who changed what, without the values', async () => {
   const { id } = await org.addDriver({ name: 'Private Name' });
   await org.admin.attempt(vehicleRoutes.create, { body: { plate: '', type: 'van' } });
   const { items } = await org.admin.call(orgRoutes.auditLog);
-  expect(items).toMatchObject([{ userName: 'Test Admin', action: 'Add a driver', targetId: id }]);
+  expect(items).toMatchObject([
+    { userName: 'Test Admin', action: 'Add a driver', collection: 'drivers', targetId: id },
+  ]);
   expect(JSON.stringify(items)).not.toContain('Private Name');
 });
 

@@ -16,6 +16,7 @@ export function keepAuditLog({ http, clock }: Platform): void {
         at: clock.iso(),
         userId: member.user.id,
         action: route.summary,
+        collection: route.path.split('/')[1] ?? '',
         targetId: target?.id ?? null,
         fields: Object.keys(request.body ?? {}),
       })
@@ -26,7 +27,15 @@ export function keepAuditLog({ http, clock }: Platform): void {
     const entries = db
       .selectFrom('auditLog')
       .innerJoin('users', 'users.id', 'auditLog.userId')
-      .select(['auditLog.id', 'at', 'users.name as userName', 'action', 'targetId', 'fields']);
+      .select([
+        'auditLog.id',
+        'at',
+        'users.name as userName',
+        'action',
+        'collection',
+        'targetId',
+        'fields',
+      ]);
     const { items, next } = await paginate(entries, query, { 'auditLog.id': 'id' }, 'desc');
     return { items: items.map((entry) => ({ ...entry, id: String(entry.id) })), next };
   });

@@ -33,6 +33,7 @@ declare module '@fleet/server/platform' {
       at: string;
       userId: string;
       action: string;
+      collection: string;
       targetId: string | null;
       fields: string[];
     };
@@ -91,6 +92,7 @@ export const accountsMigrations = {
       at timestamptz not null,
       user_id uuid not null,
       action text not null,
+      collection text not null,
       target_id text,
       fields text[] not null,
       primary key (org_id, id)

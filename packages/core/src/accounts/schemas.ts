@@ -93,6 +93,8 @@ export const auditEntrySchema = z.object({
   at: z.string(),
   userName: z.string(),
   action: z.string(),
+  /** The first part of the route's path, such as `vehicles`: where `targetId` is found. */
+  collection: z.string(),
   targetId: z.string().nullable(),
   /** Names of the fields sent; their values may be personal, so they are not kept. */
   fields: z.array(z.string()),

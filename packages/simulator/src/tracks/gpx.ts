@@ -18,10 +18,19 @@ function below(node: unknown, name: string): unknown[] {
   );
 }
 
-export function gpxRows(text: string): TrackRow[] {
+function parse(text: string): unknown {
   const check = XMLValidator.validate(text);
   if (check !== true) throw new Error(`Line ${check.err.line} is not valid XML: ${check.err.msg}`);
-  const rows = below(parser.parse(text), 'trkpt').map((point, index) => {
+  try {
+    return parser.parse(text);
+  } catch (cause) {
+    // The validator lets a few broken tags through.
+    throw new Error('The file is not valid XML.', { cause });
+  }
+}
+
+export function gpxRows(text: string): TrackRow[] {
+  const rows = below(parse(text), 'trkpt').map((point, index) => {
     const read = (name: string) => String(below(point, name)[0] ?? '');
     return {
       where: `Track point ${index + 1}`,

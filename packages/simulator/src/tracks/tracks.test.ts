@@ -55,6 +55,7 @@ describe('reading a track', () => {
     ['ts,lat,lon\n1804522500,52,5,1,25', /Line 2 has more cells/],
     ['when,where\n1,2', /needs at least ts, lat and lon/],
     ['ts,lat,lon\n', /no track points/],
+    ['</t/', /not valid XML/],
     ['<gpx><trk><trkseg><trkpt lat="1" lon="1">', /not valid XML/],
   ])('names the cause when it refuses %j', (text, message) => {
     expect(() => read(text)).toThrow(message);
