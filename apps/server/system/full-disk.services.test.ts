@@ -25,6 +25,7 @@ test('a full disk refuses changes clearly, keeps reading, and recovers by itself
 
   const filler = `/proc/${server.child.pid}/root${folder}/filler`;
   await expect(writeFile(filler, Buffer.alloc(200 * 2 ** 20))).rejects.toThrow('ENOSPC');
+  await server.printed(/changes are refused until there is room/);
   let attempts = 0;
   const add = () =>
     org.admin.attempt(vehicleRoutes.create, { body: { plate: `FULL-${attempts++}`, type: 'van' } });

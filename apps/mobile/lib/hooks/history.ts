@@ -2,8 +2,10 @@
 import { downtimeRoutes } from '@fleet/core/fleet';
 import { historyRoutes, type LatestPosition } from '@fleet/core/tracking';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import { mapMs } from '@/constants/map';
 import { callApi, pollMs, queryKeyOf, useApiQuery, usePagedQuery } from '../api';
+import { useDebounced } from '../useDebounced';
 
 const TRAIL_MINUTES = 15;
 const BEHIND_KM = 0.2;
@@ -42,15 +44,18 @@ export function useDayHistory(id: string, day: string, isToday: boolean) {
 export function useTrail(position?: LatestPosition) {
   const id = position?.vehicleId ?? '';
   const input = { params: { id }, query: { minutes: TRAIL_MINUTES } };
-  return useQuery({
+  const { data } = useQuery({
     queryKey: ['trail', id, position?.ts],
-    queryFn: async () => {
-      const { route } = await callApi(historyRoutes.trail, input);
-      // The marker is still on its way to the newest fix, and the line must not run ahead of it.
-      return route.filter(({ ts }) => ts < Date.parse(position?.ts ?? ''));
-    },
+    queryFn: () => callApi(historyRoutes.trail, input),
     enabled: Boolean(position?.ts),
     placeholderData: (before, query) => (query?.queryKey[1] === id ? before : undefined),
     gcTime: 0,
-  }).data;
+  });
+  // While the marker is on its way to the newest fix, the line must not run ahead of it.
+  const newest = Date.parse(position?.ts ?? '');
+  const reached = useDebounced(newest, mapMs.glide);
+  return useMemo(
+    () => data?.route.filter(({ ts }) => ts < newest || ts === reached),
+    [data, newest, reached],
+  );
 }

@@ -39,7 +39,7 @@ async function openInFolder(
   const embedded = await openEmbedded(folder, log);
   lifecycle.onStop(embedded.close);
   const database = createDatabase(embedded.pool, 'embedded');
-  lifecycle.onStop(guardDisk(config.dataDir, database, log));
+  if (folder) lifecycle.onStop(guardDisk(config.dataDir, database, log));
   return { database, controlSocket };
 }
 

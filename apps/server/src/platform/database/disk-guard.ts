@@ -1,26 +1,37 @@
 // Turns the embedded database read-only before its disk fills, since a failed log write would
 // take reading down too.
-import { statfs } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { rm, statfs, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Database } from './database';
 
 /** Three log segments. */
 const RESERVE_BYTES = 48 * 1024 * 1024;
+/** Given up when another program fills the disk, since even a read may have to grow a file. */
+const BALLAST_BYTES = 20 * 1024 * 1024;
 const CHECK_EVERY_MS = 250;
 
 /** Gives the way to stop. */
-export function guardDisk(folder: string, database: Database, log: Logger): () => void {
+export function guardDisk(folder: string, database: Database, log: Logger) {
+  const ballast = join(folder, 'spare-space');
   let wasFull = false;
   let checking: Promise<void> | undefined;
 
   async function check() {
     const { bavail, bsize } = await statfs(folder);
-    const isFull = bavail * bsize < RESERVE_BYTES;
+    const free = bavail * bsize;
+    const isFull = free < RESERVE_BYTES;
+    if (free < BALLAST_BYTES) await rm(ballast, { force: true });
     // Repeated while full, because a restarted engine forgets it.
     if (isFull || wasFull) await database.query(`set default_transaction_read_only = ${isFull}`);
     if (isFull && !wasFull) log.error('The disk is full: changes are refused until there is room');
     if (wasFull && !isFull) log.info('The disk has room again');
     wasFull = isFull;
+    if (free > RESERVE_BYTES + BALLAST_BYTES && !existsSync(ballast)) {
+      await writeFile(ballast, randomBytes(BALLAST_BYTES));
+    }
   }
 
   const timer = setInterval(() => {
@@ -28,5 +39,8 @@ export function guardDisk(folder: string, database: Database, log: Logger): () =
       .catch((error: unknown) => log.debug({ err: error }, 'Could not check the disk'))
       .finally(() => (checking = undefined));
   }, CHECK_EVERY_MS);
-  return () => clearInterval(timer);
+  return async () => {
+    clearInterval(timer);
+    await checking;
+  };
 }
