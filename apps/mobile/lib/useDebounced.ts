@@ -1,12 +1,12 @@
-// A value that follows after a pause: by default that of typing, so that no search is sent per key.
+// A value that follows typing after a pause, so that a search is not sent for each key.
 import { useEffect, useState } from 'react';
 import { motionMs } from '@/constants';
 
-export function useDebounced<Value>(value: Value, pauseMs: number = motionMs.typing): Value {
+export function useDebounced<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), pauseMs);
+    const timer = setTimeout(() => setSettled(value), motionMs.typing);
     return () => clearTimeout(timer);
-  }, [value, pauseMs]);
+  }, [value]);
   return settled;
 }

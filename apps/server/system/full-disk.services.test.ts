@@ -1,4 +1,5 @@
 // The server's data lives on a small disk of its own, in a private mount namespace.
+import { existsSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { vehicleRoutes } from '@fleet/core/fleet';
 import { createTestStorage, startServerProcess } from '@fleet/server/testing';
@@ -23,9 +24,11 @@ test('a full disk refuses changes clearly, keeps reading, and recovers by itself
   const traffic = await startTraffic(org);
   await traffic.flowing();
 
-  const filler = `/proc/${server.child.pid}/root${folder}/filler`;
+  const inFolder = (name) => `/proc/${server.child.pid}/root${folder}/${name}`;
+  const filler = inFolder('filler');
+  await expect.poll(() => existsSync(inFolder('spare-space'))).toBe(true);
   await expect(writeFile(filler, Buffer.alloc(200 * 2 ** 20))).rejects.toThrow('ENOSPC');
-  await server.printed(/changes are refused until there is room/);
+  await expect.poll(() => existsSync(inFolder('spare-space'))).toBe(false);
   let attempts = 0;
   const add = () =>
     org.admin.attempt(vehicleRoutes.create, { body: { plate: `FULL-${attempts++}`, type: 'van' } });

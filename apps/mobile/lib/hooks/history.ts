@@ -2,10 +2,9 @@
 import { downtimeRoutes } from '@fleet/core/fleet';
 import { historyRoutes, type LatestPosition } from '@fleet/core/tracking';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { mapMs } from '@/constants/map';
 import { callApi, pollMs, queryKeyOf, useApiQuery, usePagedQuery } from '../api';
-import { useDebounced } from '../useDebounced';
 
 const TRAIL_MINUTES = 15;
 const BEHIND_KM = 0.2;
@@ -51,11 +50,11 @@ export function useTrail(position?: LatestPosition) {
     placeholderData: (before, query) => (query?.queryKey[1] === id ? before : undefined),
     gcTime: 0,
   });
-  // While the marker is on its way to the newest fix, the line must not run ahead of it.
-  const newest = Date.parse(position?.ts ?? '');
-  const reached = useDebounced(newest, mapMs.glide);
-  return useMemo(
-    () => data?.route.filter(({ ts }) => ts < newest || ts === reached),
-    [data, newest, reached],
-  );
+  // The marker takes a while to reach each fix, and the line must not run ahead of it.
+  const [reached, setReached] = useState({ id, route: data?.route });
+  useEffect(() => {
+    // Not cancelled by the next fix, which may come sooner than a glide ends.
+    setTimeout(() => setReached({ id, route: data?.route }), mapMs.glide);
+  }, [id, data]);
+  return (reached.id === id && reached.route) || data?.route;
 }

@@ -16,6 +16,7 @@ const CHECK_EVERY_MS = 250;
 /** Gives the way to stop. */
 export function guardDisk(folder: string, database: Database, log: Logger) {
   const ballast = join(folder, 'spare-space');
+  let lastFree = Infinity;
   let wasFull = false;
   let checking: Promise<void> | undefined;
 
@@ -23,7 +24,9 @@ export function guardDisk(folder: string, database: Database, log: Logger) {
     const { bavail, bsize } = await statfs(folder);
     const free = bavail * bsize;
     const isFull = free < RESERVE_BYTES;
-    if (free < BALLAST_BYTES) await rm(ballast, { force: true });
+    // Only once the filling has stopped, or it would take this room too.
+    if (free < BALLAST_BYTES && free >= lastFree) await rm(ballast, { force: true });
+    lastFree = free;
     // Repeated while full, because a restarted engine forgets it.
     if (isFull || wasFull) await database.query(`set default_transaction_read_only = ${isFull}`);
     if (isFull && !wasFull) log.error('The disk is full: changes are refused until there is room');
