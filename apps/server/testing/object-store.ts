@@ -34,12 +34,15 @@ export async function startObjectStore() {
 
   const url = `http://127.0.0.1:${port}/fleet`;
   const client = new AwsClient({ ...credentials, service: 's3', retries: 0 });
-  await eventually(async () => {
+  const probe = async () => {
     await client.fetch(url, { method: 'PUT' });
-    const probe = await client.fetch(`${url}/probe`, { method: 'PUT', body: 'x' });
-    if (!probe.ok) throw new Error(`SeaweedFS answered ${probe.status}`);
+    const { ok, status } = await client.fetch(`${url}/probe`, { method: 'PUT', body: 'x' });
+    if (!ok) throw new Error(`SeaweedFS answered ${status}`);
     await client.fetch(`${url}/probe`, { method: 'DELETE' });
-  });
+  };
+  // The first write makes a volume. A new master that has one then holds writes back for 15 s.
+  await eventually(probe);
+  await eventually(probe);
 
   return {
     port,
