@@ -7,8 +7,10 @@ import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { readDate } from './dates';
 import { FileProblem, RowProblem } from './problems';
+import { cellsSpanned } from './sheet-size';
 import { readTable } from './table';
 import { readDistance } from './values';
+import { readXlsx } from './xlsx';
 
 const timeout = fuzzTimeoutMs;
 const mangledText = (...samples: string[]) => mangled(samples.map((text) => Buffer.from(text)));
@@ -38,13 +40,58 @@ test('fuzz: delimited text', { timeout }, async () => {
   );
 });
 
-// Most of a workbook's time is the library's, so it gets a tenth of the inputs.
+const workbook = await writeXlsxFile([
+  ['Plate', 'Odometer'],
+  ['AB 1', 1200],
+]).toBuffer();
+const parts = unzipSync(workbook);
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+/** Rows and cells with any addresses, spelled in the ways that the library takes. */
+const tag = (name: string, addresses: string[], content: fc.Arbitrary<string>) =>
+  fc
+    .tuple(
+      fc.constantFrom(name, `x:${name}`),
+      fc.constantFrom('', ' a=">"', ` a=" r='1"`, `\na='${'x'.repeat(300)}'`),
+      fc.constantFrom('', ...addresses.flatMap((at) => [` r="${at}"`, ` x:r = '${at}'`])),
+      content,
+    )
+    .map(([name, other, address, inner]) =>
+      inner ? `<${name}${other}${address}>${inner}</${name}>` : `<${name}${other}${address}/>`,
+    );
+const several = (item: fc.Arbitrary<string>) =>
+  fc.array(item, { maxLength: 3 }).map((items) => items.join(''));
+const cell = tag('c', ['A0', 'B1', 'Z2', 'AC30'], fc.constantFrom('', '<v>1</v>'));
+const oddSheets = several(tag('row', ['0', '1', '2', '50'], several(cell))).map((rows) =>
+  Buffer.from(`<worksheet><sheetData>${rows}</sheetData></worksheet>`),
+);
+
+test("fuzz: a sheet's size", { timeout }, () => {
+  const sheets = fc.oneof(oddSheets, mangled([Buffer.from(parts[SHEET])]));
+  fc.assert(
+    fc.property(sheets, (xml) => {
+      const cells = cellsSpanned(xml.toString()) ?? 0;
+      return Number.isSafeInteger(cells) && cells >= 0;
+    }),
+    fuzzOptions,
+  );
+});
+
+// The ZIP and XML parsers are libraries' and slow, so the next two get a tenth of the inputs.
+const throughLibraries = { ...fuzzOptions, numRuns: Math.ceil(fuzzOptions.numRuns / 10) };
+
+test('fuzz: the library makes no more cells than foreseen', { timeout }, async () => {
+  await fc.assert(
+    fc.asyncProperty(oddSheets, async (xml) => {
+      const file = Buffer.from(zipSync({ ...parts, [SHEET]: xml }, { level: 0 }));
+      const [rows = []] = await readXlsx(file).catch(() => []);
+      return rows.flat().length + rows.length <= (cellsSpanned(xml.toString()) ?? 0);
+    }),
+    throughLibraries,
+  );
+});
+
 test('fuzz: workbooks, damaged outside or inside', { timeout }, async () => {
-  const workbook = await writeXlsxFile([
-    ['Plate', 'Odometer'],
-    ['AB 1', 1200],
-  ]).toBuffer();
-  const parts = unzipSync(workbook);
   const inside = Object.entries(parts).map(([name, xml]) =>
     mangled([Buffer.from(xml)]).map((damaged) =>
       zipSync({ ...parts, [name]: damaged }, { level: 0 }),
@@ -55,7 +102,7 @@ test('fuzz: workbooks, damaged outside or inside', { timeout }, async () => {
       fc.oneof(mangled([workbook]), ...inside),
       async (file) => void (await isReadOrRefused(file)),
     ),
-    { ...fuzzOptions, numRuns: Math.ceil(fuzzOptions.numRuns / 10) },
+    throughLibraries,
   );
 });
 

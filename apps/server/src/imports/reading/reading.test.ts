@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { provenOrder, readDate } from './dates';
 import { FileProblem, RowProblem } from './problems';
+import { cellsSpanned } from './sheet-size';
 import { readTable } from './table';
 import { readDistance } from './values';
 
@@ -100,9 +101,36 @@ describe('XLSX', () => {
   it('refuses a small file that would expand beyond memory', async () => {
     const padded = await withSheet((xml) => xml + ' '.repeat(81 * 2 ** 20));
     await expect(readTable(padded, 'drivers')).rejects.toThrow(/too large/);
-    const farCell = '<row r="999999"><c r="XFD999999"><v>1</v></c></row></sheetData>';
-    const sparse = await withSheet((xml) => xml.replace('</sheetData>', farCell));
+  });
+
+  const wide = '<c r="XFD400"><v>1</v></c>';
+  it.each([
+    ['a far cell', '<row r="999999"><c r="XFD999999"><v>1</v></c></row>'],
+    [
+      'a long attribute first',
+      `<row r="400">${wide.replace('r=', `a="${'x'.repeat(300)}" r=`)}</row>`,
+    ],
+    ['a bracket in an attribute', `<row r="400">${wide.replace('r=', 'a=">" r=')}</row>`],
+    ['a prefixed address', `<row r="400">${wide.replace('r=', 'x:r=')}</row>`],
+    ['a cell that names another row', `<row r="400">${wide.replace('400', '9')}</row>`],
+    ['rows without numbers', `<row r="9">${wide.replace('400', '9')}</row>${'<row/>'.repeat(400)}`],
+  ])('sees a vast, empty sheet coming: %s', async (_, rows) => {
+    expect(cellsSpanned(rows)).toBeGreaterThan(400 * 16_384);
+    const sparse = await withSheet((xml) => xml.replace('</sheetData>', `${rows}</sheetData>`));
     await expect(readTable(sparse, 'drivers')).rejects.toThrow(/too large/);
+  });
+
+  it('takes a workbook that links to the sheets of another', async () => {
+    const link = strToU8(
+      '<externalLink><sheetData sheetId="0"/><sheetData sheetId="1"/></externalLink>',
+    );
+    const parts = { ...unzipSync(await workbook()), 'xl/externalLinks/externalLink1.xml': link };
+    expect((await readTable(Buffer.from(zipSync(parts)), 'drivers')).rows).toHaveLength(1);
+  });
+
+  it('refuses a long text that is used over and over', async () => {
+    const file = await writeXlsxFile(Array(100).fill(['x'.repeat(2 ** 20)])).toBuffer();
+    await expect(readTable(file, 'drivers')).rejects.toThrow(/too large/);
   });
 
   it('refuses a cut-off file', async () => {

@@ -2,6 +2,7 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { FileProblem } from './problems';
+import { cellsSpanned } from './sheet-size';
 
 const MAX_UNPACKED_BYTES = 80 * 2 ** 20;
 const MAX_CELLS = 5_000_000;
@@ -10,6 +11,8 @@ const SLICE_BYTES = 8192;
 
 const tooLarge = () =>
   new FileProblem('The workbook is too large. Copy the list alone into a new file.');
+const unreadable = (cause?: unknown) =>
+  new FileProblem('The workbook cannot be read. Open it and save it as XLSX or CSV.', { cause });
 
 /** Counts what really comes out, since the sizes that a ZIP declares can be false. */
 function unpack(bytes: Buffer): Map<string, Buffer> {
@@ -34,37 +37,37 @@ function unpack(bytes: Buffer): Map<string, Buffer> {
   return new Map([...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]));
 }
 
-/** The reader fills the whole rectangle up to the farthest value, however empty it is. */
-function cellsSpanned(xml: string): number {
-  let [lastRow, valueRows, valueColumns] = [0, 0, 0];
-  const addresses = /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,200}?\s)?r\s*=\s*["']([^"'<>]*)["']([^<>]*)>/g;
-  for (const [, address = '', rest = ''] of xml.matchAll(addresses)) {
-    const [, letters = '', digits] = /^([A-Z]{0,3})(\d{1,7})$/.exec(address) ?? [];
-    if (!digits) return Infinity;
-    lastRow = Math.max(lastRow, Number(digits));
-    if (!letters || rest.endsWith('/')) continue;
-    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-    valueRows = Math.max(valueRows, Number(digits));
-    valueColumns = Math.max(valueColumns, column);
-  }
-  return lastRow + valueRows * valueColumns;
-}
-
 const asText = (cell: unknown) =>
   cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
+
+/** One text can fill any number of cells, and one sheet can be listed any number of times. */
+function checkTotals(sheets: unknown[][][]): void {
+  let [cells, characters] = [0, 0];
+  for (const sheet of sheets) {
+    for (const row of sheet) {
+      cells += row.length + 1;
+      for (const cell of row) if (typeof cell === 'string') characters += cell.length;
+    }
+    if (cells > MAX_CELLS || characters > MAX_UNPACKED_BYTES) throw tooLarge();
+  }
+}
 
 export async function readXlsx(bytes: Buffer): Promise<string[][][]> {
   try {
     const parts = unpack(bytes);
-    const cells = [...parts.values()].reduce((sum, xml) => sum + cellsSpanned(xml.toString()), 0);
+    let cells = 0;
+    for (const xml of parts.values()) {
+      const spanned = cellsSpanned(xml.toString());
+      if (spanned === undefined) throw unreadable();
+      cells += spanned;
+    }
     if (cells > MAX_CELLS) throw tooLarge();
     // Packed anew, so that the reader sees exactly what was checked.
     const checked = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
-    return (await readXlsxFile(checked)).map(({ data }) => data.map((row) => row.map(asText)));
+    const sheets = (await readXlsxFile(checked)).map(({ data }) => data);
+    checkTotals(sheets);
+    return sheets.map((sheet) => sheet.map((row) => row.map(asText)));
   } catch (error) {
-    if (error instanceof FileProblem) throw error;
-    throw new FileProblem('The workbook cannot be read. Open it and save it as XLSX or CSV.', {
-      cause: error,
-    });
+    throw error instanceof FileProblem ? error : unreadable(error);
   }
 }

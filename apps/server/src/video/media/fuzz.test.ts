@@ -2,13 +2,13 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fuzzOptions, fuzzTimeoutMs, mangled } from '@fleet/protocols/testing';
+import { fuzzOptions, fuzzTimeoutMs, hex, mangled } from '@fleet/protocols/testing';
 import { footageFrames, footageMp4 } from '@fleet/simulator/footage';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { topLevelBoxes } from './boxes';
+import { walkBoxes } from './boxes';
 import { NotVideoError } from './not-video';
-import { makePlayable } from './playable';
+import { isWholeFrame, makePlayable } from './playable';
 
 const folder = await mkdtemp(join(tmpdir(), 'fleet-fuzz-'));
 afterAll(() => rm(folder, { recursive: true }));
@@ -20,15 +20,32 @@ const refusedAsSuch = (error) => expect(error).toBeInstanceOf(NotVideoError);
 test('fuzz: MP4 boxes', { timeout: fuzzTimeoutMs }, async () => {
   const boxes = '\0\0\0\x08ftyp\0\0\0\x01moov\0\0\0\0\0\0\0\x10\0\0\0\x08moof\0\0\0\0mdat';
   await fc.assert(
-    fc.asyncProperty(mangled([Buffer.from(boxes, 'latin1')]), async (bytes) => {
-      await receive(bytes);
-      await topLevelBoxes(path).then((types) => expect(types).toContain('moov'), refusedAsSuch);
-    }),
+    fc.asyncProperty(mangled([Buffer.from(boxes, 'latin1')]), (bytes) =>
+      walkBoxes(bytes.length, (header, at) => bytes.copy(header, 0, at)).then(
+        (types) => types.includes('moov'),
+        (error) => error instanceof NotVideoError,
+      ),
+    ),
     fuzzOptions,
   );
 });
 
-// Most of the time is the library's and the disk's, so it gets a tenth of the inputs.
+test("fuzz: a frame's lengths", { timeout: fuzzTimeoutMs }, () => {
+  const frames = mangled([hex('00000002 6501 00000003 410203 0000'), hex('0002 6501 0001 41')]);
+  fc.assert(
+    fc.property(
+      frames,
+      fc.integer({ min: 1, max: 4 }),
+      (frame, lengthBytes) =>
+        !isWholeFrame(frame, lengthBytes) ||
+        (frame.readUIntBE(0, lengthBytes) > 0 &&
+          frame.readUIntBE(0, lengthBytes) <= frame.length - lengthBytes),
+    ),
+    fuzzOptions,
+  );
+});
+
+// The index's parser is a library's and slow, so this gets a tenth of the inputs.
 test('fuzz: an MP4 index, and the start of a bare stream', { timeout: fuzzTimeoutMs }, async () => {
   const mp4 = await footageMp4('road', { durationS: 0.2 });
   const bare = Buffer.concat(

@@ -34,7 +34,7 @@ const MAX_DURATION_S = 3600;
 const notVideo = () => new NotVideoError('The file is not an MP4, H.264 or H.265 video');
 
 /** A camera that loses power can leave a file of the right length with zeros for frames. */
-function isWholeFrame(data: Uint8Array, lengthBytes: number): boolean {
+export function isWholeFrame(data: Uint8Array, lengthBytes: number): boolean {
   const bytes = Buffer.from(data.buffer, data.byteOffset, data.length);
   let at = 0;
   while (at + lengthBytes < bytes.length) {
