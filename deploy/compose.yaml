@@ -1,5 +1,7 @@
 # Two servers on PostgreSQL and SeaweedFS, behind Caddy, which gets its own certificate.
-# Set FLEET_DOMAIN, DATABASE_PASSWORD and S3_SECRET in deploy/.env. See docs/scaling.md.
+# Set FLEET_DOMAIN, DATABASE_PASSWORD (letters and digits) and S3_SECRET in deploy/.env, and run
+# `docker compose up -d` here. `docker compose logs fleet-a` then shows the setup link.
+# It opens no JT/T 808 or Teltonika port. See docs/scaling.md.
 x-server: &server
   build: { context: .., dockerfile: deploy/Dockerfile }
   restart: unless-stopped
@@ -49,6 +51,12 @@ services:
   bucket:
     image: chrislusf/seaweedfs:4.18
     depends_on: [files]
-    entrypoint: [sh, -c, 'echo s3.bucket.create -name fleet | weed shell -master files:9333']
+    # The shell exits with 0 even when the store is not up yet.
+    entrypoint:
+      - sh
+      - -c
+      - |
+        ask() { echo "$$1" | weed shell -master files:9333; }
+        until ask s3.bucket.list | grep -qw fleet; do ask 's3.bucket.create -name fleet'; sleep 1; done
 
 volumes: { certificates: {}, database: {}, files: {} }

@@ -35,13 +35,17 @@ it('reuses its vehicles when it runs again', async () => {
   expect((await org.admin.call(vehicleRoutes.list)).items).toHaveLength(2);
 });
 
-it.each([[[]], [['--instant']]])('replays a track with a device key and %j', async (flags) => {
+it.each([
+  ['http', []],
+  ['http', ['--instant']],
+  ['osmand', ['--instant']],
+])('replays a track with a device key, over %s and with %j', async (protocol, flags) => {
   const org = await server.newOrg();
-  const { vehicle, device } = await org.addPairedVehicle();
+  const { vehicle, device } = await org.addPairedVehicle({}, { protocol });
   const file = join(folder, 'track.csv');
   await writeFile(file, 'ts,lat,lon\n2020-03-25T16:00:00Z,50,8\n2020-03-25T16:00:01Z,50.0001,8\n');
   const began = Date.now() - 2000;
-  await simulate(file, '--key', device.key, ...flags);
+  await simulate(file, '--key', device.key, '--protocol', protocol, ...flags);
   const { items } = await org.admin.call(positionRoutes.list, { params: vehicle });
   const [first, last] = items.map(({ ts }) => Date.parse(ts));
   expect(items.map(({ lat }) => lat)).toEqual([50, 50.0001]);
@@ -50,6 +54,7 @@ it.each([[[]], [['--instant']]])('replays a track with a device key and %j', asy
 
 it('says what is wrong or missing', async () => {
   await expect(simulate()).rejects.toThrow('Pass --key for one device');
+  await expect(simulate('--serial', '1', '--port', '1')).rejects.toThrow('pass --protocol');
   await expect(simulate('--key', 'wrong')).rejects.toThrow('401');
   await expect(simulate('--email', 'a@example.com', '--password', 'no')).rejects.toThrow('Sign in');
   await expect(simulate(join(folder, 'none.gpx'))).rejects.toThrow('Cannot replay');

@@ -74,13 +74,17 @@ function drivesOf({ vehicles, email, seed, every: everyS }: Options): Run[] {
 
 function ownDevice({ url, protocol, key, serial, port, tls }: Options, runs: Run[]): LinkOptions[] {
   if (runs.length > 1) throw new OperatorError('Several vehicles need --email and --password.');
+  if (serial && !key && !usesPort(protocol)) {
+    throw new OperatorError('With --serial, pass --protocol jt808 or --protocol teltonika.');
+  }
   if (usesPort(protocol) ? !serial || !port : !key) {
     const needed = usesPort(protocol) ? '--serial and --port' : '--key';
     throw new OperatorError(
       `Pass ${needed} for one device, or --email and --password to add some.`,
     );
   }
-  return [{ url, key: key ?? '', serial: serial ?? '', port, tls }];
+  // OsmAnd needs an identifier beside the key, and any will do.
+  return [{ url, key: key ?? '', serial: serial ?? 'simulator', port, tls }];
 }
 
 async function enrolDevices(options: Options, runs: Run[], inTown: boolean) {

@@ -128,7 +128,8 @@ export async function writeBackup(
   await refuseToReplaceOtherFile(path);
   const draft = `${path}.partial`;
   await writeFile(draft, '', { mode: 0o600 }).catch((error: unknown) => {
-    throw new OperatorError(`Cannot write ${path} (${errorCode(error)}).`);
+    const cause = errorCode(error) === 'ENOENT' ? 'its folder does not exist' : errorCode(error);
+    throw new OperatorError(`Cannot write ${path} (${cause}).`);
   });
   const archive = tar.pack();
   try {

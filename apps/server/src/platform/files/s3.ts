@@ -9,7 +9,7 @@ import { SECOND } from '@fleet/core/common';
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { ApiError, notFound } from '../errors';
+import { ApiError, notFound, OperatorError } from '../errors';
 import { checkedKey, type FileStore } from './file-store';
 
 const ANSWER_WITHIN_MS = 10 * SECOND;
@@ -101,6 +101,7 @@ export function s3Store({ url, ...credentials }: S3Settings, scratchDir: string)
       const query = new URLSearchParams({ 'list-type': '2', prefix: folder });
       for (;;) {
         const response = await request(`?${query}`);
+        if (!response.ok) throw new OperatorError('The bucket in FLEET_S3_URL does not exist.');
         const page = listing.parse(xml.parse(await response.text())).ListBucketResult;
         yield* page.Contents.map(({ Key, Size }) => ({ key: Key, size: Size }));
         if (!page.NextContinuationToken) return;
