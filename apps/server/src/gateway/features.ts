@@ -1,6 +1,5 @@
 // The features that device listeners hand their records to.
 import type { Fleet } from '@fleet/server/fleet';
-import type { Notices } from '@fleet/server/notices';
 import type { Platform } from '@fleet/server/platform';
 import type { Safety } from '@fleet/server/safety';
 import type { Streaming } from '@fleet/server/streaming';
@@ -9,7 +8,6 @@ import type { Video } from '@fleet/server/video';
 
 export interface GatewayFeatures {
   platform: Platform;
-  notices: Notices;
   fleet: Fleet;
   tracking: Tracking;
   video: Video;

@@ -5,6 +5,7 @@ import type { Fleet } from '@fleet/server/fleet';
 import type { Notices } from '@fleet/server/notices';
 import type { Platform } from '@fleet/server/platform';
 import type { Safety } from '@fleet/server/safety';
+import type { Streaming } from '@fleet/server/streaming';
 import type { Tracking } from '@fleet/server/tracking';
 import type { Video } from '@fleet/server/video';
 
@@ -15,6 +16,7 @@ export interface OperationsDeps {
   fleet: Fleet;
   tracking: Tracking;
   video: Video;
+  streaming: Streaming;
   safety: Safety;
   compliance: Compliance;
 }

@@ -1,7 +1,9 @@
 import { Readable } from 'node:stream';
 import { DAY } from '@fleet/core/common';
 import { personalDataRoutes, retentionRoutes } from '@fleet/core/operations';
+import { cameraRoutes } from '@fleet/core/streaming';
 import { serverForFile } from '@fleet/server/testing/shared-server';
+import { footageStill } from '@fleet/simulator/footage';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { addOneOfEach } from '../../system/testing/one-of-each';
@@ -11,16 +13,19 @@ const { jobs, files, database } = server.platform;
 
 async function populatedOrg() {
   const org = await server.newOrg();
-  const { ids } = await addOneOfEach(org);
+  const { ids, device } = await addOneOfEach(org);
+  await device.api.send('PUT', '/api/ingest/still', footageStill('road'));
   await server.tracking.catchUp();
   return { ...org, ids };
 }
 
-async function kept({ admin, orgId }) {
+async function kept({ admin, orgId, ids }) {
   const { used } = await admin.call(retentionRoutes.read);
   const clipFiles = await Readable.from(files.list(`${orgId}/clips/`)).toArray();
   const hasClipFiles = clipFiles.length > 0;
+  const { picture } = await admin.call(cameraRoutes.ofVehicle, { params: { id: ids.vehicle } });
   return {
+    hasPicture: picture !== null,
     clips: used.video.count,
     events: used.events.count,
     positions: used.positions.count,
@@ -80,8 +85,8 @@ test('only what has a period, or belongs to an archived vehicle, is deleted; hol
     await admin.send('DELETE', `/api/vehicles/${ids.vehicle}`);
   await held.admin.send('POST', `/api/events/${held.ids.event}/hold`);
   await limited.admin.call(retentionRoutes.update, { body: { video: 30, positions: 30 } });
-  const all = { clips: 1, events: 1, positions: 120, hasClipFiles: true };
-  const noVideo = { ...all, clips: 0, hasClipFiles: false };
+  const all = { clips: 1, events: 1, positions: 120, hasClipFiles: true, hasPicture: true };
+  const noVideo = { ...all, clips: 0, hasClipFiles: false, hasPicture: false };
 
   async function after(days) {
     server.clock.advance(days * DAY);

@@ -6,19 +6,20 @@ import type { Db, Organization } from '@fleet/server/platform';
 import type { OperationsDeps } from './deps';
 
 const ARCHIVED_VEHICLE_DAYS = 90;
-const FOR_EVER: Retention = { video: null, events: null, positions: null };
+const FOREVER: Retention = { video: null, events: null, positions: null };
 
 const periodsOf = async (db: Db) =>
   (await db
     .selectFrom('retentionDays')
     .select(['video', 'events', 'positions'])
-    .executeTakeFirst()) ?? FOR_EVER;
+    .executeTakeFirst()) ?? FOREVER;
 
 export function keepRetention({
   platform,
   accounts,
   tracking,
   video,
+  streaming,
   safety,
 }: OperationsDeps): void {
   const { http, database, clock, jobs, lifecycle } = platform;
@@ -28,9 +29,11 @@ export function keepRetention({
     const days = await periodsOf(database.forOrg(org.id));
     const archived = { ...olderThan(ARCHIVED_VEHICLE_DAYS), archivedOnly: true };
     await safety.retention.purge(org.id, archived);
-    await video.retention.purge(org.id, archived);
     if (days.events) await safety.retention.purge(org.id, olderThan(days.events));
-    if (days.video) await video.retention.purge(org.id, olderThan(days.video));
+    for (const scope of days.video ? [archived, olderThan(days.video)] : [archived]) {
+      await video.retention.purge(org.id, scope);
+      await streaming.cameras.purgeStills(org.id, scope);
+    }
     if (days.positions)
       await tracking.purge(org, shiftDay(clock.today(org.timeZone), -days.positions));
   }

@@ -1,6 +1,7 @@
 // The camera list: status, counts, search and pictures.
-import { MINUTE } from '@fleet/core/common';
+import { DAY, MINUTE } from '@fleet/core/common';
 import { vehicleRoutes } from '@fleet/core/fleet';
+import { noticeRoutes } from '@fleet/core/notices';
 import { cameraRoutes, streamRoutes } from '@fleet/core/streaming';
 import { startTestServer, type TestOrg, type TestServer } from '@fleet/server/testing';
 import { footageFrames, footageStill } from '@fleet/simulator/footage';
@@ -64,6 +65,29 @@ test("each camera's status follows its device's reports, consent and the vehicle
   expect((await camerasOf(van)).blockReason).toBe('no_consent');
   server.clock.advance(11 * MINUTE);
   expect(await statuses()).toEqual(['offline', 'offline', 'offline']);
+});
+
+test('a camera in trouble makes one notice a day, however often it comes and goes', async () => {
+  const van = await onlineVehicle(org, { cameras: ['road', 'dms'] }, 'Van 1');
+  const report = (body) => van.device.api.call(cameraRoutes.reportConditions, { body });
+  const notices = async () => (await org.admin.call(noticeRoutes.list)).items;
+  server.clock.set(`${server.clock.iso(DAY).slice(0, 10)}T12:00:00Z`);
+  await report({ road: 'ok', cabin: 'signal_lost' });
+  expect(await notices()).toEqual([]);
+
+  for (const dms of ['lens_blocked', 'ok', 'lens_blocked', 'ok']) await report({ dms });
+  expect(await notices()).toMatchObject([
+    {
+      kind: 'device',
+      severity: 'info',
+      title: 'Lens blocked: Van 1',
+      body: 'Driver camera',
+      link: `/vehicles/${van.vehicle.id}/live`,
+    },
+  ]);
+  server.clock.advance(DAY);
+  await report({ dms: 'lens_blocked' });
+  expect(await notices()).toHaveLength(2);
 });
 
 test('the picture is the newer of the still and the road clip, never of an inward camera', async () => {

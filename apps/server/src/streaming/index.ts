@@ -2,6 +2,7 @@
 import { cameras } from '@fleet/core/devices';
 import type { Accounts } from '@fleet/server/accounts';
 import type { Fleet, KnownDevice } from '@fleet/server/fleet';
+import type { Notices } from '@fleet/server/notices';
 import { conflict, found, type Platform } from '@fleet/server/platform';
 import type { Tracking } from '@fleet/server/tracking';
 import type { Video } from '@fleet/server/video';
@@ -21,6 +22,7 @@ export { streamingMigrations } from './schema';
 export function createStreaming(deps: {
   platform: Platform;
   accounts: Accounts;
+  notices: Notices;
   fleet: Fleet;
   tracking: Tracking;
   video: Video;
@@ -35,7 +37,7 @@ export function createStreaming(deps: {
   sweepStreams(deps, uplinks);
 
   return {
-    cameras: createCameraReports(platform),
+    cameras: createCameraReports(deps),
 
     /** For a device that has shown its key. Throws unless it was asked for this stream. */
     async receiveStream(device: KnownDevice, streamId: string, hangUp: () => void) {

@@ -194,6 +194,15 @@ test('a long stream keeps a bounded window, on disk and under no file name', asy
   await expect.poll(() => readdirSync(folder)).toEqual([]);
 });
 
+test('a spool file that is cleared away as it opens is still used, and so still closed', async () => {
+  const feed = newFeed(testFrames(10));
+  // Nothing is awaited, so the feed cannot get to the file first.
+  for (const until = Date.now() + 10_000; !readdirSync(folder)[0] && Date.now() < until;);
+  for (const name of readdirSync(folder)) rmSync(join(folder, name));
+  for (const frame of testFrames(20, { fromMs: 400, stepMs: 200, size: 1e6 })) feed.push(frame);
+  await expect.poll(() => feed.isBackedUp).toBe(false);
+});
+
 test('without a disk it plays on from memory, up to a limit', async () => {
   const feed = newFeed(testFrames(100), { spoolFolder: join(folder, 'missing') });
   await tick();

@@ -1,6 +1,6 @@
 // Keeps a stream's recent bytes on disk instead of in memory.
 import { randomUUID } from 'node:crypto';
-import { open, unlink, type FileHandle } from 'node:fs/promises';
+import { open, rm, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export interface Spooled {
@@ -19,7 +19,10 @@ const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
 async function openNameless(folder: string): Promise<FileHandle> {
   const path = join(folder, randomUUID());
   const handle = await open(path, 'wx+', 0o600);
-  await unlink(path);
+  await rm(path, { force: true }).catch(async (error: unknown) => {
+    await handle.close();
+    throw error;
+  });
   return handle;
 }
 
