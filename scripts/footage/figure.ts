@@ -32,7 +32,7 @@ function eye(side: number, phase: number, { hair, shade }: Palette): string {
   );
 }
 
-/** Centred between the ears, about 120 units wide and 160 tall. */
+/** Centered between the ears, about 120 units wide and 160 tall. */
 export function head(phase: number, palette: Palette): string {
   const { skin, shade, hair } = palette;
   const turn = glance(phase);

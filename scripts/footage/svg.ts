@@ -1,6 +1,6 @@
 // The few SVG shapes that the scenes are drawn with.
-export const WIDTH = 640;
-export const HEIGHT = 360;
+const WIDTH = 640;
+const HEIGHT = 360;
 
 /** Draws one frame. `phase` runs from 0 to 1 over the loop, and both ends look the same. */
 export type Scene = (phase: number) => string;
@@ -42,17 +42,17 @@ export const blurred = (radius: number, ...parts: string[]) =>
 export const clipped = (id: string, path: string, ...parts: string[]) =>
   `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">${parts.join('')}</g>`;
 
-const stops = (colours: string[]) =>
-  colours
-    .map((colour, at) => `<stop offset="${at / (colours.length - 1)}" stop-color="${colour}"/>`)
+const stops = (colors: string[]) =>
+  colors
+    .map((color, at) => `<stop offset="${at / (colors.length - 1)}" stop-color="${color}"/>`)
     .join('');
 
 /** Defines a top-to-bottom paint, used as `url(#id)`. */
-export const gradient = (id: string, ...colours: string[]) =>
-  `<linearGradient id="${id}" x2="0" y2="1">${stops(colours)}</linearGradient>`;
+export const gradient = (id: string, ...colors: string[]) =>
+  `<linearGradient id="${id}" x2="0" y2="1">${stops(colors)}</linearGradient>`;
 
-export const glow = (id: string, radius: number, ...colours: string[]) =>
-  `<radialGradient id="${id}" r="${radius}">${stops(colours)}</radialGradient>`;
+export const glow = (id: string, radius: number, ...colors: string[]) =>
+  `<radialGradient id="${id}" r="${radius}">${stops(colors)}</radialGradient>`;
 
 /** Adds a lens's dark corners, and a caption so that nobody takes the picture for real. */
 export const framed = (picture: string) =>

@@ -6,11 +6,11 @@ import { getMockContext } from 'expo-router/testing-library';
 import { Alert } from 'react-native';
 import { queryClient } from '@/lib/api';
 import { rememberServer, saveSession, useSession } from '@/lib/session';
-import type { ApiClient } from '../../server/testing/api-client';
+import type { ApiClient } from '../../../packages/simulator/src/api';
 import { createTestOrg, type OrgOptions } from '../../server/testing/organizations';
 import { switchRadio } from './radio';
 
-export { apiClient } from '../../server/testing/api-client';
+export { apiClient } from '../../../packages/simulator/src/api';
 export { TEST_PASSWORD, uniqueEmail } from '../../server/testing/organizations';
 
 export const serverUrl = process.env.FLEET_TEST_SERVER ?? '';

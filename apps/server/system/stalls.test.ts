@@ -6,7 +6,7 @@ import { routeUrl } from '@fleet/core/common';
 import { complianceRecordRoutes } from '@fleet/core/compliance';
 import { vehicleRoutes } from '@fleet/core/fleet';
 import { clipRoutes } from '@fleet/core/video';
-import { startTestServer } from '@fleet/server/testing';
+import { heldMegabytes, startTestServer } from '@fleet/server/testing';
 import { expect, test } from 'vitest';
 import { addCameraVehicle, shortMp4 } from '../src/video/testing/dashcam';
 
@@ -59,7 +59,7 @@ test.concurrent(
     const upload = `PUT ${routeUrl(clipRoutes.upload, { params: { id: ids.cabin } })}`;
     const uploadHeaders = `Authorization: Bearer ${van.device.key}\r\nContent-Length: ${large.length}\r\nContent-Type: video/mp4\r\n`;
 
-    const before = process.memoryUsage().arrayBuffers;
+    const before = await heldMegabytes();
     for (let count = 0; count < 15; count++) {
       await once(dial(`GET ${pathname}${search}`), 'readable');
       await new Promise((sent) =>
@@ -68,7 +68,7 @@ test.concurrent(
     }
     await sleep(1000);
     // Holding the players' files would take 600 MB, and the uploads' 300 MB.
-    expect((process.memoryUsage().arrayBuffers - before) / MEGABYTE).toBeLessThan(150);
+    expect((await heldMegabytes()) - before).toBeLessThan(150);
     expect((await van.put(ids.cabin, await shortMp4('cabin'))).status).toBe(200);
   },
 );

@@ -1,13 +1,14 @@
 // What tests and benchmarks use to run the real server.
-export * from './api-client';
+export { apiClient, type ApiClient } from '@fleet/simulator/api';
 export * from './balancer';
 export * from './cable';
 export * from './certificates';
 export * from './live-connection';
 export * from './mailbox';
+export * from './memory';
 export * from './object-store';
 export * from './organizations';
-export { freePorts } from '@fleet/server/platform';
+export * from './ports';
 export * from './postgres';
 export * from './programs';
 export * from './server-process';

@@ -10,7 +10,7 @@ import {
   type DriverForm,
   type VehicleForm,
 } from '@fleet/core/fleet';
-import { apiClient } from './api-client';
+import { apiClient } from '@fleet/simulator/api';
 
 export const TEST_PASSWORD = 'correct horse battery';
 export const uniqueEmail = () => `${randomUUID()}@example.com`;

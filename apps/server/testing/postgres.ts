@@ -3,7 +3,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePorts } from '@fleet/server/platform';
+import { freePorts } from './ports';
 import pg from 'pg';
 import { endProcess, eventually } from './programs';
 

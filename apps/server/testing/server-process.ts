@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { packageRoot, type Environment } from '@fleet/server/platform';
-import { apiClient } from './api-client';
+import { apiClient } from '@fleet/simulator/api';
 import { createTestOrg, type OrgOptions } from './organizations';
 import { endProcess } from './programs';
 import type { TestStorage } from './storage';

@@ -1,8 +1,9 @@
 // The real server in this process, with a clock that a test can move.
-import { freePorts, readConfig, type Environment } from '@fleet/server/platform';
+import { readConfig, type Environment } from '@fleet/server/platform';
 import { assemble } from '../src/cli/assemble';
-import { apiClient } from './api-client';
+import { apiClient } from '@fleet/simulator/api';
 import { createTestOrg, type OrgOptions } from './organizations';
+import { freePorts } from './ports';
 import { createTestStorage, type TestStorage } from './storage';
 
 export interface TestServerOptions {

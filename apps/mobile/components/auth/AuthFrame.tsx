@@ -1,4 +1,4 @@
-// The centred card that every screen before the map stands in.
+// The centered card that every screen before the map stands in.
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';

@@ -60,7 +60,6 @@ export function DeviceFormScreen({ device }: { device?: Device }) {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const create = useApiMutation(deviceRoutes.create);
   const update = useApiMutation(deviceRoutes.update);
-  const remove = useApiMutation(deviceRoutes.remove);
   const form = useZodForm(
     deviceForm,
     device ?? {
@@ -109,9 +108,9 @@ export function DeviceFormScreen({ device }: { device?: Device }) {
             name={device.serial}
             consequence="The server refuses its reports from now on. What it has sent stays with the vehicle."
             list="/devices"
-            remove={() =>
-              remove.mutateAsync({ params: { id: device.id } }).then(() => form.reset())
-            }
+            route={deviceRoutes.remove}
+            id={device.id}
+            form={form}
           />
         )
       }

@@ -1,6 +1,6 @@
 // One device: its state, how to connect it, and its unknown alarm codes.
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { Grid, QueryState, Screen, TitleAction } from '@/components/ui';
+import { Grid, QueryState, Screen, EditAction } from '@/components/ui';
 import { protocolWords } from '@/lib/devices/protocols';
 import { useDevice } from '@/lib/hooks/devices';
 import { useCan } from '@/lib/session';
@@ -18,17 +18,7 @@ export function DeviceScreen() {
       subtitle={query.data && `${protocolWords[query.data.protocol].label} device`}
       backTo="/devices"
       dataFrom={query.dataUpdatedAt}
-      actions={
-        canEdit &&
-        query.data && (
-          <TitleAction
-            kind="secondary"
-            icon="create-outline"
-            label="Edit"
-            href={`/devices/${id}/edit`}
-          />
-        )
-      }
+      actions={canEdit && query.data && <EditAction href={`/devices/${id}/edit`} />}
     >
       <QueryState query={query}>
         {(device) => (

@@ -11,7 +11,7 @@ import {
   Column,
   Fact,
   Grid,
-  TitleAction,
+  EditAction,
   ListRow,
   QueryState,
   Screen,
@@ -60,16 +60,7 @@ export function DriverScreen() {
       title={query.data?.name ?? 'Driver'}
       backTo="/drivers"
       dataFrom={query.dataUpdatedAt}
-      actions={
-        mayEdit && (
-          <TitleAction
-            kind="secondary"
-            icon="create-outline"
-            label="Edit driver"
-            href={`/drivers/${id}/edit`}
-          />
-        )
-      }
+      actions={mayEdit && <EditAction label="Edit driver" href={`/drivers/${id}/edit`} />}
     >
       <QueryState query={query}>
         {(driver) => (

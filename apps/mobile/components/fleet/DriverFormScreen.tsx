@@ -14,7 +14,6 @@ import { RemoveButton } from './RemoveButton';
 export function DriverFormScreen({ driver }: { driver?: Driver }) {
   const create = useApiMutation(driverRoutes.create);
   const update = useApiMutation(driverRoutes.update);
-  const archive = useApiMutation(driverRoutes.remove);
   const form = useZodForm(driverForm, driver ?? { name: '', licenseNo: '' });
 
   async function save(body: DriverForm) {
@@ -39,9 +38,9 @@ export function DriverFormScreen({ driver }: { driver?: Driver }) {
             name={driver.name}
             consequence="They leave the lists and their vehicle, and their reminders stop. Their compliance records stay."
             list="/drivers"
-            remove={() =>
-              archive.mutateAsync({ params: { id: driver.id } }).then(() => form.reset())
-            }
+            route={driverRoutes.remove}
+            id={driver.id}
+            form={form}
           />
         )
       }

@@ -19,7 +19,7 @@ import { useDebounced } from '@/lib/useDebounced';
 type PickerProps = ChoiceProps<string>;
 type SheetProps = PickerProps & { onClose: () => void };
 
-export function VehicleSheetPicker(props: SheetProps) {
+function VehicleSheetPicker(props: SheetProps) {
   const [value, onChange] = useState('');
   const vehicles = useVehicles({ search: useDebounced(value) });
   const items = vehicles.items?.map((vehicle) => ({

@@ -1,7 +1,9 @@
 // Archives or removes a record, after asking.
+import type { idParams, RouteDefinition } from '@fleet/core/common';
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 import { Button, confirm } from '@/components/ui';
+import { useApiMutation } from '@/lib/api';
 import { toastError } from '@/lib/toast';
 
 interface Props {
@@ -10,12 +12,16 @@ interface Props {
   kind: string;
   name: string;
   consequence: string;
-  remove: () => Promise<unknown>;
+  route: RouteDefinition & { params: typeof idParams };
+  id: string;
+  /** The record's open form, whose unsaved edits then need no question. */
+  form: { reset: () => void };
   /** The list to return to. */
   list: Href;
 }
 
-export function RemoveButton({ verb, kind, name, consequence, remove, list }: Props) {
+export function RemoveButton({ verb, kind, name, consequence, route, id, form, list }: Props) {
+  const remove = useApiMutation(route);
   const [busy, setBusy] = useState(false);
   const ask = async () => {
     if (
@@ -28,7 +34,10 @@ export function RemoveButton({ verb, kind, name, consequence, remove, list }: Pr
     )
       return;
     setBusy(true);
-    await remove().then(() => router.dismissTo(list), toastError);
+    await remove
+      .mutateAsync({ params: { id } })
+      .then(() => form.reset())
+      .then(() => router.dismissTo(list), toastError);
     setBusy(false);
   };
   return (

@@ -23,7 +23,6 @@ export function VehicleFormScreen({ vehicle }: { vehicle?: Vehicle }) {
   const groups = useVehicleGroups().data?.items ?? [];
   const create = useApiMutation(vehicleRoutes.create);
   const update = useApiMutation(vehicleRoutes.update);
-  const archive = useApiMutation(vehicleRoutes.remove);
   // The form holds the odometer in the organization's unit.
   const form = useZodForm(
     vehicleForm,
@@ -56,9 +55,9 @@ export function VehicleFormScreen({ vehicle }: { vehicle?: Vehicle }) {
             name={vehicleLabel(vehicle)}
             consequence="It leaves the map and the lists, and its device is freed. Its events and clips stay until they are 90 days old."
             list="/vehicles"
-            remove={() =>
-              archive.mutateAsync({ params: { id: vehicle.id } }).then(() => form.reset())
-            }
+            route={vehicleRoutes.remove}
+            id={vehicle.id}
+            form={form}
           />
         )
       }

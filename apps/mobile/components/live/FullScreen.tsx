@@ -53,7 +53,7 @@ export function FullScreen({ vehicle, controls, onClose, children }: Props) {
             <IconButton icon="contract" label="Leave full screen" onPress={onClose} />
           </Row>
           <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-            <View style={styles.centred}>
+            <View style={styles.centered}>
               <Stage room={room} isWide={room.width > room.height}>
                 {children}
               </Stage>
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: colors.stage },
   bar: { paddingLeft: space.lg, paddingRight: space.xxs, paddingVertical: space.xxs },
   room: { flex: 1 },
-  centred: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
+  centered: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
 });

@@ -19,7 +19,7 @@ interface Props {
   /** What a screen reader calls the map. */
   label: string;
   pin?: Point & { label: string; severity: Severity };
-  /** Coloured by speed. Keep the array the same between renders. */
+  /** Colored by speed. Keep the array the same between renders. */
   route?: readonly RoutePoint[];
   /** Without a `state`, its speed decides between moving and idle. */
   vehicle?: Point & { heading: number | null; speedKmh: number | null; state?: VehicleState };

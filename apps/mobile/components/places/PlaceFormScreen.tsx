@@ -53,7 +53,6 @@ function PlaceEditor({ place }: { place?: Place }) {
   const shape = field.value ?? undefined;
   const create = useApiMutation(placeRoutes.create);
   const update = useApiMutation(placeRoutes.update);
-  const remove = useApiMutation(placeRoutes.remove);
   useDiscardGuard(form);
 
   async function save(body: PlaceForm) {
@@ -115,9 +114,9 @@ function PlaceEditor({ place }: { place?: Place }) {
               kind="place"
               name={place.name}
               consequence="Stops there lose its name. Trips and positions stay."
-              remove={() =>
-                remove.mutateAsync({ params: { id: place.id } }).then(() => form.reset())
-              }
+              route={placeRoutes.remove}
+              id={place.id}
+              form={form}
               list="/places"
             />
           )}

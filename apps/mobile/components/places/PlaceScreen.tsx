@@ -2,7 +2,7 @@
 import { type Place, shapeBox } from '@fleet/core/tracking';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { QueryState, Screen, TitleAction } from '@/components/ui';
+import { QueryState, Screen, EditAction } from '@/components/ui';
 import { usePlace, usePlaceVisits } from '@/lib/hooks/places';
 import { useCan } from '@/lib/session';
 import { MapLayout } from '../map/MapLayout';
@@ -39,16 +39,7 @@ export function PlaceScreen() {
       width="full"
       backTo="/places"
       dataFrom={query.dataUpdatedAt}
-      actions={
-        mayEdit && (
-          <TitleAction
-            kind="secondary"
-            icon="create-outline"
-            label="Edit"
-            href={`/places/${id}/edit`}
-          />
-        )
-      }
+      actions={mayEdit && <EditAction href={`/places/${id}/edit`} />}
     >
       <QueryState query={query}>{(place) => <PlaceVisits place={place} />}</QueryState>
     </Screen>

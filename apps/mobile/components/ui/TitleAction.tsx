@@ -13,3 +13,8 @@ interface Props extends Pick<TouchableProps, 'href' | 'onPress'> {
 export function TitleAction({ kind, ...props }: Props) {
   return useIsDesk() ? <Button kind={kind} {...props} /> : <IconButton {...props} />;
 }
+
+/** Leads from a record's screen to its form. */
+export const EditAction = ({ label = 'Edit', href }: Partial<Pick<Props, 'label' | 'href'>>) => (
+  <TitleAction kind="secondary" icon="create-outline" label={label} href={href} />
+);

@@ -16,7 +16,7 @@ import {
   Screen,
   Segmented,
   StatStrip,
-  TitleAction,
+  EditAction,
 } from '@/components/ui';
 import { formatNumber, useFormat } from '@/lib/format';
 import { useVehicleSummary } from '@/lib/hooks/history';
@@ -112,16 +112,7 @@ export function VehicleScreen() {
         .filter(Boolean)
         .join(' · ')}
       dataFrom={query.dataUpdatedAt}
-      actions={
-        mayEdit && (
-          <TitleAction
-            kind="secondary"
-            icon="create-outline"
-            label="Edit"
-            href={`/vehicles/${id}/edit`}
-          />
-        )
-      }
+      actions={mayEdit && <EditAction href={`/vehicles/${id}/edit`} />}
     >
       <QueryState query={query}>
         {(vehicle) => (

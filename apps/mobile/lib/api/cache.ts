@@ -27,7 +27,7 @@ export const queryKeyOf = (route: RouteDefinition, input?: unknown) => [route.pa
 
 const awaitingTurn = new WeakSet<Query>();
 
-// A fetch under way may predate the change, but cancelling it would starve a query whose
+// A fetch under way may predate the change, but canceling it would starve a query whose
 // resource changes faster than it answers. So it finishes, and one more follows.
 async function renew(query: Query) {
   if (awaitingTurn.has(query)) return;

@@ -94,7 +94,7 @@ export class Replay {
     this.seek(at);
   }
 
-  /** Lands in the middle of a frame, where no player's rounding picks its neighbour. */
+  /** Lands in the middle of a frame, where no player's rounding picks its neighbor. */
   stepFrame(direction: 1 | -1): void {
     const { at } = this.state;
     const lane = [...this.lanes].find(({ from, to }) => at >= from && at <= to);

@@ -13,7 +13,6 @@ import { serveViews } from './views/routes';
 import { keepRounds } from './watch/rounds';
 import { noteUnfitTrips } from './watch/trips';
 
-export type { DueDateOutcome, DueDateRow } from './items/due-dates';
 export { complianceMigrations } from './schema';
 export { ROUND_JOB } from './watch/rounds';
 

@@ -110,7 +110,7 @@ describe('vehicles', () => {
       vehicleId: vehicle.id,
       from: toIso(start + 2 * HOUR),
       to: toIso(start + 5 * HOUR),
-      reason: 'Tyres',
+      reason: 'Tires',
     };
     await org.admin.call(downtimeRoutes.create, { body });
     clock.advance(10 * HOUR);

@@ -12,11 +12,9 @@ import { createDowntime } from './vehicles/downtime';
 import { serveVehicles } from './vehicles/routes';
 import { createVehicles } from './vehicles/vehicles';
 
-export { pairingAt, type KnownDevice, type Pairing } from './devices/directory';
-export type { DriverSave } from './drivers/drivers';
+export { pairingAt, type KnownDevice } from './devices/directory';
 export { assignedAt, overlaps, vehicleLabelSql } from './expressions';
 export { fleetMigrations } from './schema';
-export type { VehicleSave } from './vehicles/vehicles';
 
 export function createFleet({ platform }: { platform: Platform }) {
   const vehicles = createVehicles(platform);

@@ -9,7 +9,7 @@ import { serverForFile } from '@fleet/server/testing/shared-server';
 import { openLink } from '@fleet/simulator/links';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { alarmBody, positionBody } from './testing/jt808-reports';
-import { addDashcam, addTracker, isoSecond, second } from './testing/trackers';
+import { addDashcam, addTracker, countNow, isoSecond, second } from './testing/trackers';
 import { dialTeltonika } from './testing/wires';
 
 const server = await serverForFile({ devicePorts: true });
@@ -128,7 +128,7 @@ describe('JT/T 808', () => {
       params: { id: dashcam.id },
       body: { vehicleId: null },
     });
-    expect(await wire.say(position, alarmBody(4000, { source: adas, code: 1 }))).toBe(0);
+    expect(await wire.say(position, alarmBody(countNow() + 60, { source: adas, code: 1 }))).toBe(0);
     expect(await dashcam.events()).toEqual([]);
   });
 
@@ -142,10 +142,13 @@ describe('JT/T 808', () => {
       channels: { road: 4 },
     });
     const statuses = async () => (await camerasOf(dashcam)).cameras.map(({ status }) => status);
-    await wire.say(position, positionBody(3590, { extras: hex('1504 00000008 1604 00000004') }));
+    await wire.say(
+      position,
+      positionBody(countNow() - 10, { extras: hex('1504 00000008 1604 00000004') }),
+    );
     await wire.say(position, positionBody(0));
     await expect.poll(statuses).toEqual(['signal_lost', 'online', 'lens_blocked']);
-    await wire.say(position, positionBody(3591));
+    await wire.say(position, positionBody(countNow()));
     await expect.poll(statuses).toEqual(['online', 'online', 'online']);
   });
 

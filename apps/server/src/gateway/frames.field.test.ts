@@ -55,7 +55,7 @@ const iso = ({ ts }) => new Date(ts.iso).toISOString();
 const near = (value: number | null, digits: number) =>
   value === null ? null : expect.closeTo(value, digits);
 
-/** Records of one type within five seconds are one manoeuvre. */
+/** Records of one type within five seconds are one maneuver. */
 const withoutRepeats = (events) =>
   events.filter((event, index) =>
     events

@@ -4,6 +4,7 @@ import * as teltonika from '@fleet/protocols/teltonika';
 import { chunkSizes, cut, hex } from '@fleet/protocols/testing';
 import {
   createTestStorage,
+  freePorts,
   startTestServer,
   uniqueSerial,
   type TestServer,
@@ -237,7 +238,9 @@ describe("the simulator's links", () => {
 
   test('all resend through a restart, and each position is stored once', async () => {
     const storage = await createTestStorage();
-    let running = await startTestServer({ devicePorts: true, storage });
+    // The system could give a port of its own choosing to another program during the restart.
+    const web = { FLEET_PORT: String(await freePorts()) };
+    let running = await startTestServer({ devicePorts: true, storage, env: web });
     onTestFinished(() => running.close().then(storage.remove));
     const owner = await running.newOrg();
     const trackers = await Promise.all(
@@ -247,7 +250,7 @@ describe("the simulator's links", () => {
     await Promise.all(links.map((link) => link.report([reportAt(0)])));
 
     const env = {
-      FLEET_PORT: new URL(running.url).port,
+      ...web,
       FLEET_JT808_PORT: String(running.jt808Port),
       FLEET_TELTONIKA_PORT: String(running.teltonikaPort),
     };

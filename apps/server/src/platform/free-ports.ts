@@ -14,11 +14,14 @@ async function isFree(port: number): Promise<boolean> {
   }
 }
 
-/** The first of `count` free ports in a row, below the range that the system hands out itself. */
-export async function freePorts(count = 1): Promise<number> {
-  const first = randomInt(12_000, 32_000);
+/** The first of `count` free ports in a row, trying the ports that `suggest` gives. */
+export async function freePortsFrom(suggest: () => number, count: number): Promise<number> {
+  const first = suggest();
   const free = await Promise.all(
     Array.from({ length: count }, (_, index) => isFree(first + index)),
   );
-  return free.every(Boolean) ? first : freePorts(count);
+  return free.every(Boolean) ? first : freePortsFrom(suggest, count);
 }
+
+/** Below the range that the system hands out itself. */
+export const freePorts = (count: number) => freePortsFrom(() => randomInt(12_000, 32_000), count);

@@ -1,7 +1,6 @@
 // What every feature stands on: settings, database, files, jobs, the bus, mail and HTTP.
-export type { Certificate } from './certificate';
 export { createClock, type Clock } from './clock';
-export { isLoopback, readConfig, settingsSchema, type Config, type Environment } from './config';
+export { isLoopback, readConfig, type Config, type Environment } from './config';
 export { createPlatform, type Platform } from './create-platform';
 export type { Database, Db } from './database/database';
 export { containsText, excluded, isAnyOf } from './database/expressions';
@@ -9,14 +8,14 @@ export { migrate, refuseNewerData, type Migrations } from './database/migrate';
 export { allRows, decodeCursor, encodeCursor, paginate } from './database/paging';
 export { createPdf } from './documents/pdf';
 export { spreadsheetDownload, toCsv, type SheetRow } from './documents/spreadsheet';
-export { zipStream, type ZipEntry } from './documents/zip';
+export { zipStream } from './documents/zip';
 export * from './errors';
 export type { ByteRange, FileContent, FileStore } from './files/file-store';
 export { isFolderInUse, withSocketPath } from './folder-lock';
-export { freePorts } from './free-ports';
+export { freePorts, freePortsFrom } from './free-ports';
 export { bearerToken } from './http/callers';
 export type { Download, Member, Organization, RouteContext, Session } from './http/context';
-export { explainListenFailure, toApiError } from './http/failures';
+export { explainListenFailure } from './http/failures';
 export { rangedContent } from './http/send-file';
 export { createLifecycle } from './lifecycle';
 export { createLog } from './log';

@@ -162,10 +162,13 @@ test('a job runs when due or woken, and never twice at once', async () => {
     [active, runs] = [active - 1, runs + 1];
   });
   await Promise.all([jobs.runNow('test'), jobs.runNow('test')]);
+  // A new job is due at once, so the regular sweep may have run it too.
+  const before = runs;
+  expect([2, 3]).toContain(before);
   jobs.wake('test');
-  await expect.poll(() => runs).toBe(3);
+  await expect.poll(() => runs).toBe(before + 1);
   server.clock.advance(DAY);
-  await expect.poll(() => runs).toBe(4);
+  await expect.poll(() => runs).toBe(before + 2);
   expect(mostActive).toBe(1);
 });
 

@@ -12,6 +12,7 @@ import { testFrames } from '@fleet/protocols/h26x/testing';
 import { TransportStreamWriter } from '@fleet/protocols/mpegts';
 import {
   createTestStorage,
+  heldMegabytes,
   startServerProcess,
   startTestServer,
   writeCertificate,
@@ -133,7 +134,7 @@ test('viewers who stop reading hold little memory, here or behind another server
     uplink.send([frame]);
   const { pathname } = new URL((await playlistAt(stream.plainUrl)).segments[0].uri, stream.url);
 
-  const before = process.memoryUsage().arrayBuffers;
+  const before = await heldMegabytes();
   const stalled = await Promise.all(
     Array.from({ length: 60 }, async (_, at) => {
       const socket = connect(Number(new URL((at % 2 ? a : b).url).port), '127.0.0.1');
@@ -144,7 +145,7 @@ test('viewers who stop reading hold little memory, here or behind another server
   );
   await sleep(2000);
   // Holding the 25 MB segment for each of them would take 1,500 MB.
-  expect((process.memoryUsage().arrayBuffers - before) / 1e6).toBeLessThan(250);
+  expect((await heldMegabytes()) - before).toBeLessThan(250);
   expect((await videoAt(stream)).length).toBeGreaterThan(25e6);
   for (const socket of stalled) socket.destroy();
 });

@@ -113,7 +113,7 @@ describe('storing', () => {
 
   test('holds back a device with too much waiting, and nobody else', async () => {
     const quiet = await addTracked(server, org);
-    const [noisy, neighbour] = await Promise.all(
+    const [noisy, neighbor] = await Promise.all(
       [van, quiet].map(({ device }) => server.fleet.devices.byId(device.id)),
     );
     const backlog = new Journey(now - 2 * DAY, { everyS: 1 }).drive(1000).reports;
@@ -123,13 +123,13 @@ describe('storing', () => {
     const sends = Array.from({ length: 60 }, (_, n) =>
       send(noisy, backlog.slice(n * 1000, n * 1000 + 1000)),
     );
-    sends.push(send(neighbour, new Journey(now).drive(0).reports));
-    expect([noisy, neighbour].map((device) => server.tracking.isBusy(device))).toEqual([
+    sends.push(send(neighbor, new Journey(now).drive(0).reports));
+    expect([noisy, neighbor].map((device) => server.tracking.isBusy(device))).toEqual([
       true,
       false,
     ]);
     await Promise.all(sends);
-    expect(order[0]).toBe(neighbour);
+    expect(order[0]).toBe(neighbor);
     expect(server.tracking.isBusy(noisy)).toBe(false);
   });
 });

@@ -135,8 +135,8 @@ test('a bad range, an oversized file and another device are turned away', async 
     expect(await statusOf(range), range).toBe(422);
   }
   expect(await statusOf(`bytes 0-9/${2 ** 31}`)).toBe(413);
-  const neighbour = await addCameraVehicle(server, van.org);
-  expect((await neighbour.put(ids.road, mp4)).status).toBe(404);
+  const neighbor = await addCameraVehicle(server, van.org);
+  expect((await neighbor.put(ids.road, mp4)).status).toBe(404);
   expect((await van.clip(ids.road)).status).toBe('pending');
 });
 

@@ -3,7 +3,7 @@
 
 type Request = string | [route: string, extras: { query?: string; body?: unknown }];
 
-const DAY = '2027-01-01';
+const DAY = '2025-01-01';
 const span = { from: `${DAY}T10:00:00Z`, to: `${DAY}T10:00:30Z` };
 const query = (route: string, text: string): Request => [route, { query: text }];
 const body = (route: string, content: unknown = {}): Request => [route, { body: content }];
@@ -94,7 +94,7 @@ const adminAndManager: Request[] = [
   'POST /devices/{id}/rotate-key',
   body('POST /assignments', { driverId: '{driver}', vehicleId: '{vehicle}', ...span }),
   body('PATCH /assignments/{id}', { driverId: '{driver}' }),
-  body('POST /downtime', { vehicleId: '{vehicle}', ...span, reason: 'Tyres' }),
+  body('POST /downtime', { vehicleId: '{vehicle}', ...span, reason: 'Tires' }),
   body('PATCH /downtime/{id}', { reason: 'Brakes' }),
   body('POST /places', { name: 'Yard', shape: { kind: 'circle', lat: 48, lon: 9, radiusM: 100 } }),
   body('PATCH /places/{id}', { name: 'Gate' }),
@@ -122,8 +122,8 @@ const adminOnly: Request[] = [
     currentVehicleId: '{spareVehicle}',
   }),
   body('PATCH /drivers/{id}', { name: 'Renamed' }),
-  body('POST /drivers/{id}/consent', { day: '2026-01-01' }),
-  body('POST /drivers/{id}/consent/withdraw', { day: '2026-06-01' }),
+  body('POST /drivers/{id}/consent', { day: '2025-01-01' }),
+  body('POST /drivers/{id}/consent/withdraw', { day: '2025-06-01' }),
   body('POST /vehicles/{id}/camera-block/clear', { note: 'Checked' }),
   body('POST /imports/drivers', `name,licenseNo,licenseExpiry\nImported,2,${DAY}`),
   'POST /events/{id}/reopen',

@@ -69,7 +69,7 @@ export async function addOneOfEach(org: TestOrg) {
     clipLink: { id: clip.linkId },
     spareVehicle: await org.addVehicle(),
     user: (await org.addUser('safety')).user,
-    downtime: await make('/downtime', { vehicleId: vehicle.id, from: toIso(now), reason: 'Tyres' }),
+    downtime: await make('/downtime', { vehicleId: vehicle.id, from: toIso(now), reason: 'Tires' }),
     place: await make('/places', {
       name: 'Depot',
       shape: { kind: 'circle', lat: 48, lon: 9, radiusM: 80 },

@@ -9,7 +9,7 @@ export const emailSchema = z
   .max(254)
   .pipe(z.email('Enter an email address such as name@example.com'));
 
-export const passwordSchema = z
+const passwordSchema = z
   .string('Required')
   .min(8, 'Use at least 8 characters')
   .max(200, 'Use at most 200 characters');

@@ -5,7 +5,7 @@ import { defineRoute, requiredText } from '../common';
 export const GOOGLE_TILES_URL = 'https://tile.googleapis.com';
 export const GOOGLE_LOGO_URL =
   'https://maps.gstatic.com/mapfiles/api-3/images/google_white5_hdpi.png';
-export const MAX_MAP_FILE_BYTES = 4 * 2 ** 30;
+const MAX_MAP_FILE_BYTES = 4 * 2 ** 30;
 
 const webAddress = requiredText(1000).regex(
   /^https?:\/\/(\{s\}\.)?[a-z\d]([a-z\d.-]*[a-z\d])?(:\d{1,5})?(\/\S*)?$/i,
@@ -37,10 +37,10 @@ export const tileServerForm = z.object({
 
 const noMap = z.object({ kind: z.literal('none') });
 
-export const baseMapForm = z.discriminatedUnion('kind', [noMap, googleMapForm, tileServerForm]);
+const baseMapForm = z.discriminatedUnion('kind', [noMap, googleMapForm, tileServerForm]);
 export type BaseMapForm = z.output<typeof baseMapForm>;
 
-export const baseMapSchema = z.discriminatedUnion('kind', [
+const baseMapSchema = z.discriminatedUnion('kind', [
   noMap.extend({ hasSketch: z.boolean() }),
   googleMapForm,
   tileServerForm,
@@ -55,7 +55,7 @@ export const baseMapSchema = z.discriminatedUnion('kind', [
 ]);
 export type BaseMap = z.infer<typeof baseMapSchema>;
 
-export const sketchKinds = [
+const sketchKinds = [
   'block',
   'building',
   'park',

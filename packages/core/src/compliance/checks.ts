@@ -78,7 +78,7 @@ function pending(item: AssessedItem) {
   };
 }
 
-export function checkRequirement(requirement: Requirement, file: SubjectFile): Check {
+function checkRequirement(requirement: Requirement, file: SubjectFile): Check {
   const { id, title, kind, blocksDriving } = requirement;
   const check = { key: id, requirementId: id, title, kind, blocksDriving, ...undated };
   if (file.exemptFrom.includes(id)) return { ...check, verdict: 'exempt' };

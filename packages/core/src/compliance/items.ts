@@ -15,7 +15,7 @@ import { documentIdsSchema, exemptionReason } from './records';
 import { itemKindSchema, subjectTypeSchema } from './requirements';
 import { itemStates } from './states';
 
-export const complianceItemSchema = z.object({
+const complianceItemSchema = z.object({
   id: z.string(),
   orgId: orgIdSchema,
   subject: subjectTypeSchema,
@@ -99,7 +99,7 @@ export const bulkForm = z.discriminatedUnion('action', [
 ]);
 export type BulkForm = z.output<typeof bulkForm>;
 
-export const bulkResultSchema = z.object({
+const bulkResultSchema = z.object({
   changed: z.number(),
   skipped: z.array(z.object({ label: z.string(), reason: z.string() })),
 });

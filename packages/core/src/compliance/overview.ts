@@ -17,7 +17,7 @@ const statusSchema = z.enum(checkStatuses);
 const statusCounts = z.record(statusSchema, z.number());
 export type StatusCounts = z.infer<typeof statusCounts>;
 
-export const checkLineSchema = z.object({
+const checkLineSchema = z.object({
   subject: subjectTypeSchema,
   subjectId: z.string(),
   subjectLabel: z.string(),
@@ -36,7 +36,7 @@ export const checkLineSchema = z.object({
 });
 export type CheckLine = z.infer<typeof checkLineSchema>;
 
-export const checkFilter = z.object({
+const checkFilter = z.object({
   /** Without it: everything that has a due date or is missing. */
   status: statusSchema.optional(),
   search: z.string().max(100).optional(),
@@ -52,7 +52,7 @@ export const checkFilter = z.object({
 });
 export type CheckFilter = z.output<typeof checkFilter>;
 
-export const complianceSummarySchema = z.object({
+const complianceSummarySchema = z.object({
   today: z.string(),
   subjects: z.number(),
   compliant: z.number(),
@@ -64,12 +64,12 @@ export const complianceSummarySchema = z.object({
 });
 export type ComplianceSummary = z.infer<typeof complianceSummarySchema>;
 
-export const gridFilter = checkFilter
+const gridFilter = checkFilter
   .pick({ search: true, group: true, status: true })
   .extend({ subject: subjectTypeSchema.default('vehicle') });
 export type GridFilter = z.output<typeof gridFilter>;
 
-export const gridRowSchema = z.object({
+const gridRowSchema = z.object({
   subjectId: z.string(),
   label: z.string(),
   detail: z.string(),
@@ -77,14 +77,14 @@ export const gridRowSchema = z.object({
 });
 export type GridRow = z.infer<typeof gridRowSchema>;
 
-export const subjectFileSchema = gridRowSchema.extend({
+const subjectFileSchema = gridRowSchema.extend({
   subject: subjectTypeSchema,
   /** Archived and retired subjects keep their history but have no checks. */
   active: z.boolean(),
   exemptions: z.array(exemptionSchema),
 });
 
-export const unfitSchema = z.object({
+const unfitSchema = z.object({
   subject: subjectTypeSchema,
   subjectId: z.string(),
   label: z.string(),

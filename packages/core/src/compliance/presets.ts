@@ -29,7 +29,7 @@ const light: VehicleType[] = ['car', 'van'];
 
 const UNCONFIRMED = 'Confirm the interval with your regulator';
 
-export const drivingLicenceRule = forDrivers('Driving license', 'license', {
+export const drivingLicenseRule = forDrivers('Driving license', 'license', {
   renewal: 'printed',
   blocksDriving: true,
 });

@@ -50,7 +50,7 @@ export const historyActionLabels = {
 } as const;
 export type HistoryAction = keyof typeof historyActionLabels;
 
-export const historyEntrySchema = z.object({
+const historyEntrySchema = z.object({
   id: z.string(),
   subjectId: z.string(),
   itemId: z.string().nullable(),
@@ -73,7 +73,7 @@ export const historyEntrySchema = z.object({
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export const exemptionReason = requiredText(500);
-export const exemptionForm = z.object({
+const exemptionForm = z.object({
   subjectId: idSchema,
   requirementId: idSchema,
   reason: exemptionReason,
@@ -90,7 +90,7 @@ export type Exemption = z.infer<typeof exemptionSchema>;
 
 export const MAX_CHOSEN_FILES = 50;
 
-export const auditPackQuery = z.object({
+const auditPackQuery = z.object({
   /** One id, or several with commas between them. */
   subjectId: z
     .string()
@@ -163,7 +163,7 @@ export const complianceRecordRoutes = {
   }),
 };
 
-export const consentSchema = z.object({
+const consentSchema = z.object({
   driverName: z.string(),
   inForce: z.boolean(),
   periods: z.array(z.object({ givenOn: z.string(), withdrawnOn: z.string().nullable() })),

@@ -9,7 +9,7 @@ export const subjectTypes = ['vehicle', 'driver'] as const;
 export const subjectTypeSchema = z.enum(subjectTypes);
 export type SubjectType = z.infer<typeof subjectTypeSchema>;
 
-export const itemKinds = ['license', 'inspection', 'service', 'coaching'] as const;
+const itemKinds = ['license', 'inspection', 'service', 'coaching'] as const;
 export const itemKindSchema = z.enum(itemKinds);
 export type ItemKind = z.infer<typeof itemKindSchema>;
 
@@ -85,9 +85,7 @@ export const requirementSchema = requirementFields.extend({
 });
 export type Requirement = z.infer<typeof requirementSchema>;
 
-export const requirementChanges = requirementFields
-  .extend({ reference: optionalText(300) })
-  .partial();
+const requirementChanges = requirementFields.extend({ reference: optionalText(300) }).partial();
 export const requirementForm = requirementChanges.extend(
   requirementFields.pick({ title: true, subject: true, kind: true, renewal: true }).shape,
 );
@@ -110,7 +108,7 @@ export const appliesTo = (rule: RequirementRule, who: SubjectTraits) =>
 
 const affected = z.object({ count: z.number(), examples: z.array(z.string()) });
 
-export const changePreviewSchema = z.object({
+const changePreviewSchema = z.object({
   appliesTo: z.number(),
   added: affected,
   dropped: affected,

@@ -9,7 +9,7 @@ import { blockReasons, clipSchema, fileStem, linkedClipSchema } from '../video';
 /** The speed trace covers at least this much on each side of an event. */
 export const TRACE_MARGIN = 30 * SECOND;
 
-export const evidenceSchema = z.object({
+const evidenceSchema = z.object({
   clips: z.array(linkedClipSchema),
   held: z.boolean(),
   /** The cameras of the device that was in the vehicle. */

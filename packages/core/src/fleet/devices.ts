@@ -12,7 +12,7 @@ import {
 import { cameraSchema, eventTypeSchema } from '../devices';
 
 export const deviceProtocols = ['http', 'osmand', 'jt808', 'teltonika'] as const;
-export const deviceProtocolSchema = z.enum(deviceProtocols);
+const deviceProtocolSchema = z.enum(deviceProtocols);
 export type DeviceProtocol = z.infer<typeof deviceProtocolSchema>;
 
 /** Regional variants of the JT/T 808 safety items, which number their alarms differently. */
@@ -26,15 +26,15 @@ export const speedUnits = ['knots', 'mps', 'kmh'] as const;
 export const serialKey = (serial: string) => serial.replace(/^0+(?=\d+$)/, '').toUpperCase();
 
 const channel = z.int().min(1).max(255);
-export const channelsSchema = z.object({ road: channel, cabin: channel, dms: channel });
+const channelsSchema = z.object({ road: channel, cabin: channel, dms: channel });
 export const defaultChannels = { road: 1, cabin: 2, dms: 3 };
 
 /** An admin's meaning for alarm codes that the protocol's tables lack. */
-export const alarmCodesSchema = z
+const alarmCodesSchema = z
   .record(z.string().max(40), z.union([eventTypeSchema, z.literal('ignore')]))
   .refine((codes) => Object.keys(codes).length <= 200, 'Map at most 200 codes');
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: z.string(),
   orgId: orgIdSchema,
   serial: z.string(),

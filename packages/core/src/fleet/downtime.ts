@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { crudRoutes, idSchema, instantSchema, pageQuery, requiredText } from '../common';
 
-export const downtimeSchema = z.object({
+const downtimeSchema = z.object({
   id: z.string(),
   vehicleId: z.string(),
   from: z.string(),

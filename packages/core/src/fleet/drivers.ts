@@ -52,7 +52,7 @@ export const driverRoutes = crudRoutes({
   changes: ['drivers', 'assignments', 'compliance', 'cameras'],
 });
 
-export const assignmentSchema = z.object({
+const assignmentSchema = z.object({
   id: z.string(),
   driverId: z.string(),
   driverName: z.string(),

@@ -16,7 +16,7 @@ export const vehicleTypeSchema = z.enum(vehicleTypes);
 export type VehicleType = z.infer<typeof vehicleTypeSchema>;
 
 export const vehicleStatuses = ['active', 'in_service', 'retired'] as const;
-export const vehicleStatusSchema = z.enum(vehicleStatuses);
+const vehicleStatusSchema = z.enum(vehicleStatuses);
 export type VehicleStatus = z.infer<typeof vehicleStatusSchema>;
 
 export const vehicleStatusLabels = {
@@ -35,7 +35,7 @@ export const plateKey = (plate: string) =>
 export const vehicleLabel = (vehicle: { plate: string; name: string | null }) =>
   vehicle.name ?? vehicle.plate;
 
-export const vehicleSchema = z.object({
+const vehicleSchema = z.object({
   id: z.string(),
   orgId: orgIdSchema,
   plate: z.string(),

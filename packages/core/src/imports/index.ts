@@ -60,7 +60,7 @@ export const decodeColumns = (text: string): ColumnMap =>
     [...text.matchAll(/(\w+):(\d+)/g)].map(([, field = '', index]) => [field, Number(index)]),
   );
 
-export const dateOrders = ['dmy', 'mdy'] as const;
+const dateOrders = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
 const importQuery = z.object({
@@ -88,7 +88,7 @@ export const importResultSchema = z.object({
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-export const fileLayoutSchema = z.object({
+const fileLayoutSchema = z.object({
   rows: z.number(),
   headers: z.array(z.object({ name: z.string(), example: z.string() })),
   columns: z.record(z.string(), z.number().optional()),

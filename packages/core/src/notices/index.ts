@@ -2,9 +2,9 @@
 import { z } from 'zod';
 import { defineRoute, listOf, pageQuery, severitySchema } from '../common';
 
-export const noticeKinds = ['event', 'compliance', 'device'] as const;
+const noticeKinds = ['event', 'compliance', 'device'] as const;
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   /** Grows in commit order within an organization, so it serves as the feed's cursor. */
   seq: z.number(),
   kind: z.enum(noticeKinds),

@@ -33,8 +33,8 @@ export type RetainedKind = (typeof retainedKinds)[number];
 const keptDays = (least: number) =>
   z.int('Enter whole days').min(least, `Keep at least ${least} days`).max(36_500).nullable();
 
-/** Days to keep each kind; null keeps it for ever. */
-export const retentionForm = z.object({
+/** Days to keep each kind; null keeps it forever. */
+const retentionForm = z.object({
   video: keptDays(7),
   events: keptDays(60),
   positions: keptDays(7),

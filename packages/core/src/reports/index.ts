@@ -16,18 +16,18 @@ const figures = z.object({
   eventsPer100Km: z.number().nullable(),
 });
 
-export const vehicleFiguresSchema = figures.extend({
+const vehicleFiguresSchema = figures.extend({
   vehicleId: z.string(),
   label: z.string(),
   group: z.string().nullable(),
 });
 
-export const driverRankSchema = figures
+const driverRankSchema = figures
   .pick({ distanceKm: true, events: true, eventsPer100Km: true })
   .extend({ rank: z.number(), driverId: z.string(), name: z.string(), score: z.number() });
 export type DriverRank = z.infer<typeof driverRankSchema>;
 
-export const reportSchema = figures.extend({
+const reportSchema = figures.extend({
   from: z.string(),
   to: z.string(),
   group: z.string().nullable(),
@@ -39,7 +39,7 @@ export const reportSchema = figures.extend({
 export type Report = z.infer<typeof reportSchema>;
 
 /** Both days are included. Left out, the period is the 30 days that end today. */
-export const reportQuery = z.object({
+const reportQuery = z.object({
   from: daySchema.optional(),
   to: daySchema.optional(),
   group: z.string().max(100).optional(),

@@ -16,7 +16,7 @@ import { eventActions, eventStates, transitions, type EventAction } from './work
 /** Seen by the driver-monitoring camera, so linked to a driver only with their consent. */
 export const monitoringTypes: readonly EventType[] = ['fatigue', 'distraction', 'no_seatbelt'];
 
-export const eventStateSchema = z.enum(eventStates);
+const eventStateSchema = z.enum(eventStates);
 
 export const safetyEventSchema = z.object({
   id: z.string(),
@@ -54,7 +54,7 @@ export const eventFilter = z.object({
 export type EventFilter = z.output<typeof eventFilter>;
 
 /** One line of an event's history: an action or a note. */
-export const eventStepSchema = z.object({
+const eventStepSchema = z.object({
   id: z.string(),
   at: z.string(),
   action: z.enum([...eventActions, 'note']),
@@ -69,7 +69,7 @@ export const MAX_OPEN_COUNT = 1000;
 
 const MAX_SENSOR_CHARS = 16_000;
 
-export const eventReportForm = z.object({
+const eventReportForm = z.object({
   id: z.union([z.string().min(1).max(128), z.int()], "Give the device's own id for the event"),
   ts: instantSchema,
   type: eventTypeSchema,

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { defineRoute, idParams, listOf, pageQuery, requiredText } from '../common';
 
-export const noteSchema = z.object({
+const noteSchema = z.object({
   id: z.string(),
   eventId: z.string().nullable(),
   driverId: z.string().nullable(),

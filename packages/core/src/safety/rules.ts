@@ -17,7 +17,7 @@ export function severityOf(type: EventType, rule?: { minSeverity: Severity }): S
   return allowedSeverities(type).includes(rule.minSeverity) ? rule.minSeverity : 'warning';
 }
 
-export const alertRuleSchema = z.object({
+const alertRuleSchema = z.object({
   id: z.string(),
   orgId: orgIdSchema,
   type: eventTypeSchema,

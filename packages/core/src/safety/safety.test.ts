@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { severities } from '../common';
 import { eventTypes } from '../devices';
-import { allowedActions, costliestBehaviour, eventStates, safetyScore, severityOf } from '.';
+import { allowedActions, costliestBehavior, eventStates, safetyScore, severityOf } from '.';
 
 describe('severity', () => {
   it('is critical for collisions, pedestrians and fatigue, and warning for the rest', () => {
@@ -65,13 +65,13 @@ describe('score', () => {
     const braking = { type: 'harsh_brake', events: 4, weight: 8 } as const;
     const fatigue = { type: 'fatigue', events: 2, weight: 10 } as const;
     const fleet = { km: 10_000, tallies: [{ ...fatigue, events: 5 }] };
-    expect(costliestBehaviour({ km: 400, tallies: [braking, fatigue] }, fleet)).toEqual({
+    expect(costliestBehavior({ km: 400, tallies: [braking, fatigue] }, fleet)).toEqual({
       type: 'fatigue',
       events: 2,
       points: 2.5,
       per100Km: 0.5,
       fleetPer100Km: 0.05,
     });
-    expect(costliestBehaviour({ km: 400, tallies: [] }, fleet)).toBeNull();
+    expect(costliestBehavior({ km: 400, tallies: [] }, fleet)).toBeNull();
   });
 });

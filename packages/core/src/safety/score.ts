@@ -31,7 +31,7 @@ export interface DrivingRecord {
 }
 
 /** The behavior that costs a driver most points, beside the fleet's rate of it. */
-export function costliestBehaviour(driver: DrivingRecord, fleet: DrivingRecord) {
+export function costliestBehavior(driver: DrivingRecord, fleet: DrivingRecord) {
   const [worst] = [...driver.tallies].sort(
     (a, b) => b.weight - a.weight || a.type.localeCompare(b.type),
   );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute, flagSchema, idParams, listOf, pageQuery } from '../common';
 import { eventTypeSchema } from '../devices';
 
-export const driverScoreSchema = z.object({
+const driverScoreSchema = z.object({
   driverId: z.string(),
   name: z.string(),
   vehicleLabel: z.string().nullable(),
@@ -16,7 +16,7 @@ export const driverScoreSchema = z.object({
 });
 export type DriverScore = z.infer<typeof driverScoreSchema>;
 
-export const scorecardSchema = driverScoreSchema.extend({
+const scorecardSchema = driverScoreSchema.extend({
   /** The 30-day score as it stands at the end of each day, oldest first. */
   history: z.array(z.object({ day: z.string(), score: z.number() })),
   counts: z.array(z.object({ type: eventTypeSchema, events: z.number() })),

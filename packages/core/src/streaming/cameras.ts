@@ -6,12 +6,12 @@ import { vehicleTypeSchema } from '../fleet';
 import { OFFLINE_AFTER_MS } from '../tracking';
 import { blockReasons } from '../video';
 
-export const cameraConditionSchema = z.enum(['ok', 'signal_lost', 'lens_blocked']);
+const cameraConditionSchema = z.enum(['ok', 'signal_lost', 'lens_blocked']);
 export type CameraCondition = z.infer<typeof cameraConditionSchema>;
 /** What a device says of its cameras. One that is left out keeps its last condition. */
 export type CameraConditions = Partial<Record<Camera, CameraCondition>>;
 
-export const cameraStatuses = ['online', 'offline', 'signal_lost', 'lens_blocked'] as const;
+const cameraStatuses = ['online', 'offline', 'signal_lost', 'lens_blocked'] as const;
 export type CameraStatus = (typeof cameraStatuses)[number];
 
 export const cameraStatusLabels: Record<CameraStatus, string> = {
@@ -27,7 +27,7 @@ export const isReporting = ({ lastReportAt }: { lastReportAt: string | null }, n
 
 export const MAX_STILL_BYTES = 2 * 1024 * 1024;
 
-export const vehicleCamerasSchema = z.object({
+const vehicleCamerasSchema = z.object({
   vehicleId: z.string(),
   label: z.string(),
   plate: z.string(),

@@ -10,19 +10,13 @@ export const STREAM_WARNING = 30 * SECOND;
 export const SAVED_LIVE_SPAN = 30 * SECOND;
 
 /** In every state but `ended`, the server keeps asking the camera for video. */
-export const streamStates = ['connecting', 'live', 'reconnecting', 'no_answer', 'ended'] as const;
+const streamStates = ['connecting', 'live', 'reconnecting', 'no_answer', 'ended'] as const;
 export type StreamState = (typeof streamStates)[number];
 
-export const streamEndReasons = [
-  'stopped',
-  'time_limit',
-  'unwatched',
-  'blocked',
-  'removed',
-] as const;
+const streamEndReasons = ['stopped', 'time_limit', 'unwatched', 'blocked', 'removed'] as const;
 export type StreamEndReason = (typeof streamEndReasons)[number];
 
-export const streamSchema = z.object({
+const streamSchema = z.object({
   id: z.string(),
   deviceId: z.string(),
   vehicleId: z.string(),

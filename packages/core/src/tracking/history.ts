@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { daySchema, defineRoute, idParams, listOf, pageQuery } from '../common';
 
-export const tripSchema = z.object({
+const tripSchema = z.object({
   id: z.string(),
   vehicleId: z.string(),
   driverId: z.string().nullable(),
@@ -36,7 +36,7 @@ export type RoutePoint = z.infer<typeof routePointSchema>;
  * Trips, stops and gaps follow one another. An `idle` entry is a long spell with the engine
  * running inside the trip or stop before it, and a short `gap` can lie inside a trip too.
  */
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
   kind: z.enum(['trip', 'stop', 'idle', 'gap']),
   /** May lie on the day before, as `to` may on the day after. */
   from: z.string(),
@@ -57,7 +57,7 @@ export const timelineEntrySchema = z.object({
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
-export const dayTotalsSchema = z.object({
+const dayTotalsSchema = z.object({
   distanceKm: z.number(),
   drivingMin: z.number(),
   idleMin: z.number(),
@@ -68,7 +68,7 @@ export const dayTotalsSchema = z.object({
 });
 export type DayTotals = z.infer<typeof dayTotalsSchema>;
 
-export const dayHistorySchema = z.object({
+const dayHistorySchema = z.object({
   day: z.string(),
   /** The day's bounds in the organization's zone. */
   from: z.string(),
@@ -84,7 +84,7 @@ export const dayHistorySchema = z.object({
 });
 export type DayHistory = z.infer<typeof dayHistorySchema>;
 
-export const vehicleSummarySchema = z.object({
+const vehicleSummarySchema = z.object({
   day: z.string(),
   today: dayTotalsSchema,
   /** The figures below cover this many days, ending today. */

@@ -25,13 +25,13 @@ export const placeShapeSchema = z.discriminatedUnion('kind', [
 ]);
 export type PlaceShape = z.infer<typeof placeShapeSchema>;
 
-export const placeSchema = z.object({ id: z.string(), name: z.string(), shape: placeShapeSchema });
+const placeSchema = z.object({ id: z.string(), name: z.string(), shape: placeShapeSchema });
 export type Place = z.infer<typeof placeSchema>;
 
 export const placeForm = z.object({ name: requiredText(100), shape: placeShapeSchema });
 export type PlaceForm = z.output<typeof placeForm>;
 
-export const visitSchema = z.object({
+const visitSchema = z.object({
   vehicleId: z.string(),
   vehicleLabel: z.string(),
   driverId: z.string().nullable(),

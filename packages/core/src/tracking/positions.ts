@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute, idParams, instantSchema, listOf, pageQuery } from '../common';
 import { vehicleStates } from './state';
 
-export const positionSchema = z.object({
+const positionSchema = z.object({
   deviceId: z.string(),
   vehicleId: z.string(),
   ts: z.string(),
@@ -17,7 +17,7 @@ export const positionSchema = z.object({
 export type Position = z.infer<typeof positionSchema>;
 
 /** Speed, heading and ignition are worked out from movement where the device sends none. */
-export const latestPositionSchema = z.object({
+const latestPositionSchema = z.object({
   vehicleId: z.string(),
   state: z.enum(vehicleStates),
   ts: z.string().nullable(),
@@ -35,7 +35,7 @@ export type LatestPosition = z.infer<typeof latestPositionSchema>;
 const column = z.array(z.number().nullable());
 
 /** The latest positions as columns of numbers; `applyFeed` turns them back into objects. */
-export const feedSchema = z.object({
+const feedSchema = z.object({
   cursor: z.string(),
   serverTime: z.number(),
   /** The whole fleet, and not changes to it. */
@@ -62,7 +62,7 @@ const sinceQuery = z.object({ since: z.string().max(100).optional() });
 
 export const MAX_POSITIONS_PER_POST = 5000;
 
-export const ingestResultSchema = z.object({
+const ingestResultSchema = z.object({
   stored: z.number(),
   duplicates: z.number(),
   discarded: z.number(),

@@ -1,7 +1,7 @@
 // The rules that turn position reports into trips, stops and totals; see docs/tracking-rules.md.
-export { type Moment, STOP_AFTER_MS } from './drive';
+export { STOP_AFTER_MS } from './drive';
 export * from './follower';
-export { endDriveInSilence, type Logbook, logReport, newLogbook } from './logbook';
+export { type Logbook, logReport, newLogbook } from './logbook';
 export * from './outlook';
 export * from './periods';
 export * from './route';

@@ -46,7 +46,7 @@ export function cameraBlockDuring(history: DriverHistory, footage: Span): BlockR
   return reason;
 }
 
-export const cameraBlockSchema = z.object({
+const cameraBlockSchema = z.object({
   blocked: z.boolean(),
   reason: z.enum(blockReasons).nullable(),
 });

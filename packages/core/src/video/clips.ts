@@ -13,7 +13,7 @@ export const MAX_CLIP_BYTES = 1024 ** 3;
 
 export const spanAbout = (ts: number, margin: number) => ({ from: ts - margin, to: ts + margin });
 
-export const clipStatuses = ['pending', 'uploading', 'ready', 'failed'] as const;
+const clipStatuses = ['pending', 'uploading', 'ready', 'failed'] as const;
 export const clipStatusSchema = z.enum(clipStatuses);
 export type ClipStatus = z.infer<typeof clipStatusSchema>;
 

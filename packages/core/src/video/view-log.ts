@@ -17,7 +17,7 @@ export const viewActionLabels = {
 export type ViewAction = keyof typeof viewActionLabels;
 export const viewActions = Object.keys(viewActionLabels) as ViewAction[];
 
-export const viewLogEntrySchema = z.object({
+const viewLogEntrySchema = z.object({
   id: z.string(),
   at: z.string(),
   action: z.enum(viewActions),

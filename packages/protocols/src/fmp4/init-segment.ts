@@ -13,7 +13,7 @@ function sampleEntry(config: DecoderConfig): Buffer {
   return box(
     avc ? 'avc1' : 'hvc1',
     ...[0, 1, zeros(16), config.codedWidth * ONE + config.codedHeight, DPI_72, DPI_72, 0],
-    // One frame per sample, no compressor name, 24-bit colour.
+    // One frame per sample, no compressor name, 24-bit color.
     ...[ONE, zeros(30), 0x0018_ffff],
     box(avc ? 'avcC' : 'hvcC', config.description),
   );

@@ -2,7 +2,7 @@
 import type { PositionReport } from '@fleet/core/devices';
 import { readFlag, readMagnitude, readNumber, readTimestamp } from './values';
 
-export const kmhPerSpeedUnit = { knots: 1.852, mps: 3.6, kmh: 1 };
+const kmhPerSpeedUnit = { knots: 1.852, mps: 3.6, kmh: 1 };
 
 export interface OsmandRequest {
   /** Without the `?`. */

@@ -8,7 +8,7 @@ export type Message =
   | { kind: 'records'; count: number; records: AvlRecord[] };
 
 /** Devices send up to 1,280 bytes; this leaves room for 255 well-filled records. */
-export const maxPacketBytes = 64 * 1024;
+const maxPacketBytes = 64 * 1024;
 
 const headBytes = 8;
 const crcBytes = 4;

@@ -1,8 +1,7 @@
 // What simulated cameras see: short loops from assets/footage, drawn by scripts/footage.
-import { existsSync, readFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import type { Camera } from '@fleet/core/devices';
 import { KeyFrameGate, splitAccessUnits, type VideoFrame } from '@fleet/protocols/h26x';
 import {
@@ -12,17 +11,10 @@ import {
   Mp4OutputFormat,
   Output,
 } from 'mediabunny';
+import { footageFolder } from '../../footage-folder';
 
 /** Each second opens with a key frame. */
 export const FOOTAGE_FPS = 15;
-
-/** This module sits at one depth as source and at another in the built bundle. */
-function assetsAbove(folder: string): string {
-  const assets = join(folder, 'assets', 'footage');
-  if (existsSync(assets)) return assets;
-  if (dirname(folder) === folder) throw new Error('The folder assets/footage is missing');
-  return assetsAbove(dirname(folder));
-}
 
 /** Where the road camera is. The cameras inside the cab see the same everywhere. */
 export const sceneries = ['motorway', 'town', 'country', 'rain', 'estate'] as const;
@@ -34,7 +26,7 @@ export function footagePath(
   scenery: Scenery = 'motorway',
 ) {
   const name = camera === 'road' && scenery !== 'motorway' ? `road-${scenery}` : camera;
-  return join(assetsAbove(dirname(fileURLToPath(import.meta.url))), `${name}.${extension}`);
+  return join(footageFolder, `${name}.${extension}`);
 }
 
 /** A JPEG. */

@@ -1,3 +1,3 @@
 // Running simulated vehicles against a server.
-export * from './enrolment';
+export * from './enrollment';
 export * from './reporting';

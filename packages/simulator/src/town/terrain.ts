@@ -20,7 +20,7 @@ export const between = (a: Point, b: Point, share: number): Point => ({
 });
 
 /** The town is planned on a square grid, measured in blocks. */
-export const BLOCK_M = 190;
+const BLOCK_M = 190;
 export const RING_RADIUS = 16.6;
 
 /** Bends and turns the plan, so that streets curve as grown ones do. */
@@ -36,7 +36,7 @@ export function onGround(plan: Point): Point {
 
 /** Where the river runs in the plan, at a given easting. */
 export const riverAt = (x: number) => -2.3 + 2.3 * Math.sin(x / 4.4 + 0.9) - x * 0.17;
-export const fromRiver = ({ x, y }: Point) => Math.abs(y - riverAt(x));
+const fromRiver = ({ x, y }: Point) => Math.abs(y - riverAt(x));
 
 export const parks = [
   { name: 'Heron Park', west: -9, east: -6, south: 4, north: 8 },
@@ -46,7 +46,7 @@ export const parks = [
   { name: 'Beacon Hill', west: 9, east: 12, south: 1, north: 4 },
 ];
 
-export const inPark = ({ x, y }: Point) =>
+const inPark = ({ x, y }: Point) =>
   parks.some((park) => x > park.west && x < park.east && y > park.south && y < park.north);
 
 /** Whether the plan has houses here: inside a ragged edge, off the river's banks and the parks. */

@@ -27,7 +27,7 @@ export interface MapPin extends Point {
 
 export interface MapLine {
   points: readonly Point[];
-  /** One colour, or one for each point: that of the stretch which ends there. */
+  /** One color, or one for each point: that of the stretch which ends there. */
   color: string | readonly string[];
   style?: 'thin' | 'dashed';
 }

@@ -68,7 +68,7 @@ export function ChipsField<Values extends FieldValues>({ options, ...props }: Wi
 
 export function SwitchField<Values extends FieldValues>(props: FieldProps<Values>) {
   return (
-    <Field {...props} unlabelled>
+    <Field {...props} unlabeled>
       {({ value, onChange, label }) => (
         <Row justify="space-between" style={{ minHeight: size.touch }}>
           <Text variant="strong">{label}</Text>

@@ -47,7 +47,7 @@ export function FieldFrame({ label, hint, error, children }: FrameProps) {
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   /** For an input that shows the label itself. */
-  unlabelled?: boolean;
+  unlabeled?: boolean;
   children: (field: ControllerRenderProps & { label: string; invalid: boolean }) => ReactNode;
 }
 
@@ -57,16 +57,12 @@ export function Field<Values extends FieldValues>({
   name,
   label,
   hint,
-  unlabelled,
+  unlabeled,
   children,
 }: Props<Values>) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
-    <FieldFrame
-      label={unlabelled ? undefined : label}
-      hint={hint}
-      error={fieldState.error?.message}
-    >
+    <FieldFrame label={unlabeled ? undefined : label} hint={hint} error={fieldState.error?.message}>
       {children({ ...field, label, invalid: fieldState.invalid })}
     </FieldFrame>
   );

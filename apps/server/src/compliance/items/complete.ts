@@ -15,7 +15,7 @@ import type { Scope } from '../scope';
 import { appendHistory, entryFor, newItem, putItems } from '../standing/store';
 import type { Subject } from '../standing/subjects';
 import { metersOn } from '../standing/usage';
-import { itemForRule, requireOpen, syncLicences } from './edit';
+import { itemForRule, requireOpen, syncLicenses } from './edit';
 import { openItem } from './lookup';
 
 function checkDay(item: Item, completedOn: string, today: string) {
@@ -118,7 +118,7 @@ export async function completeItem(
       documentIds,
     }),
   ]);
-  if (next) await syncLicences(scope, [next]);
+  if (next) await syncLicenses(scope, [next]);
 }
 
 /** Completes the requirement's open item or, where there is a gap, one made for the purpose. */

@@ -14,7 +14,7 @@ import { openItemOf, type Dossier } from '../standing/plan';
 import { loadDossiers, reconcile } from '../standing/reconcile';
 import { appendHistory, datingEntries, movedTo, newItem, putItems } from '../standing/store';
 import { lockSubjects } from '../standing/subjects';
-import { itemForRule, syncLicences } from './edit';
+import { itemForRule, syncLicenses } from './edit';
 
 export interface DueDateRow {
   subjectId: string;
@@ -26,14 +26,14 @@ export interface DueDateRow {
 
 export type DueDateOutcome = 'created' | 'updated' | 'unchanged' | { error: string };
 
-const LICENCE_TITLE = /^(driving |driver'?s? )?licen[cs]e( expiry)?$/;
+const LICENSE_TITLE = /^(driving |driver'?s? )?licen[cs]e( expiry)?$/;
 
 const occasionOf = (item: Pick<Item, 'subjectId' | 'title' | 'dueDate'>) =>
   item.subjectId + item.dueDate + titleKey(item.title);
 
 function isNamedBy({ title, kind }: DueDateRow, rule: Requirement) {
   const key = titleKey(title ?? kind ?? '');
-  return titleKey(rule.title) === key || (rule.builtIn && LICENCE_TITLE.test(key));
+  return titleKey(rule.title) === key || (rule.builtIn && LICENSE_TITLE.test(key));
 }
 
 function planRow(
@@ -110,7 +110,7 @@ export const importDueDates = (scope: Scope, rows: readonly DueDateRow[], dryRun
       scope,
       changes.flatMap(({ before, item }) => datingEntries(before, item)),
     );
-    await syncLicences(scope, items);
+    await syncLicenses(scope, items);
     await reconcile(scope, ids, [
       ...new Set(items.flatMap(({ requirementId }) => requirementId ?? [])),
     ]);

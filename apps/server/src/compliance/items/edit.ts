@@ -7,7 +7,7 @@ import {
 } from '@fleet/core/compliance';
 import { conflict, invalid, notFound } from '@fleet/server/platform';
 import { requireBinding } from '../rules/exemptions';
-import { LICENCE_ID, requirementById } from '../rules/requirements';
+import { LICENSE_ID, requirementById } from '../rules/requirements';
 import type { Item } from '../schema';
 import type { Scope } from '../scope';
 import { ruledBy } from '../standing/plan';
@@ -36,8 +36,8 @@ export function requireOpen(item: Item): void {
 }
 
 /** The driver's record follows their license item. */
-export async function syncLicences({ fleet, org }: Scope, items: readonly Item[]) {
-  const licenses = items.filter(({ requirementId }) => requirementId === LICENCE_ID);
+export async function syncLicenses({ fleet, org }: Scope, items: readonly Item[]) {
+  const licenses = items.filter(({ requirementId }) => requirementId === LICENSE_ID);
   await fleet.drivers.save(
     org.id,
     licenses.map(({ subjectId, dueDate }) => ({ id: subjectId, licenseExpiry: dueDate })),
@@ -102,12 +102,12 @@ export async function editItem(scope: Scope, before: Item, changes: ItemChanges)
     ...datingEntries(before, item),
     ...(differing.length > 0 ? [entryFor(item, 'edited', { note })] : []),
   ]);
-  if (dueDate !== before.dueDate) await syncLicences(scope, [item]);
+  if (dueDate !== before.dueDate) await syncLicenses(scope, [item]);
 }
 
 export async function removeItem(scope: Scope, item: Item) {
   if (item.completedOn) throw conflict('A completed item is part of the record. Undo it instead.');
-  if (item.requirementId === LICENCE_ID) {
+  if (item.requirementId === LICENSE_ID) {
     throw conflict("A license item follows the driver's expiry date and cannot be removed");
   }
   await putItems(scope, [{ ...item, removedOn: scope.today }]);

@@ -8,7 +8,7 @@ import { lockSubjects, subjectById, type Subject } from '../standing/subjects';
 const selectStored = (db: Db) =>
   db.selectFrom('complianceItems').selectAll().where('removedOn', 'is', null);
 
-export const storedItem = async (db: Db, id: string): Promise<Item> =>
+const storedItem = async (db: Db, id: string): Promise<Item> =>
   found(await selectStored(db).where('id', '=', id).executeTakeFirst(), 'Compliance item');
 
 export const openItem = (db: Db, subjectId: string, key: string): Promise<Item | undefined> =>

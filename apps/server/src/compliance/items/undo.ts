@@ -4,7 +4,7 @@ import { selectHistory } from '../records/history';
 import type { Item } from '../schema';
 import type { Scope } from '../scope';
 import { appendHistory, entryFor, putItems } from '../standing/store';
-import { syncLicences } from './edit';
+import { syncLicenses } from './edit';
 
 const voided = (item: Item): Item => ({ ...item, removedOn: item.openedOn });
 
@@ -44,7 +44,7 @@ export async function undoRecord(scope: Scope, item: Item): Promise<boolean> {
   await appendHistory(scope, [
     entryFor(item, 'undone', { undoes: last.id, note: `Took back the record of ${last.day}` }),
   ]);
-  await syncLicences(scope, [restored]);
+  await syncLicenses(scope, [restored]);
 
   if (last.odometerRaisedKm) {
     const vehicle = await fleet.vehicles.get(org.id, item.subjectId);

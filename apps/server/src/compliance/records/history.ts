@@ -21,7 +21,7 @@ export const selectHistory = (db: Db) =>
         .as('undone'),
     );
 
-export async function withDocuments<Row extends { documentIds: string[] }>(db: Db, rows: Row[]) {
+async function withDocuments<Row extends { documentIds: string[] }>(db: Db, rows: Row[]) {
   const documents = await loadDocuments(
     db,
     rows.flatMap(({ documentIds }) => documentIds),

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
-  drivingLicenceRule,
+  drivingLicenseRule,
   MAX_REQUIREMENTS,
   requirementDefaults,
   requirementProblems,
@@ -35,7 +35,7 @@ export function edited(before: Requirement, changes: Partial<RequirementRule>): 
   if (after.subject !== before.subject) {
     throw invalid({ subject: 'This cannot change. Add another requirement instead.' });
   }
-  const fixed = Object.entries(drivingLicenceRule).find(
+  const fixed = Object.entries(drivingLicenseRule).find(
     ([field, value]) =>
       before.builtIn &&
       !editableWhenBuiltIn.includes(field) &&

@@ -1,8 +1,8 @@
 // Reading requirements. The driving license is built in, and has a row only once it is edited.
-import { drivingLicenceRule, type Requirement } from '@fleet/core/compliance';
+import { drivingLicenseRule, type Requirement } from '@fleet/core/compliance';
 import { found, type Db } from '@fleet/server/platform';
 
-export const LICENCE_ID = '00000000-0000-4000-8000-000000000001';
+export const LICENSE_ID = '00000000-0000-4000-8000-000000000001';
 
 export interface DatedRequirement extends Requirement {
   createdOn: string;
@@ -16,11 +16,11 @@ export async function loadAllRequirements(db: Db): Promise<DatedRequirement[]> {
     .select(['id', 'rule', 'createdOn', 'removedOn'])
     .orderBy('seq')
     .execute();
-  const license = rows.find(({ id }) => id === LICENCE_ID)?.rule ?? drivingLicenceRule;
+  const license = rows.find(({ id }) => id === LICENSE_ID)?.rule ?? drivingLicenseRule;
   return [
-    { ...license, id: LICENCE_ID, builtIn: true, createdOn: '1900-01-01', removedOn: null },
+    { ...license, id: LICENSE_ID, builtIn: true, createdOn: '1900-01-01', removedOn: null },
     ...rows
-      .filter(({ id }) => id !== LICENCE_ID)
+      .filter(({ id }) => id !== LICENSE_ID)
       .map(({ rule, ...row }) => ({ ...rule, ...row, builtIn: false })),
   ];
 }

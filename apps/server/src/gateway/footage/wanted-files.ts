@@ -29,7 +29,7 @@ async function openVideo(
 ) {
   await intake.assertFetchable(clip);
   // Devices save equal lengths before and after an alarm, and name no start time.
-  const file = await intake.resume(clip, { size }, { centred: true });
+  const file = await intake.resume(clip, { size }, { centered: true });
   const settle = () =>
     file.settle().catch(async (error: unknown) => {
       unlessRefused(error);

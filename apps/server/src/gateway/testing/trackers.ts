@@ -43,4 +43,6 @@ export async function addDashcam(server: TestServer, org: TestOrg, form: Partial
 /** Whole seconds, as JT/T 808 has them, counted from an hour before the tests began. */
 const epoch = Math.floor(Date.now() / 1000 - 3600) * 1000;
 export const second = (count: number) => epoch + count * 1000;
+/** A worker keeps this module for many files, so the present is not at a fixed count. */
+export const countNow = () => Math.floor((Date.now() - epoch) / 1000);
 export const isoSecond = (count: number) => new Date(second(count)).toISOString();

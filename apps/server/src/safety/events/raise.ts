@@ -1,6 +1,7 @@
 // Stores a new event with its severity and driver, asks for its clips, and tells people.
-import { dayOf, fromKm, toIso } from '@fleet/core/common';
+import { dayOf, toIso } from '@fleet/core/common';
 import type { AlarmReport } from '@fleet/core/devices';
+import { speedText } from '@fleet/core/evidence';
 import { vehicleLabel } from '@fleet/core/fleet';
 import { eventTypeLabels, monitoringTypes, severityLabels, severityOf } from '@fleet/core/safety';
 import type { KnownDevice } from '@fleet/server/fleet';
@@ -30,7 +31,7 @@ function whenAndHowFast({ timeZone, unit }: Organization, { ts, speedKmh }: NewE
     hourCycle: 'h23',
   });
   if (speedKmh === null) return when;
-  return `${when} · ${Math.round(fromKm(speedKmh, unit))} ${unit === 'km' ? 'km/h' : 'mph'}`;
+  return `${when} · ${speedText(speedKmh, unit)}`;
 }
 
 export function createRaise(deps: SafetyDeps, scores: Scores) {

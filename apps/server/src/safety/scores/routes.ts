@@ -3,7 +3,7 @@ import { dayOf, MINUTE, roundTo, shiftDay, sum } from '@fleet/core/common';
 import { eventTypes } from '@fleet/core/devices';
 import type { Driver } from '@fleet/core/fleet';
 import {
-  costliestBehaviour,
+  costliestBehavior,
   per100Km,
   safetyScore,
   SCORE_DAYS,
@@ -140,7 +140,7 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
       ...figures,
       history: await historyOf(context, driver.id),
       counts: own.tallies.toSorted((a, b) => b.events - a.events),
-      insight: costliestBehaviour(own, await fleetRecord(context, period)),
+      insight: costliestBehavior(own, await fleetRecord(context, period)),
     };
   });
 }

@@ -22,7 +22,7 @@ export function createIntake({ platform, fleet, catalog, parts, receiver, dispat
   const { database, clock } = platform;
 
   /** Starts, or carries on with, a file that comes in parts. */
-  async function resume(clip: ClipRow, stated: Upload, { centred = false } = {}) {
+  async function resume(clip: ClipRow, stated: Upload, { centered = false } = {}) {
     const { size, ...claims } = await parts.begin(clip, stated);
     const writer = new PartWriter(parts, clip, size);
     return {
@@ -33,7 +33,7 @@ export function createIntake({ platform, fleet, catalog, parts, receiver, dispat
         await writer.flush();
         const gaps = await parts.gaps(clip, size);
         if (gaps.length === 0)
-          await receiver.fromFile(clip, parts.read(clip, size), { ...claims, centred });
+          await receiver.fromFile(clip, parts.read(clip, size), { ...claims, centered });
         return gaps;
       },
     };

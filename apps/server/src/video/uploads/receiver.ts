@@ -21,7 +21,7 @@ import { sha256Of, type Original, type Shelf } from './shelf';
 
 export interface Claims extends Omit<Upload, 'size'> {
   /** For a file with no known start: its middle is taken to be the middle of what was asked for. */
-  centred?: boolean;
+  centered?: boolean;
 }
 
 type LiveClip = Pick<ClipRow, 'orgId' | 'deviceId' | 'vehicleId' | 'camera'> & { startTs: number };
@@ -129,7 +129,7 @@ export function createReceiver(deps: Deps) {
           throw invalid({ sha256: 'The file does not have the SHA-256 that the device stated' });
         }
         const playable = await makePlayable(path, folder, clip.durationS);
-        const lateMs = claims.centred ? ((clip.durationS - playable.durationS) * SECOND) / 2 : 0;
+        const lateMs = claims.centered ? ((clip.durationS - playable.durationS) * SECOND) / 2 : 0;
         const startTs = claims.startTs ?? toIso(Date.parse(clip.startTs) + lateMs);
         await commit(clip, { path, sha256 }, playable, { startTs, problem: null });
       }),

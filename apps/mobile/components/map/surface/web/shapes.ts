@@ -11,7 +11,7 @@ export function continuousPath(points: readonly Point[], near: number): L.LatLng
   return points.map((point) => [point.lat, (lon = unwrapLon(point.lon, lon))]);
 }
 
-/** One layer for each colour, however often the colour changes, above a dark casing. */
+/** One layer for each color, however often the color changes, above a dark casing. */
 export function lineLayers(lines: readonly MapLine[], near: number): L.Layer[] {
   const faint: L.Layer[] = [];
   const casings: L.LatLngTuple[][] = [];

@@ -1,42 +1,17 @@
 // Adds simulated vehicles and their devices to an organization, through the API as an admin would.
 import { authRoutes } from '@fleet/core/accounts';
 import { baseMapRoutes } from '@fleet/core/basemap';
-import {
-  can,
-  errorSchema,
-  type RouteDefinition,
-  type RouteInput,
-  type RouteOutput,
-  routeUrl,
-} from '@fleet/core/common';
+import { can } from '@fleet/core/common';
 import { type DeviceForm, deviceRoutes, type VehicleForm, vehicleRoutes } from '@fleet/core/fleet';
-import { RefusedError } from '../links';
+import { apiClient } from '../api';
 import { townSketch } from '../town';
 
-export function apiCaller(url: string, token?: string) {
-  return async <Route extends RouteDefinition>(route: Route, input: RouteInput<Route>) => {
-    const parts = input as { params?: object; query?: object; body?: unknown };
-    const response = await fetch(url + routeUrl(route, parts), {
-      method: route.method,
-      body: route.method === 'GET' ? undefined : JSON.stringify(parts.body ?? {}),
-      headers: {
-        'content-type': 'application/json',
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
-    });
-    const answer: unknown = await response.json().catch(() => undefined);
-    if (response.ok) return answer as RouteOutput<Route>;
-    const reason = errorSchema.safeParse(answer).data?.error.message ?? response.statusText;
-    throw new RefusedError(`${route.summary}: ${reason}`);
-  };
-}
-
 export async function signIn(url: string, account: { email: string; password: string }) {
-  const { token, user } = await apiCaller(url)(authRoutes.login, { body: account });
-  const call = apiCaller(url, token);
+  const { token, user } = await apiClient(url).call(authRoutes.login, { body: account });
+  const { call } = apiClient(url, token);
   return {
-    endpoints: await call(deviceRoutes.endpoints, {}),
-    signOut: () => call(authRoutes.logout, {}),
+    endpoints: await call(deviceRoutes.endpoints),
+    signOut: () => call(authRoutes.logout),
 
     async drawTown() {
       if (can(user.role, 'manageOrg')) await call(baseMapRoutes.saveSketch, { body: townSketch() });

@@ -1,10 +1,12 @@
 // Calls the API as one user or device would.
 import {
+  errorSchema,
   routeUrl,
   type RouteDefinition,
   type RouteInput,
   type RouteOutput,
 } from '@fleet/core/common';
+import { RefusedError } from '../links/link';
 
 interface Failure {
   error: { code: string; message: string; fields?: Record<string, string> };
@@ -54,9 +56,10 @@ export function apiClient(origin: string, token?: string) {
     ...input: Input<Route>
   ): Promise<RouteOutput<Route>> {
     const { status, body } = await attempt(route, ...input);
-    if (status >= 300)
-      throw new Error(`${route.method} ${route.path}: ${status} ${JSON.stringify(body)}`);
-    return body;
+    if (status < 300) return body;
+    // A proxy in between may answer in words of its own.
+    const reason = errorSchema.safeParse(body).data?.error.message ?? 'No reason was given';
+    throw new RefusedError(`${route.summary}: ${status} ${reason}`);
   }
 
   return { origin, token, send, attempt, call };
