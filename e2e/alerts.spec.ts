@@ -52,6 +52,7 @@ test.describe('on a touch screen', () => {
   test('a swipe acknowledges', async ({ page, context, org, open }) => {
     const params = await (await staffedVehicle(org)).report();
     await open('/alerts');
+    await page.getByTestId('event-row').hover({ trial: true });
     const box = (await page.getByTestId('event-row').boundingBox())!;
     const devtools = await context.newCDPSession(page);
     for (let x = 280; x >= 100; x -= 20) {
@@ -78,6 +79,7 @@ test('alerts missed while disconnected arrive on reconnecting, many as one', asy
   await open('/alerts');
   await pushed.ready();
   await context.setOffline(true);
+  await expect(shown(page, /^Offline/)).toBeVisible();
   for (const type of eventTypes) await report({ type });
   await context.setOffline(false);
   await expect.poll(pushed.titles).toEqual(['8 new alerts, 3 critical']);

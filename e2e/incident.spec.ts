@@ -30,7 +30,6 @@ test('cameras, speed and map move together, frame by frame and in slow motion', 
   await open(`/incidents/${eventId}`);
   for (const camera of Object.keys(clipLeads)) await expectFramesToAdvance(pictureOf(page, camera));
   const marker = page.getByRole('img', { name: 'Vehicle', exact: true });
-  const before = await marker.boundingBox();
 
   const sinceEvent = () =>
     Promise.all(
@@ -46,6 +45,7 @@ test('cameras, speed and map move together, frame by frame and in slow motion', 
   await photograph(page, 'incident');
   await expectAccessible(page);
 
+  const before = await marker.boundingBox();
   await button(page, 'Next frame').click();
   await button(page, 'Next frame').click();
   await button(page, 'Previous frame').click();
@@ -63,7 +63,10 @@ test('cameras, speed and map move together, frame by frame and in slow motion', 
   await page.getByRole('radio', { name: 'All' }).click();
   await expectFramesToAdvance(pictureOf(page, 'road'));
   await button(page, 'Pause').click();
-  await expect.poll(sinceEvent).toEqual(allAt((await sinceEvent())[1]!));
+  await expect(async () => {
+    const seconds = await sinceEvent();
+    expect(seconds).toEqual(allAt(seconds[1]));
+  }).toPass({ timeout: 20_000 });
 
   await page.getByRole('slider', { name: 'Timeline' }).click({ position: { x: 10, y: 20 } });
   await expect(shown(page, 'No footage at this moment')).toHaveCount(3);

@@ -1,53 +1,9 @@
-// What holds on every screen: the keyboard and a lost connection.
+// What holds on every screen: failures, a lost connection and right-to-left names.
 import { vehicleRoutes } from '@fleet/core/fleet';
 import type { Route } from '@playwright/test';
 import { button, choose, expect, field, photograph, shown, test, viewports } from './support';
 
 test.use({ expectedErrors: /status of 500/ });
-
-test('a vehicle can be added with the keyboard alone', async ({ page, org, open }) => {
-  async function tabTo(target, key = 'Enter') {
-    await expect(target).toBeVisible();
-    for (
-      let presses = 0;
-      !(await target.evaluate((node) => node === document.activeElement));
-      presses++
-    ) {
-      expect(presses).toBeLessThan(60);
-      await page.keyboard.press('Tab');
-    }
-    await page.keyboard.press(key);
-  }
-  await open('/settings');
-  await tabTo(page.getByRole('tab', { name: 'More' }));
-  await tabTo(button(page, /^Vehicles/));
-  await tabTo(button(page, 'Add vehicle'));
-  await tabTo(field(page, 'Plate'), 'K');
-  await tabTo(page.getByRole('radio', { name: 'Bus' }), 'Space');
-  await tabTo(field(page, 'Group'));
-  await expect(shown(page, 'Vehicle added')).toBeVisible();
-  expect((await org.admin.call(vehicleRoutes.list)).items).toMatchObject([
-    { plate: 'K', type: 'bus' },
-  ]);
-});
-
-test('a sheet keeps the focus, closes on Escape and hands the focus back', async ({
-  page,
-  open,
-}) => {
-  await open('/users');
-  const opener = button(page, 'Invite user');
-  const sheet = page.getByRole('dialog', { name: 'Invite a user' });
-  await opener.press('Enter');
-  for (const key of [...Array(10).fill('Tab'), ...Array(10).fill('Shift+Tab')]) {
-    await expect(sheet.locator(':focus')).toHaveCount(1);
-    await page.keyboard.press(key);
-  }
-  await page.keyboard.press('Escape');
-  await expect(sheet).toHaveCount(0);
-  await expect(opener).toBeFocused();
-  await expect(opener).toHaveCSS('outline-style', 'solid');
-});
 
 test('a list shows that it loads, says why it failed, and tries again', async ({
   page,

@@ -12,11 +12,11 @@ import {
   test,
   viewports,
 } from './support';
-import { expectAt, marker, report } from './support/map';
+import { drawingMap, expectAt, marker, report } from './support/map';
 
 const HOME = { lat: 52.5, lon: 13.4 };
-const YESTERDAY = dayOf(Date.now() - DAY, 'UTC');
-const NINE = Date.parse(YESTERDAY) + 9 * HOUR;
+const yesterday = () => dayOf(Date.now() - DAY, 'UTC');
+const nineOClock = () => Date.parse(yesterday()) + 9 * HOUR;
 const east = (metres, from = HOME) => displace(from, metres, 0);
 
 /** From 9:00: 6 km east in 10 minutes, 20 minutes parked, 3 km on in 5 minutes, parked. */
@@ -26,7 +26,7 @@ function morningRound(from = HOME) {
     const driven = Math.min(second, 600) + Math.min(Math.max(second - 1800, 0), 300);
     const ignition = second < 600 || (second >= 1800 && second < 2100);
     return {
-      ts: NINE + second * SECOND,
+      ts: nineOClock() + second * SECOND,
       ...east(driven * 10, from),
       speedKmh: ignition ? 36 : 0,
       heading: 90,
@@ -86,6 +86,8 @@ test('the live map searches, filters with counts, clusters, follows and works of
     await expect(sheet).toContainText(text);
   }
   await expectAccessible(page);
+  // A trial waits until the camera, and so the marker, has come to rest.
+  await marker(page, 'Runner').hover({ trial: true });
   const before = await marker(page, 'Runner').boundingBox();
   await report(runner.device, { ...east(150), speedKmh: 55, heading: 90, ignition: true });
   await expectAt(marker(page, 'Runner'), east(150));
@@ -135,7 +137,7 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
 
   await button(page, 'Export').click();
   const saved = await savedBy(button(page, /^GPX/));
-  expect(saved.name).toBe(`RT-42-${YESTERDAY}.gpx`);
+  expect(saved.name).toBe(`RT-42-${yesterday()}.gpx`);
   expect(String(saved.bytes)).toContain('<trkpt');
 
   await button(page, 'Choose a day').click();
@@ -146,14 +148,14 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
   await button(page, 'Close').click();
   await button(page, 'Request video here').click();
   await expect(page).toHaveURL(
-    new RegExp(`/footage/new\\?vehicleId=${vehicle.id}&at=${YESTERDAY}T09`),
+    new RegExp(`/footage/new\\?vehicleId=${vehicle.id}&at=${yesterday()}T09`),
   );
 });
 
 test('a route across longitude 180 is drawn in one piece', async ({ page, org, open }) => {
   const { vehicle, device } = await org.addPairedVehicle();
   await report(device, ...morningRound({ lat: -16.8, lon: 179.93 }));
-  await open(`/vehicles/${vehicle.id}/history?day=${YESTERDAY}`);
+  await open(`/vehicles/${vehicle.id}/history?day=${yesterday()}`);
   for (const name of ['Replay marker', 'Stop 1', 'Stop 2'])
     await expect(marker(page, name)).toBeInViewport();
   const [start, end] = [
@@ -171,7 +173,7 @@ test('a drawn place lists its visits, and "Who was here?" finds who passed', asy
   const vehicle = await withMorningRound(org);
   const viewAround = ({ lat, lon }) =>
     `view=${[lat - 0.005, lon - 0.005, lat + 0.005, lon + 0.005]}`;
-  const map = page.getByRole('group', { name: 'Drawing map' });
+  const map = drawingMap(page);
   await open(`/places/new?${viewAround(east(6000))}`);
   await field(page, 'Name').fill('Bakery');
   await button(page, 'Save').click();
@@ -212,7 +214,7 @@ test('Vehicle Detail takes downtime, and counts overlaps once, in miles', async 
   const vehicle = await withMorningRound(org);
   await open(`/vehicles/${vehicle.id}`, org.admin);
   await expect(shown(page, /^5\.[56] mi$/).first()).toBeVisible();
-  const clock = (minutes) => toIso(NINE + minutes * MINUTE).slice(0, 16);
+  const clock = (minutes) => toIso(nineOClock() + minutes * MINUTE).slice(0, 16);
   async function enter(reason, from, to) {
     await button(page, 'Add downtime').click();
     await field(page, 'Reason').fill(reason);

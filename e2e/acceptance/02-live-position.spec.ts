@@ -33,5 +33,5 @@ test('Check 2: the poll alone brings a new vehicle and its position', async ({
   await expect(shown(page, 'No vehicles yet')).toBeVisible();
   const { device } = await org.addPairedVehicle({ plate: 'POLL-1' });
   await report(device, first);
-  await expectAt(marker(page, 'POLL-1'), first, 7000);
+  await expectAt(marker(page, 'POLL-1'), first);
 });

@@ -1,4 +1,6 @@
 // Every browser test gets the real server, a new organization, and a console that must stay clean.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, MINUTE } from '@fleet/core/common';
 import { startTestServer, type TestOrg, type TestServer } from '@fleet/server/testing';
 import { test as base, expect } from '@playwright/test';
 import { signIn } from './pages';
@@ -6,7 +8,11 @@ import { signIn } from './pages';
 /** Chromium's own notes on a refused or cut request, which the app is expected to handle. */
 const NETWORK_NOISE = /status of 4\d\d|ERR_INTERNET_DISCONNECTED|ERR_CONNECTION_REFUSED|ERR_FAILED/;
 
+/** No test that names a day takes longer than this. */
+const LONGEST_TEST = 2 * MINUTE;
+
 interface TestFixtures {
+  withinOneDay: void;
   server: TestServer;
   org: TestOrg;
   /** Opens a path as the organization's admin, or as another user. */
@@ -17,6 +23,16 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { running: { server?: TestServer } }>({
   expectedErrors: [undefined, { option: true }],
+  // "Today" and "Due in 9 days" must mean the same when a test ends as when it began.
+  withinOneDay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const untilMidnight = DAY - (Date.now() % DAY);
+      if (untilMidnight < LONGEST_TEST) await sleep(untilMidnight + 100);
+      await use();
+    },
+    { auto: true, timeout: 2 * LONGEST_TEST },
+  ],
   running: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {

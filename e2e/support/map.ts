@@ -23,6 +23,12 @@ export const report = (device: { api: ApiClient }, ...fixes: Fix[]) =>
 export const marker = (page: Page, name: string) =>
   page.locator(`.fleet-map-pin[aria-label^="${name}"]`).filter({ visible: true });
 
+/** Found only once its scale shows: a tap before that would land on the whole world's map. */
+export const drawingMap = (page: Page) =>
+  page
+    .getByRole('group', { name: 'Drawing map' })
+    .filter({ has: page.locator('.leaflet-control-scale') });
+
 export async function expectAt(pin: Locator, { lat, lon }: Fix, timeout?: number) {
   const place = async () => [
     Number(await pin.getAttribute('data-lat')),

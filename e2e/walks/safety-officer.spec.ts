@@ -18,7 +18,7 @@ import {
   test,
   viewports,
 } from '../support';
-import { report } from '../support/map';
+import { drawingMap, report } from '../support/map';
 import { expectFramesToAdvance, pictureOf } from '../support/replay';
 
 for (const size of ['phone', 'desk'] as const) {
@@ -55,7 +55,7 @@ for (const size of ['phone', 'desk'] as const) {
 
     await test.step("find the truck that passed the caller's junction", async () => {
       await page.goto(`/who-was-here?view=${[lat - 0.01, lon - 0.01, lat + 0.01, lon + 0.01]}`);
-      await page.getByRole('group', { name: 'Drawing map' }).click();
+      await drawingMap(page).click();
       await photograph(page, 'safety-who');
       await button(page, /^Truck 3 · Bo Lindqvist Passed .*2:(09|10)\sPM/).click();
     });

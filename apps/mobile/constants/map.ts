@@ -74,4 +74,4 @@ export const mapOpacity = { area: 0.08, selectedArea: 0.2, chart: 0.28 } as cons
 
 export const mapZoom = { least: 2, places: 14.25, vehicle: 15, huddle: 17.5, most: 20 } as const;
 
-export const mapMs = { glide: 2000, snapshot: 300, replayFrame: 50 } as const;
+export const mapMs = { glide: 2000, snapshot: 300, replayFrame: 50, labelCheck: 400 } as const;

@@ -17,6 +17,9 @@ body {
 * {
   scrollbar-width: thin;
 }
+input {
+  text-overflow: ellipsis;
+}
 :where(:focus-visible) {
   outline: 2px solid #e69c3a;
   outline-offset: -2px;

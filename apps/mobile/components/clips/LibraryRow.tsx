@@ -4,7 +4,7 @@ import { SECOND } from '@fleet/core/common';
 import { cameraLabels, cameras } from '@fleet/core/devices';
 import type { Clip } from '@fleet/core/video';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Icon, ListRow, Row } from '@/components/ui';
+import { Badge, Icon, ListRow, Row, Text } from '@/components/ui';
 import { ClipPoster } from '@/components/video/ClipPoster';
 import { colors, radius, size, space } from '@/constants';
 import { blockedLook, clipStatusLooks, heldLook, replaySize } from '@/constants/clips';
@@ -50,7 +50,7 @@ export function LibraryRow({ recording }: { recording: Recording }) {
   return (
     <ListRow
       title={titleOf(first)}
-      subtitle={[!isDesk && when, ...facts].filter(Boolean).join(' · ')}
+      subtitle={facts.filter(Boolean).join(' · ')}
       value={isDesk ? when : null}
       href={`/clips/${first.id}`}
       leading={
@@ -60,6 +60,11 @@ export function LibraryRow({ recording }: { recording: Recording }) {
         </View>
       }
     >
+      {!isDesk && (
+        <Text variant="row" color="muted">
+          {when}
+        </Text>
+      )}
       <Row wrap gap="xxs" style={styles.badges}>
         {allWait ? (
           <Badge {...clipStatusLooks.pending} />

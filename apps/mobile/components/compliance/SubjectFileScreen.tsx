@@ -47,6 +47,13 @@ export function SubjectFileScreen() {
                   }
                 >
                   <CheckRows checks={checks} />
+                  {checks.length === 0 && (
+                    <ListRow
+                      title="Nothing is required yet"
+                      subtitle="Add an item, or set requirements for the whole fleet"
+                      href="/requirements"
+                    />
+                  )}
                 </Card>
               ) : (
                 <Banner text="No longer in the fleet. The records stay, and no reminders are sent." />

@@ -12,6 +12,7 @@ import {
   Button,
   Chip,
   ChipRow,
+  Column,
   IconButton,
   ListRow,
   PagedList,
@@ -155,10 +156,10 @@ export function VehiclesScreen() {
                   ? 'Add one by its plate, or bring in the whole fleet from a spreadsheet.'
                   : 'An admin or a manager adds them.',
                 action: canAdd && (
-                  <Row wrap justify="center">
+                  <Column gap="sm">
                     <Button icon="add" label="Add vehicle" href="/vehicles/new" />
                     <Button kind="secondary" label="Import a spreadsheet" href="/import" />
-                  </Row>
+                  </Column>
                 ),
               }
         }

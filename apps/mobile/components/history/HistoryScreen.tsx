@@ -2,7 +2,7 @@
 import { daySchema } from '@fleet/core/common';
 import { vehicleLabel } from '@fleet/core/fleet';
 import { router, useLocalSearchParams } from 'expo-router';
-import { EmptyState, QueryState, Screen } from '@/components/ui';
+import { QueryState, Screen } from '@/components/ui';
 import { formatDay, useFormat } from '@/lib/format';
 import { useDayHistory } from '@/lib/hooks/history';
 import { useVehicle } from '@/lib/hooks/vehicles';
@@ -11,6 +11,7 @@ import { MapLayout } from '../map/MapLayout';
 import { DayChips } from './DayChips';
 import { DayView } from './DayView';
 import { ExportAction } from './ExportAction';
+import { NoRoute } from './NoRoute';
 
 export function HistoryScreen() {
   const params = useLocalSearchParams<{ id: string; day?: string; at?: string }>();
@@ -22,12 +23,9 @@ export function HistoryScreen() {
   const query = useDayHistory(vehicleId, day, day === format.today());
   const history = query.data;
   const hasRoute = history && history.route.length + history.timeline.length > 0;
-  const head = (
-    <DayChips
-      {...{ vehicleId, day }}
-      onChange={(chosen) => router.setParams({ day: chosen, at: undefined })}
-    />
-  );
+  const onChange = (chosen: string) => router.setParams({ day: chosen, at: undefined });
+  const choice = { vehicleId, day, onChange };
+  const head = <DayChips {...choice} />;
   return (
     <Screen
       title="Route history"
@@ -49,17 +47,7 @@ export function HistoryScreen() {
       ) : (
         <MapLayout head={head} map={<FleetAreaMap label="Route" />}>
           <QueryState query={query}>
-            {({ purged }) => (
-              <EmptyState
-                icon="trail-sign-outline"
-                title="No route on this day"
-                text={
-                  purged
-                    ? 'Its positions have been deleted under the retention period.'
-                    : 'Choose a day that is marked with an arrow.'
-                }
-              />
-            )}
+            {({ purged }) => <NoRoute {...choice} purged={purged} />}
           </QueryState>
         </MapLayout>
       )}

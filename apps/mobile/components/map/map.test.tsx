@@ -1,12 +1,15 @@
 // The phone's map screens, with plain views standing in for Google Maps, and the map's own rules.
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { MINUTE, toIso } from '@fleet/core/common';
 import { placeRoutes, positionRoutes } from '@fleet/core/tracking';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { markerPictures } from '@/assets/markers';
 import { colors } from '@/constants';
 import { signOut } from '@/lib/signing';
 import { fill, newOrg, openApp, press, setAirplaneMode } from '@/testing';
@@ -15,6 +18,7 @@ import { camera, markers } from '@/testing/maps';
 import { routeLines, routePointAt } from './route';
 import { fitPoints } from './surface/camera';
 import { createGlider } from './surface/glide';
+import { vehicleDrawings } from './surface/vehicleArt';
 
 const report = (device, positions) =>
   device.api.call(positionRoutes.ingest, { body: { positions } });
@@ -41,7 +45,11 @@ async function settleMap() {
   return map;
 }
 
-const artOf = (marker) => marker.findByType(SvgXml).props.xml;
+/** The drawing in a marker's view, or the one that its picture was made from. */
+function artOf(marker) {
+  const [, picture] = /(\w+)\.png$/.exec(marker.props.image?.testUri) ?? [];
+  return picture ? vehicleDrawings()[picture] : marker.findByType(SvgXml).props.xml;
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -71,18 +79,58 @@ test('Check 3: after 11 silent minutes the marker and Live Video show offline', 
   await screen.findByText(`Vehicle offline, last seen ${last.ts.slice(11, 16)}`);
 });
 
-test('a marker that changes where it stands is pictured again, and then left alone', async () => {
+test('a vehicle is a ready picture on Android, which turns with it', async () => {
   const org = await newOrg();
   const { device } = await org.addPairedVehicle({ plate: 'VAN 1' });
-  await report(device, [fix(MINUTE, 13.41, { speedKmh: 0 })]);
+  await report(device, [fix(MINUTE, 13.41, { heading: 358 })]);
   await openApp('/map', org.admin);
   await settleMap();
-  const isTracked = (label) => screen.getByLabelText(label).props.tracksViewChanges;
-  await waitFor(() => expect(isTracked('VAN 1, Idle')).toBe(false));
+  const marker = await screen.findByLabelText('VAN 1, Moving');
+  expect(artOf(marker)).toContain('rotate(0)');
+  await report(device, [fix(0, 13.41, { heading: 137 })]);
+  await waitFor(() => expect(artOf(marker)).toContain('rotate(135)'));
+  expect(marker.props.image !== undefined).toBe(Platform.OS === 'android');
+  await waitFor(() => expect(marker.props.tracksViewChanges).toBe(false));
+  expect(within(screen.getByTestId('map')).getByText('VAN 1')).toBeOnTheScreen();
+});
+
+test('the pictures were made from the present drawings (if not, run draw-markers.ts)', () => {
+  expect(Object.keys(markerPictures)).toEqual(Object.keys(vehicleDrawings()));
+  expect(readFileSync(require.resolve('@/assets/markers/drawings.sha256'), 'utf8')).toBe(
+    hash('sha256', JSON.stringify(vehicleDrawings())),
+  );
+});
+
+test("a chosen vehicle's view is snapshot again when it changes, and then left alone", async () => {
+  const org = await newOrg();
+  const { vehicle, device } = await org.addPairedVehicle({ plate: 'VAN 1' });
+  await report(device, [fix(MINUTE, 13.41, { speedKmh: 0 })]);
+  await openApp(`/map?vehicle=${vehicle.id}`, org.admin);
+  await settleMap();
+  const tracked = () =>
+    screen.getAllByTestId('map-marker').map(({ props }) => props.tracksViewChanges);
+  await waitFor(() => expect(tracked()).toEqual([false, false]));
   markers.redraw.mockClear();
   await report(device, [fix(0, 13.41, { speedKmh: 0, ignition: false })]);
-  await waitFor(() => expect(isTracked('VAN 1, Stopped')).toBe(false));
+  await screen.findByLabelText('VAN 1, Stopped');
+  await waitFor(() => expect(tracked()).toEqual([false, false]));
   expect(markers.redraw).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('the trail reaches a new fix, and never before its marker', async () => {
+  const org = await newOrg();
+  const { device } = await org.addPairedVehicle({ plate: 'VAN 1' });
+  await report(device, [fix(20_000, 13.4), fix(10_000, 13.401)]);
+  await openApp('/map', org.admin);
+  await settleMap();
+  const trailEnd = () => screen.getByTestId('map-line').props.coordinates.at(-1).longitude;
+  await waitFor(() => expect(trailEnd()).toBeCloseTo(13.401, 5));
+  await report(device, [fix(0, 13.402)]);
+  const markerThen = await waitFor(() => {
+    expect(trailEnd()).toBeCloseTo(13.402, 5);
+    return screen.getByLabelText('VAN 1, Moving').props.coordinate.longitude;
+  });
+  expect(markerThen).toBeGreaterThan(13.4019);
 });
 
 test('a build without a key never mounts the Google map, and says why', async () => {

@@ -51,10 +51,14 @@ export function useTrail(position?: LatestPosition) {
     gcTime: 0,
   });
   // The marker takes a while to reach each fix, and the line must not run ahead of it.
-  const [reached, setReached] = useState({ id, route: data?.route });
+  const route = data?.route;
+  const [reached, setReached] = useState({ id, route });
+  // A vehicle's first trail shows at once, as its marker does.
+  if (reached.id !== id || (route && !reached.route)) setReached({ id, route });
   useEffect(() => {
-    // Not cancelled by the next fix, which may come sooner than a glide ends.
-    setTimeout(() => setReached({ id, route: data?.route }), mapMs.glide);
-  }, [id, data]);
-  return (reached.id === id && reached.route) || data?.route;
+    if (!route) return;
+    // Not canceled by the next fix, which may come sooner than a glide ends.
+    setTimeout(() => setReached((now) => (now.id === id ? { id, route } : now)), mapMs.glide);
+  }, [id, route]);
+  return reached.route;
 }

@@ -2,11 +2,13 @@
 import { vehicleLabel, vehicleStatusLabels } from '@fleet/core/fleet';
 import { OpenAlerts } from '@/components/alerts/OpenAlerts';
 import { UnfitFlag } from '@/components/compliance/UnfitFlag';
+import { View } from 'react-native';
 import { Badge, Button, Column, Fact, IconButton, Row, Text } from '@/components/ui';
-import { vehicleStateLooks, vehicleTypeLooks } from '@/constants';
+import { space, vehicleStateLooks, vehicleTypeLooks } from '@/constants';
 import { useFormat } from '@/lib/format';
 import type { TrackedVehicle } from '@/lib/hooks/roster';
 import { useOnline } from '@/lib/online';
+import { usePanelFocus } from '@/lib/panelFocus';
 import { PositionFacts } from '../PositionFacts';
 import { parkedText } from '../wording';
 
@@ -21,6 +23,7 @@ const grow = { flexGrow: 1 };
 export function VehicleSummary({ vehicle, position, isFollowing, onFollow, onClose }: Props) {
   const format = useFormat();
   const online = useOnline();
+  const panel = usePanelFocus(vehicle.id, onClose);
   const hasPosition = position.state !== 'none';
   const about = [
     vehicle.name && vehicle.plate,
@@ -28,7 +31,7 @@ export function VehicleSummary({ vehicle, position, isFollowing, onFollow, onClo
     vehicle.group,
   ];
   return (
-    <Column role="region" aria-label={vehicleLabel(vehicle)}>
+    <View ref={panel} role="region" aria-label={vehicleLabel(vehicle)} style={{ gap: space.gap }}>
       <Row gap="xxs" align="flex-start">
         <Column grow gap="none">
           <Text variant="title" heading={2} numberOfLines={2}>
@@ -85,6 +88,6 @@ export function VehicleSummary({ vehicle, position, isFollowing, onFollow, onClo
         />
       </Row>
       <OpenAlerts vehicleId={vehicle.id} />
-    </Column>
+    </View>
   );
 }

@@ -130,8 +130,7 @@ function GoogleMap(props: MapSurfaceProps) {
       <Areas areas={areas} />
       <Lines lines={lines} />
       {pins?.map((pin) => (
-        // iOS measures a marker's picture once, so another caption needs another marker.
-        <NativePin key={`${pin.id} ${pin.caption}`} pin={pin} />
+        <NativePin key={pin.id} pin={pin} />
       ))}
     </MapView>
   );

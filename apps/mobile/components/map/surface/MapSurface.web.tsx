@@ -54,6 +54,9 @@ export function MapSurface(props: MapSurfaceProps) {
   // A screen behind another has no size, and a camera cannot fit anything into that.
   const [hasSize, setHasSize] = useState(false);
   const lastMove = useRef<CameraMove>(undefined);
+  // A fit is repeated when a banner comes to cover it, until the user takes the map over.
+  const holdsFit = useRef(false);
+  const takeOver = () => (holdsFit.current = false);
 
   const onMoved = useEffectEvent((moved: L.Map) => {
     const view = moved.getBounds();
@@ -93,10 +96,11 @@ export function MapSurface(props: MapSurfaceProps) {
   }, [embedded]);
 
   useEffect(() => {
-    if (!map || !hasSize || !camera || camera === lastMove.current) return;
+    if (!map || !hasSize || !camera || (camera === lastMove.current && !holdsFit.current)) return;
     lastMove.current = camera;
+    holdsFit.current = 'fit' in camera;
     move(map, camera);
-  }, [map, hasSize, camera]);
+  }, [map, hasSize, camera, insets?.top]);
 
   useEffect(() => {
     const scale =
@@ -119,6 +123,9 @@ export function MapSurface(props: MapSurfaceProps) {
       <div
         role="group"
         aria-label={label}
+        onPointerDownCapture={takeOver}
+        onWheelCapture={takeOver}
+        onKeyDownCapture={takeOver}
         style={{ position: 'absolute', inset: 0, ...{ '--covered': `${covered}px` } }}
       >
         <div ref={element} className="fleet-map" role="application" aria-label="Map" />

@@ -2,8 +2,14 @@
 import type { Severity } from '@fleet/core/common';
 import type { Box, PlaceShape, Point, VehicleState } from '@fleet/core/tracking';
 
+export interface VehicleLook {
+  state: VehicleState;
+  heading: number;
+  flagged?: boolean;
+}
+
 export type PinLook =
-  | { kind: 'vehicle'; state: VehicleState; heading: number; flagged?: boolean }
+  | ({ kind: 'vehicle' } & VehicleLook)
   | { kind: 'cluster'; counts: Partial<Record<VehicleState, number>> }
   | { kind: 'stop'; number: number }
   | { kind: 'event'; severity: Severity }

@@ -5,7 +5,7 @@ import * as L from 'leaflet';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { size } from '@/constants';
-import { mapColors, mapSize, sketchLooks } from '@/constants/map';
+import { mapColors, mapMs, mapSize, sketchLooks } from '@/constants/map';
 import { isOverSketch } from '@/lib/hooks/baseMap';
 import { metresPerPixel } from '../camera';
 import { fromLeaflet } from './pins';
@@ -78,6 +78,24 @@ function sketchLayers({ features }: Sketch, renderer: L.Renderer) {
   });
 }
 
+function boundsOf(element: Element) {
+  const { left, top, right, bottom } = element.getBoundingClientRect();
+  return L.bounds([left, top], [right, bottom]);
+}
+
+/** A town's or a district's name gives way to the markers and captions over it. */
+function hideCoveredLabels(map: L.Map) {
+  const all = (selector: string) => [...map.getContainer().querySelectorAll(selector)];
+  const covers = all('.fleet-map-pin svg > *, .fleet-map-pin span').map(boundsOf);
+  for (const label of all('.fleet-map-label span')) {
+    const bounds = boundsOf(label);
+    label.classList.toggle(
+      'covered',
+      covers.some((cover) => cover.overlaps(bounds)),
+    );
+  }
+}
+
 /** Draws until the result is called. */
 export function showBackdrop(map: L.Map, sketch?: Sketch) {
   const renderer = L.canvas({ pane: 'tilePane', padding: 0.25 });
@@ -118,7 +136,10 @@ export function showBackdrop(map: L.Map, sketch?: Sketch) {
 
   map.on('zoomend', draw);
   void draw();
+  // Markers glide, so no one event says when a name is covered.
+  const timer = sketch && setInterval(() => hideCoveredLabels(map), mapMs.labelCheck);
   return () => {
+    clearInterval(timer);
     turn++;
     map.off('zoomend', draw);
     drawn.remove();

@@ -1,6 +1,6 @@
 // The app's look for Leaflet's own elements, and text that Leaflet shows as text.
 import { colors, fontFamily, radius, size, space, typeScale } from '@/constants';
-import { mapColors, mapSize } from '@/constants/map';
+import { mapColors, mapMs, mapSize } from '@/constants/map';
 
 const { fontSize, lineHeight } = typeScale.pill;
 
@@ -14,7 +14,8 @@ export const leafletStyles = `
 .fleet-map-pin span, .fleet-map-label span { position: absolute; left: 50%; transform: translateX(-50%); white-space: nowrap; pointer-events: none; }
 .fleet-map-pin span { top: ${size.touch - space.xxs}px; max-width: ${mapSize.caption}px; overflow: hidden; text-overflow: ellipsis; padding: 0 ${space.xxs}px; border-radius: ${radius.badge}px; background: ${mapColors.halo}; color: ${colors.text}; }
 .fleet-map-pin[data-kind=name] span { top: ${-space.md}px; background: none; color: ${colors.muted}; font-weight: 500; text-shadow: 0 0 ${space.xxs}px ${colors.screen}; }
-.fleet-map-label span { color: ${colors.muted}; font-weight: 400; font-style: italic; text-shadow: 0 0 ${space.xxs}px ${colors.screen}; }
+.fleet-map-label span { color: ${colors.muted}; font-weight: 400; font-style: italic; transition: opacity ${mapMs.labelCheck}ms; text-shadow: 0 0 ${space.xxs}px ${colors.screen}; }
+.fleet-map-label .covered { opacity: 0; }
 .fleet-map-label.district span, .fleet-map-label.town span { font-style: normal; letter-spacing: 0.2em; text-transform: uppercase; }
 .fleet-map-label.town span { font-size: ${typeScale.header.fontSize}px; font-weight: 600; }
 .fleet-map-grid .leaflet-tile { box-shadow: inset 1px 1px ${mapColors.grid}; }
