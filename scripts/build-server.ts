@@ -30,6 +30,7 @@ await build({
   entryPoints: {
     main: 'apps/server/src/cli/main.ts',
     'embedded-worker': 'apps/server/src/platform/database/embedded-worker.ts',
+    'xlsx-worker': 'apps/server/src/platform/documents/xlsx-worker.ts',
   },
   outdir: 'dist/server',
   bundle: true,

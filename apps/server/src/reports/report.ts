@@ -91,17 +91,17 @@ export async function buildReport(
   const vehicleIds = group ? vehicles.map(({ id }) => id) : undefined;
   const vehicleKeys = group ? vehicles.map(({ key }) => key) : undefined;
   const scope = { from: period.from, to: period.to, vehicleIds };
-  const [used, down, vehicleEvents, driverKm, driverEvents, drivers] = await Promise.all([
-    tracking.useByVehicle(org.id, period),
+  const [used, down, vehicleEvents, driverEvents, drivers] = await Promise.all([
+    tracking.fleetUse(org.id, period, vehicleKeys),
     fleet.downtime.within(org.id, period.span, vehicleIds),
     safety.tallyBy(org.id, 'vehicleId', scope),
-    tracking.kmByDriver(org.id, period, undefined, vehicleKeys),
     safety.tallyBy(org.id, 'driverId', scope),
     db.selectFrom('drivers').select(['id', 'name']).execute(),
   ]);
 
   const rows = vehicles.flatMap((vehicle) => {
-    const { km = 0, engineHours = 0 } = used.get(vehicle.key) ?? {};
+    const { metres = 0, engineMs = 0 } = used.vehicles.get(vehicle.key) ?? {};
+    const [km, engineHours] = [metres / 1000, engineMs / HOUR];
     const { downMs = 0, retiredMs = 0 } = down.get(vehicle.id) ?? {};
     const events = vehicleEvents.get(vehicle.id)?.events ?? 0;
     const hasLeft = vehicle.status === 'retired' || vehicle.archivedAt !== null;
@@ -127,7 +127,7 @@ export async function buildReport(
       })),
     drivers: ranked(
       drivers.flatMap(({ id, name }) => {
-        const km = driverKm.get(id) ?? 0;
+        const km = (used.driverMetres.get(id) ?? 0) / 1000;
         const { events = 0, weight = 0 } = driverEvents.get(id) ?? {};
         if (km + events === 0) return [];
         const score = safetyScore(weight, km);

@@ -132,3 +132,25 @@ test.each([{ from: '2026-06-10' }, { from: '2024-01-01' }, { to: 'soon' }])(
     ).toBe(422);
   },
 );
+
+test('a long period of a large fleet, which is summed in parts, counts each day once', async () => {
+  const large = await server.newOrg();
+  const driver = await large.addDriver();
+  // Two kilometers a day for one vehicle of 1,000, also on the days around the period.
+  await server.platform.database.query(
+    `with added as (
+       insert into vehicles (org_id, plate, plate_key, sort_key, type, status, reading_km, created_at)
+       select $1, n, n, n, 'van', 'active', 0, now() from generate_series(1, 1000) n returning key
+     )
+     insert into daily_totals
+     select $1, (select min(key) from added), n, date '2025-01-01' + n, 2000, 0, 3600000, 0, 1, $2
+     from generate_series(-5, 370) n`,
+    [large.orgId, driver.id],
+  );
+  const query = { from: '2025-01-01', to: '2025-12-31' };
+  expect(await large.admin.call(reportRoutes.read, { query })).toMatchObject({
+    distanceKm: 730,
+    engineHours: 365,
+    drivers: [{ driverId: driver.id, distanceKm: 730 }],
+  });
+});

@@ -1,7 +1,5 @@
 // Calendar days (`YYYY-MM-DD`) and their place in a time zone.
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -16,8 +14,7 @@ export const dayOf = (ms: number, timeZone: string) =>
 
 export const shiftDay = (day: string, days: number) => utcDay(Date.parse(day) + days * DAY);
 
-export const daysBetween = (from: string, to: string) =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 function startOf(day: string, timeZone: string): number {
   const date = new Date(day);

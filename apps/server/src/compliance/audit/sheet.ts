@@ -1,5 +1,6 @@
 // Headings and tables that flow over the pages of a PDF, each page with a numbered footer.
 import { createPdf } from '@fleet/server/platform';
+import { createTypeCase, type TextStyle } from './type-case';
 
 const inks = { text: '#1a1a1a', muted: '#5c5c5c', alarm: '#b3122f', rule: '#d0d0d0' };
 const CELL_GAP = 8;
@@ -14,11 +15,13 @@ export async function createSheet(title: string) {
   const pdf = await createPdf(title);
   const { left, right } = pdf.page.margins;
   const width = pdf.page.width - left - right;
+  const set = createTypeCase(pdf);
   let pages = 0;
   let section: string | undefined;
 
-  function footer() {
+  function startPage() {
     const { x, y } = pdf;
+    pdf.lineWidth(0.5).strokeColor(inks.rule);
     pdf.font('regular').fontSize(8).fillColor(inks.muted);
     pdf.text(`${title} · page ${++pages}`, left, pdf.page.maxY() + 16, { lineBreak: false });
     if (section) pdf.text(`${section}, continued`, left, y - 20, { lineBreak: false });
@@ -26,16 +29,17 @@ export async function createSheet(title: string) {
   }
   function newPage() {
     pdf.addPage();
-    footer();
+    startPage();
   }
   function needRoom(height: number): boolean {
     const fits = pdf.y + height <= pdf.page.maxY();
     if (!fits) newPage();
     return fits;
   }
-  function write(text: string, size: number, font: string, ink: keyof typeof inks) {
-    needRoom(pdf.font(font).fontSize(size).heightOfString(text, { width }));
-    pdf.font(font).fontSize(size).fillColor(inks[ink]).text(text, left, pdf.y, { width });
+  function write(text: string, size: number, font: TextStyle['font'], ink: keyof typeof inks) {
+    const line = set(text, { font, size, color: inks[ink], width });
+    needRoom(line.height);
+    line.printAt(left, pdf.y);
   }
 
   function heading(text: string, size: number) {
@@ -48,34 +52,31 @@ export async function createSheet(title: string) {
   /** `columns` maps each title to its share of the width. */
   function table(columns: Record<string, number>, rows: Cell[][]) {
     const widths = Object.values(columns).map((share) => share * width);
-    function draw(cells: Cell[], font: string) {
-      const setFont = () => pdf.font(font).fontSize(9);
-      const boxes = widths.map((each) => ({ width: each - CELL_GAP }));
-      setFont();
-      const height = Math.max(
-        ...cells.map(({ text }, index) => pdf.heightOfString(text, boxes[index])),
-      );
+    function draw(cells: Cell[], font: TextStyle['font']) {
+      const texts = cells.map(({ text, alarm }, index) => {
+        const color = alarm ? inks.alarm : inks.text;
+        return set(text, { font, size: 9, color, width: (widths[index] ?? 0) - CELL_GAP });
+      });
+      const height = Math.max(...texts.map((text) => text.height));
       if (!needRoom(height + 2 * ROW_PADDING) && cells !== header) draw(header, 'bold');
       const top = pdf.y + ROW_PADDING;
       let x = left;
-      for (const [index, { text, alarm }] of cells.entries()) {
-        setFont().fillColor(alarm ? inks.alarm : inks.text);
-        pdf.text(text, x, top, boxes[index]);
+      for (const [index, text] of texts.entries()) {
+        text.printAt(x, top);
         x += widths[index] ?? 0;
       }
       pdf.y = top + height + ROW_PADDING;
       pdf
         .moveTo(left, pdf.y)
         .lineTo(left + width, pdf.y)
-        .lineWidth(0.5)
-        .stroke(inks.rule);
+        .stroke();
     }
     const header = Object.keys(columns).map((text) => ({ text }));
     draw(header, 'bold');
     for (const row of rows) draw(row, 'regular');
   }
 
-  footer();
+  startPage();
   return {
     pdf,
     table,

@@ -30,9 +30,7 @@ export async function metersOn(
   day: string,
 ) {
   const { key, odometerKm, engineHours } = await fleet.vehicles.get(org.id, vehicleId);
-  const since = (
-    await tracking.useByVehicle(org.id, { fromDay: shiftDay(day, 1), toDay: today }, key)
-  ).get(key);
+  const since = await tracking.useOf(org.id, { fromDay: shiftDay(day, 1), toDay: today }, key);
   const earlier = {
     odometerKm: Math.max(0, odometerKm - (since?.km ?? 0)),
     engineHours: Math.max(0, engineHours - (since?.engineHours ?? 0)),

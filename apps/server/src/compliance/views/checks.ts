@@ -59,15 +59,17 @@ export async function countByStatus(scope: Scope, filter?: CheckFilter): Promise
   ) as StatusCounts;
 }
 
-export async function toLines(
-  { db, today }: Scope,
-  checks: readonly StoredCheck[],
-): Promise<CheckLine[]> {
+export async function ownerNames({ db }: Scope) {
   const users = await db.selectFrom('users').select(['id', 'name', 'email']).execute();
   const names = new Map(users.map(({ id, name, email }) => [id, name || email]));
+  return (ownerId: string | null) => names.get(ownerId ?? '') ?? null;
+}
+
+export async function toLines(scope: Scope, checks: readonly StoredCheck[]): Promise<CheckLine[]> {
+  const nameOf = await ownerNames(scope);
   return checks.map((check) => {
-    const status = statusOn(today, check);
-    const ownerName = names.get(check.ownerId ?? '') ?? null;
+    const status = statusOn(scope.today, check);
+    const ownerName = nameOf(check.ownerId);
     return { ...check, status, ownerName, unfit: makesUnfit(status, check.blocksDriving) };
   });
 }

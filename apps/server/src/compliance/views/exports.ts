@@ -3,6 +3,7 @@ import { fromKm, roundTo } from '@fleet/core/common';
 import {
   checkStatusLabels,
   itemKindLabels,
+  makesUnfit,
   type CheckFilter,
   type CheckLine,
   type GridFilter,
@@ -11,22 +12,26 @@ import { allRows, paginate, type SheetRow } from '@fleet/server/platform';
 import { selectHistory } from '../records/history';
 import type { Scope } from '../scope';
 import { loadSubjects } from '../standing/subjects';
+import { ownerNames } from './checks';
 import { gridColumns, wholeGrid, wholeWorklist } from './lists';
 
 export async function worklistSheet(scope: Scope, filter: CheckFilter): Promise<SheetRow[]> {
-  const lines = await wholeWorklist(scope, filter);
+  const nameOf = await ownerNames(scope);
+  const runs = await wholeWorklist(scope, filter);
   return [
     ['Subject', 'Name', 'Title', 'Kind', 'Status', 'Due date', 'Unfit to drive', 'Owner'],
-    ...lines.map((line) => [
-      line.subject,
-      line.subjectLabel,
-      line.title,
-      itemKindLabels[line.kind],
-      checkStatusLabels[line.status],
-      line.dueOn,
-      line.unfit ? 'Yes' : 'No',
-      line.ownerName,
-    ]),
+    ...runs.flatMap(({ status, checks }) =>
+      checks.map((check) => [
+        check.subject,
+        check.subjectLabel,
+        check.title,
+        itemKindLabels[check.kind],
+        checkStatusLabels[status],
+        check.dueOn,
+        makesUnfit(status, check.blocksDriving) ? 'Yes' : 'No',
+        nameOf(check.ownerId),
+      ]),
+    ),
   ];
 }
 

@@ -1,6 +1,8 @@
 // The worklist and the grid, page by page or whole.
-import { lookupBy, slicesOf, type PageQuery } from '@fleet/core/common';
+import { setImmediate as breathe } from 'node:timers/promises';
+import { groupBy, lookupBy, slicesOf, type PageQuery } from '@fleet/core/common';
 import {
+  checkStatuses,
   CONSENT_KEY,
   CONSENT_TITLE,
   type CheckFilter,
@@ -9,9 +11,17 @@ import {
 import { allRows, containsText, paginate } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { loadRequirements } from '../rules/requirements';
+import type { StoredCheck } from '../schema';
 import type { Scope } from '../scope';
 import { selectSubjects, type Subject } from '../standing/subjects';
 import { filterChecks, linesOf, rankOf, rankSql, toLines } from './checks';
+
+const compare = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
+type Named = Pick<StoredCheck, 'subjectLabel' | 'subjectId' | 'title'>;
+const bySubject = (a: Named, b: Named) =>
+  compare(a.subjectLabel, b.subjectLabel) ||
+  compare(a.subjectId, b.subjectId) ||
+  compare(a.title, b.title);
 
 const worklistOrder = {
   rank: 'rank',
@@ -22,7 +32,7 @@ const worklistOrder = {
   key: 'key',
 } as const;
 
-function selectWorklist(scope: Scope, filter: CheckFilter) {
+function selectRanked(scope: Scope, filter: CheckFilter) {
   const ranked = filterChecks(scope, filter)
     .selectAll()
     .select([
@@ -32,26 +42,38 @@ function selectWorklist(scope: Scope, filter: CheckFilter) {
   const { status } = filter;
   return scope.db
     .selectFrom(ranked.as('ranked'))
-    .selectAll()
     .where('rank', status ? '=' : '<=', rankOf(status ?? 'open'));
 }
 
 export async function worklistPage(scope: Scope, query: CheckFilter & PageQuery) {
-  const { items, next } = await paginate(selectWorklist(scope, query), query, worklistOrder);
+  const checks = selectRanked(scope, query).selectAll();
+  const { items, next } = await paginate(checks, query, worklistOrder);
   return { items: await toLines(scope, items), next };
 }
 
-/** Read in the order of the key and sorted here: the database would sort all of it for each page. */
+/**
+ * In runs of one status and due day. Read in the order of the key and sorted here: the database
+ * would sort all of it for each page.
+ */
 export async function wholeWorklist(scope: Scope, filter: CheckFilter) {
+  const selected = selectRanked(scope, filter)
+    .select(['subjectId', 'key', 'subject', 'subjectLabel', 'title', 'kind'])
+    .select(['rank', 'dueOn', 'blocksDriving', 'ownerId']);
   const checks = await allRows(2000, (page) =>
-    paginate(selectWorklist(scope, filter), page, { subjectId: 'subjectId', key: 'key' }),
+    paginate(selected, page, { subjectId: 'subjectId', key: 'key' }),
   );
-  const fields = Object.values(worklistOrder);
-  checks.sort((a, b) => {
-    const field = fields.find((each) => a[each] !== b[each]);
-    return field ? (a[field] < b[field] ? -1 : 1) : 0;
-  });
-  return toLines(scope, checks);
+  const sorted = [];
+  for (const [rank, status] of checkStatuses.entries()) {
+    const byDay = groupBy(
+      checks.filter((check) => check.rank === rank),
+      ({ dueOn }) => dueOn ?? '',
+    );
+    for (const day of [...byDay.keys()].sort()) {
+      sorted.push({ status, checks: byDay.get(day)?.sort(bySubject) ?? [] });
+    }
+    await breathe();
+  }
+  return sorted;
 }
 
 export async function gridColumns({ db }: Scope, subject: GridFilter['subject']) {

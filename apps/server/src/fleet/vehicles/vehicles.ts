@@ -1,5 +1,4 @@
 // Adding, changing and reading vehicles. Saving takes many at once, for imports.
-import { randomUUID } from 'node:crypto';
 import { plateKey, type VehicleForm, type VehicleStatus } from '@fleet/core/fleet';
 import {
   excluded,
@@ -11,6 +10,7 @@ import {
 } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { assignedAt } from '../expressions';
+import { createIdSource } from './ids';
 
 /** A whole form adds a vehicle; an id with some fields changes one. */
 export type VehicleSave =
@@ -21,6 +21,8 @@ const sortKey = (label: string) =>
   label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 export function createVehicles({ database, clock, effects }: Platform) {
+  const nextId = createIdSource();
+
   /** Vehicles in the API's shape, archived ones included. */
   const select = (db: Db) =>
     db
@@ -95,7 +97,7 @@ export function createVehicles({ database, clock, effects }: Platform) {
           form.id === undefined
             ? {
                 ...form,
-                id: randomUUID(),
+                id: nextId(orgId),
                 status: 'active' as const,
                 readingKm: 0,
                 readingAt: null,

@@ -2,6 +2,8 @@
 import { join } from 'node:path';
 import { packageRoot } from '../package-root';
 
+// Inter, cut with `pyftsubset --unicodes='*' --layout-features=kern,mark,mkmk,ccmp`. Its other
+// features doubled the time to set a word, and would print a user's "->" as an arrow.
 const fontFile = (name: string) => join(packageRoot, 'assets', 'fonts', name);
 
 /** Has the fonts `regular` and `bold`. Call `end()` when done; the document is a stream. */

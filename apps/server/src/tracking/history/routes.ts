@@ -70,8 +70,8 @@ export function serveHistory(
     const { track } = await trackOf(db, params.id);
     const toDay = clock.today(org.timeZone);
     const fromDay = shiftDay(toDay, 1 - days);
-    const use = await totals.useByVehicle(org.id, { fromDay, toDay }, track);
-    const used = use.get(track) ?? { km: 0, engineHours: 0 };
+    const use = await totals.useOf(org.id, { fromDay, toDay }, track);
+    const used = use ?? { km: 0, engineHours: 0 };
     const period = { from: dayBounds(fromDay, org.timeZone).from, to: clock.now() };
     const [down] = (await fleet.downtime.within(org.id, period, [params.id])).values();
     return {

@@ -11,6 +11,8 @@ export interface DayRange {
 }
 
 const RECENT_DAYS = 30;
+/** Keeps each query short: the embedded database answers nobody else meanwhile. */
+const VEHICLE_DAYS_AT_ONCE = 300_000;
 
 const km = sql<number>`sum(metres) / 1000.0`.as('km');
 const engineHours = sql<number>`sum(engine_ms)::float8 / ${HOUR}`.as('engineHours');
@@ -18,17 +20,57 @@ const engineHours = sql<number>`sum(engine_ms)::float8 / ${HOUR}`.as('engineHour
 const within = (db: Db, { fromDay, toDay }: DayRange) =>
   db.selectFrom('dailyTotals').where('day', '>=', fromDay).where('day', '<=', toDay);
 
+/** Both kinds of sum come from one pass over the rows, as JSON, which is quicker to read. */
+const sumsIn = (db: Db, range: DayRange, vehicleKeys?: readonly number[]) =>
+  db
+    .with('pairs', () =>
+      within(db, range)
+        .$if(vehicleKeys !== undefined, (all) => all.where(isAnyOf('track', vehicleKeys ?? [])))
+        .select(['track', 'driverId', sql`sum(metres)`.as('metres'), sql`sum(engine_ms)`.as('ms')])
+        .groupBy(['track', 'driverId']),
+    )
+    .selectNoFrom([
+      sql<[key: number, metres: number, engineMs: number][] | null>`(
+        select json_agg(sums) from (
+          select array[track, sum(metres::float8), sum(ms::float8)] as sums from pairs group by track
+        ) vehicles)`.as('vehicles'),
+      sql<Record<string, number> | null>`(
+        select json_object_agg(driver_id, metres) from (
+          select driver_id, sum(metres::float8) as metres from pairs
+          where driver_id is not null group by driver_id
+        ) drivers)`.as('drivers'),
+    ])
+    .executeTakeFirstOrThrow();
+
+/** By vehicle key and by driver. With `vehicleKeys`, only what was driven in those counts. */
+async function fleetUse(db: Db, { fromDay, toDay }: DayRange, vehicleKeys?: readonly number[]) {
+  const { size } = await db
+    .selectFrom('vehicles')
+    .select(({ fn }) => fn.countAll<number>().as('size'))
+    .executeTakeFirstOrThrow();
+  const days = daysBetween(fromDay, toDay) + 1;
+  const stride = Math.min(days, Math.ceil(VEHICLE_DAYS_AT_ONCE / size));
+  const vehicles = new Map<number, { metres: number; engineMs: number }>();
+  const driverMetres = new Map<string, number>();
+  for (let first = 0; first < days; first += stride) {
+    const last = Math.min(days, first + stride) - 1;
+    const slice = { fromDay: shiftDay(fromDay, first), toDay: shiftDay(fromDay, last) };
+    const sums = await sumsIn(db, slice, vehicleKeys);
+    for (const [key, metres, engineMs] of sums.vehicles ?? []) {
+      const before = vehicles.get(key) ?? { metres: 0, engineMs: 0 };
+      vehicles.set(key, { metres: before.metres + metres, engineMs: before.engineMs + engineMs });
+    }
+    for (const [id, metres] of Object.entries(sums.drivers ?? {})) {
+      driverMetres.set(id, (driverMetres.get(id) ?? 0) + metres);
+    }
+  }
+  return { vehicles, driverMetres };
+}
+
 export const createTotals = ({ database }: Platform) => ({
-  /** With `vehicleKeys`, only what was driven in those vehicles counts. */
-  async kmByDriver(
-    orgId: number,
-    range: DayRange,
-    driverIds?: readonly string[],
-    vehicleKeys?: readonly number[],
-  ) {
+  async kmByDriver(orgId: number, range: DayRange, driverIds?: readonly string[]) {
     let rows = within(database.forOrg(orgId), range).where('driverId', 'is not', null);
     if (driverIds) rows = rows.where(isAnyOf('driverId', driverIds));
-    if (vehicleKeys) rows = rows.where(isAnyOf('track', vehicleKeys));
     const sums = await rows
       .select(({ ref }) => [ref('driverId').$notNull().as('driverId'), km])
       .groupBy('driverId')
@@ -43,13 +85,15 @@ export const createTotals = ({ database }: Platform) => ({
       .groupBy('day')
       .execute(),
 
-  /** By vehicle key, for the vehicles that were used. */
-  async useByVehicle(orgId: number, range: DayRange, vehicleKey?: number) {
-    let rows = within(database.forOrg(orgId), range);
-    if (vehicleKey) rows = rows.where('track', '=', vehicleKey);
-    const sums = await rows.select(['track', km, engineHours]).groupBy('track').execute();
-    return new Map(sums.map(({ track, ...use }) => [track, use]));
-  },
+  useOf: (orgId: number, range: DayRange, vehicleKey: number) =>
+    within(database.forOrg(orgId), range)
+      .where('track', '=', vehicleKey)
+      .select([km, engineHours])
+      .groupBy('track')
+      .executeTakeFirst(),
+
+  fleetUse: (orgId: number, range: DayRange, vehicleKeys?: readonly number[]) =>
+    fleetUse(database.forOrg(orgId), range, vehicleKeys),
 
   /** Daily averages over the last 30 days, or since the vehicle's first use in them. */
   async recentUse(orgId: number, vehicleIds: readonly string[], today: string) {
