@@ -31,6 +31,7 @@ await build({
     main: 'apps/server/src/cli/main.ts',
     'embedded-worker': 'apps/server/src/platform/database/embedded-worker.ts',
     'xlsx-worker': 'apps/server/src/platform/documents/xlsx-worker.ts',
+    'socket-worker': 'apps/server/src/gateway/tcp/thread/worker.ts',
   },
   outdir: 'dist/server',
   bundle: true,

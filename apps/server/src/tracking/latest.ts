@@ -9,7 +9,7 @@ import {
   latestPosition,
   MARKER_BYTES,
   markerView,
-  newMarker,
+  Marker,
   packMarker,
   unpackMarker,
 } from './ingest/marker';
@@ -34,7 +34,7 @@ async function changesSince(db: Db, cursor: string | undefined, { allIds = false
         track, case when ${allIds} or listed_seq > ${since} then vehicle_id end
       ) order by track) filter (where listed)`.as('listed'),
       sql<string | null>`encode(string_agg(
-        coalesce(marker, ${packMarker(newMarker())}), '' order by track
+        coalesce(marker, ${packMarker(new Marker())}), '' order by track
       ) filter (where listed), 'base64')`.as('markers'),
       sql<[number, string][] | null>`json_agg(json_build_array(track, vehicle_id) order by track)
         filter (where not listed and listed_seq > ${since})`.as('removed'),
@@ -90,7 +90,7 @@ function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: n
 
 export function serveLatest({ http, database, clock, effects, live }: Platform) {
   effects.on('vehicleSaved', async ({ orgId, ids }) => {
-    const [head] = await takeHeads(database, [orgId]);
+    const [head] = await takeHeads(database, [orgId], 1);
     await database.query(
       `insert into tracks (org_id, track, vehicle_id, listed, shown_seq, listed_seq)
        select org_id, key, id, archived_at is null and status <> 'retired', $3, $3

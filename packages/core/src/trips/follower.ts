@@ -21,25 +21,24 @@ const STRIDE_MS = 15 * SECOND;
 const SHORTEST_TIMING_MS = 3 * SECOND;
 
 /** Only numbers, so that it is cheap to store. `ts` to `heading` are the last believed fix. */
-export const newFollower = () => ({
-  ts: NEVER,
-  lat: 0,
-  lon: 0,
-  speedKmh: 0,
-  heading: 0,
+export class Follower {
+  ts = NEVER;
+  lat = 0;
+  lon = 0;
+  speedKmh = 0;
+  heading = 0;
   /** The distance that the last fix added. */
-  strideM: 0,
-  changedTs: NEVER,
-  strideTs: NEVER,
-  strideLat: 0,
-  strideLon: 0,
-  doubtFromTs: NEVER,
-  doubtTs: NEVER,
-  doubtLat: 0,
-  doubtLon: 0,
-  doubtVotes: 0,
-});
-export type Follower = ReturnType<typeof newFollower>;
+  strideM = 0;
+  changedTs = NEVER;
+  strideTs = NEVER;
+  strideLat = 0;
+  strideLon = 0;
+  doubtFromTs = NEVER;
+  doubtTs = NEVER;
+  doubtLat = 0;
+  doubtLon = 0;
+  doubtVotes = 0;
+}
 
 export type Fix = PositionReport & Point;
 export const hasFix = <Report extends PositionReport>(report: Report): report is Report & Point =>

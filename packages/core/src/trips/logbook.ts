@@ -16,7 +16,7 @@ import {
   stoodMs,
   STOP_AFTER_MS,
 } from './drive';
-import { follow, type Follower, hasFix, NEVER, newFollower } from './follower';
+import { follow, Follower, hasFix, NEVER } from './follower';
 import { ignitionAt } from './ignition';
 import { type Segment, segmentAt, tripSegment } from './segments';
 import { addTallies, type PeriodAt, spread, type Tally, tallyFor } from './tally';
@@ -52,7 +52,7 @@ export interface Logbook {
 export const newLogbook = (): Logbook => ({
   ts: NEVER,
   ignition: null,
-  follower: newFollower(),
+  follower: new Follower(),
   speedReported: false,
   stop: null,
   drive: null,

@@ -3,12 +3,12 @@ import { MINUTE } from '../common';
 import type { PositionReport } from '../devices';
 import { METRES_PER_DEGREE, metresBetween, type RoutePoint, wrapLon } from '../tracking';
 import { TRIP_STARTS_AT_M } from './drive';
-import { follow, hasFix, newFollower } from './follower';
+import { follow, Follower, hasFix } from './follower';
 
 const GAP_AFTER_MS = 2 * MINUTE;
 
 export function believedRoute(reports: readonly PositionReport[]): RoutePoint[] {
-  const follower = newFollower();
+  const follower = new Follower();
   const route: RoutePoint[] = [];
   for (const report of reports) {
     const verdict = hasFix(report) ? follow(follower, report) : 'doubted';

@@ -26,9 +26,9 @@ const encryptionBits = 0x1c00;
 const splitBit = 0x2000;
 const versionBit = 0x4000;
 
-function xorOf(bytes: Buffer): number {
+function xorOf(bytes: Buffer, length: number): number {
   let sum = 0;
-  for (let at = 0; at < bytes.length; at++) sum ^= bytes[at]!;
+  for (let at = 0; at < length; at++) sum ^= bytes[at]!;
   return sum;
 }
 
@@ -48,24 +48,27 @@ function unescaped(wire: Buffer): Buffer | null {
   return plain.subarray(0, length);
 }
 
-function delimited(plain: Buffer): Buffer {
-  const wire = Buffer.allocUnsafe(plain.length * 2 + 2);
+const needsEscape = (byte: number) => byte === escapeByte || byte === frameDelimiter;
+
+function delimited(plain: Buffer, plainLength: number): Buffer {
+  let escapes = 0;
+  for (let at = 0; at < plainLength; at++) if (needsEscape(plain[at]!)) escapes++;
+  const wire = Buffer.allocUnsafe(plainLength + escapes + 2);
   let length = 0;
   wire[length++] = frameDelimiter;
-  for (let at = 0; at < plain.length; at++) {
+  for (let at = 0; at < plainLength; at++) {
     const byte = plain[at]!;
-    const needsEscape = byte === escapeByte || byte === frameDelimiter;
-    if (needsEscape) wire[length++] = escapeByte;
-    wire[length++] = needsEscape ? byte - escapeByte + 1 : byte;
+    if (needsEscape(byte)) wire[length++] = escapeByte;
+    wire[length++] = needsEscape(byte) ? byte - escapeByte + 1 : byte;
   }
-  wire[length++] = frameDelimiter;
-  return wire.subarray(0, length);
+  wire[length] = frameDelimiter;
+  return wire;
 }
 
 /** Reads the bytes between two delimiters. Null if they are damaged or encrypted. */
 export function decodeFrame(wire: Buffer): Frame | null {
   const plain = unescaped(wire);
-  if (!plain || plain.length < 13 || xorOf(plain) !== 0) return null;
+  if (!plain || plain.length < 13 || xorOf(plain, plain.length) !== 0) return null;
   const properties = plain.readUInt16BE(2);
   const is2019 = (properties & versionBit) !== 0;
   const isSplit = (properties & splitBit) !== 0;
@@ -85,25 +88,30 @@ export function decodeFrame(wire: Buffer): Frame | null {
   };
 }
 
+/** Frames are laid out here before they are escaped, since a Buffer is costly to make. */
+const draft = Buffer.alloc(maxFrameBytes);
+
 /** The frame as it goes on the wire, with both delimiters. */
 export function encodeFrame({ messageId, phone, version, sequence, part, body }: Frame): Buffer {
   if (body.length > maxBodyBytes) throw new RangeError(`A ${body.length}-byte body must be split`);
   const is2019 = version !== null;
   const sequenceAt = is2019 ? 15 : 10;
   const bodyAt = sequenceAt + (part ? 6 : 2);
-  const plain = Buffer.allocUnsafe(bodyAt + body.length + 1).fill(0);
-  plain.writeUInt16BE(messageId, 0);
-  plain.writeUInt16BE(body.length | (part ? splitBit : 0) | (is2019 ? versionBit : 0), 2);
-  if (is2019) plain[4] = version;
-  plain.write(phone, is2019 ? 5 : 4, is2019 ? 10 : 6, 'hex');
-  plain.writeUInt16BE(sequence & 0xffff, sequenceAt);
+  const bodyEnd = bodyAt + body.length;
+  draft.writeUInt16BE(messageId, 0);
+  draft.writeUInt16BE(body.length | (part ? splitBit : 0) | (is2019 ? versionBit : 0), 2);
+  if (is2019) draft[4] = version;
+  const phoneAt = is2019 ? 5 : 4;
+  const written = draft.write(phone, phoneAt, sequenceAt - phoneAt, 'hex');
+  for (let at = phoneAt + written; at < sequenceAt; at++) draft[at] = 0;
+  draft.writeUInt16BE(sequence & 0xffff, sequenceAt);
   if (part) {
-    plain.writeUInt16BE(part.count, sequenceAt + 2);
-    plain.writeUInt16BE(part.number, sequenceAt + 4);
+    draft.writeUInt16BE(part.count, sequenceAt + 2);
+    draft.writeUInt16BE(part.number, sequenceAt + 4);
   }
-  plain.set(body, bodyAt);
-  plain[plain.length - 1] = xorOf(plain);
-  return delimited(plain);
+  draft.set(body, bodyAt);
+  draft[bodyEnd] = xorOf(draft, bodyEnd);
+  return delimited(draft, bodyEnd + 1);
 }
 
 const noBytes = Buffer.alloc(0);

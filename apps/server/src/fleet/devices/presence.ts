@@ -90,8 +90,11 @@ export function createPresence({ database, clock, lifecycle, live, log }: Platfo
     flush,
     /** On any message. Pass the device's time of a live report, to show clock trouble. */
     seen(device: DeviceRef, deviceTime?: number) {
-      const news = heardLately.has(device.id) ? newsOf(device) : promptNewsOf(device);
-      heardLately.add(device.id);
+      let news = pending.get(device.id);
+      if (!news?.seenAt) {
+        news = heardLately.has(device.id) ? newsOf(device) : promptNewsOf(device);
+        heardLately.add(device.id);
+      }
       news.seenAt = clock.now();
       if (deviceTime !== undefined) news.skewMs = deviceTime - news.seenAt;
     },

@@ -7,8 +7,8 @@ import { createAttachments } from './attachments';
 import { Gate } from './gate';
 import type { Readings } from './readings';
 
-/** Thousands of reports a second, far above what any tracker sends. */
-export const trackerLimits = { bytesPerSecond: 512 * 1024 };
+/** The rate allows thousands of reports a second, far above what any tracker sends. */
+export const trackerPort = { limits: { bytesPerSecond: 512 * 1024 }, hasOwnThread: true };
 
 /** A session stores what it has read once it holds this many positions. */
 export const positionsPerStore = 100;

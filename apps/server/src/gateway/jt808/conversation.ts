@@ -47,7 +47,7 @@ export class Conversation {
     return (this.#readings?.positions.length ?? 0) >= positionsPerStore;
   }
 
-  /** Queues the frame's answer. Positions and alarms wait for `settle`. */
+  /** Queues the frame's answer. Positions and alarms wait for `store`. */
   hear(frame: jt808.Frame, device: KnownDevice): Promise<unknown> | void {
     if (!frame.part) return this.#act(frame, device);
     const joined = (this.#joiner ??= new jt808.PartJoiner()).add(
@@ -68,18 +68,17 @@ export class Conversation {
       );
   }
 
-  /** Stores what was heard, then lets its answers go. */
-  async settle(device: KnownDevice) {
+  /** Stores what was heard. Its answers may go once this has resolved. */
+  store(device: KnownDevice) {
     const { intake, platform } = this.#gateway;
     const readings = this.#readings ?? noReadings();
     this.#readings = undefined;
-    await intake.store(device, readings);
     this.#courier.heardAt = platform.clock.now();
     if (this.#courier.heardAt >= this.#askFirmwareAt) {
       this.#askFirmwareAt = Infinity;
       this.#outbox.send(this.terminal, messageIds.attributesRequest, Buffer.of());
     }
-    this.#outbox.flush();
+    return intake.store(device, readings);
   }
 
   end() {

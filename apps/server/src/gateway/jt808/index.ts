@@ -1,6 +1,6 @@
 // The JT/T 808 signalling port.
 import type { GatewayFeatures } from '../features';
-import { createIntake, trackerLimits } from '../intake/intake';
+import { createIntake, trackerPort } from '../intake/intake';
 import { serveDevicePort } from '../tcp';
 import { Jt808Session } from './session';
 
@@ -11,7 +11,7 @@ export function serveJt808(features: GatewayFeatures): void {
   serveDevicePort(features.platform, {
     setting: 'FLEET_JT808_PORT',
     port,
-    limits: trackerLimits,
+    ...trackerPort,
     open: (connection) => new Jt808Session(gateway, connection),
   });
 }

@@ -41,7 +41,9 @@ export class Jt808Session implements Session {
       } else if (isFrom(device, frame, this.#conversation.terminal)) {
         const slowWork = this.#conversation.hear(frame, device);
         if (slowWork) await slowWork;
-        if (this.#conversation.isFull) await this.#conversation.settle(device);
+        if (!this.#conversation.isFull) continue;
+        await this.#conversation.store(device);
+        this.#outbox.flush();
       } else {
         this.#outbox.reply(frame, jt808.replyResults.failed);
       }
@@ -50,7 +52,7 @@ export class Jt808Session implements Session {
     if (device && this.#reader.damaged > damagedBefore) {
       this.gateway.fleet.devices.noteTrouble(device, 'A message arrived damaged, and was skipped.');
     }
-    if (device) await this.#conversation?.settle(device);
+    if (device) await this.#conversation?.store(device);
     this.#outbox.isHeld = false;
     this.#outbox.flush();
   }

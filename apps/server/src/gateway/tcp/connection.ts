@@ -53,7 +53,7 @@ export class Connection implements DeviceConnection {
   #finishing: Promise<void> | undefined;
   #unidentifiedBytes = 0;
   /** When the bytes so far would have arrived at the permitted rate. */
-  #paidUntil = 0;
+  #paidUntil = performance.now();
 
   constructor(socket: Socket, owner: Owner) {
     this.#socket = socket;
@@ -62,7 +62,6 @@ export class Connection implements DeviceConnection {
     owner.unidentified.add(this);
     this.#deadline = setTimeout(() => this.destroy(), owner.limits.identifyWithinMs);
     this.#session = owner.open(this);
-    socket.setTimeout(owner.limits.idleMs, () => this.destroy());
     // Resets and failed handshakes are everyday events on mobile networks; 'close' follows.
     socket.on('error', ignore);
     socket.on('data', (chunk: Buffer) => this.#onData(chunk));
@@ -92,6 +91,10 @@ export class Connection implements DeviceConnection {
   destroy() {
     this.#owner.unidentified.delete(this);
     this.#socket.destroy();
+  }
+
+  dropIfIdle(now: number) {
+    if (now - this.#paidUntil > this.#owner.limits.idleMs) this.destroy();
   }
 
   shutDown(): Promise<void> {

@@ -2,15 +2,18 @@
 import { SECOND } from '@fleet/core/common';
 import { explainListenFailure, type Platform } from '@fleet/server/platform';
 import { listenForDevices, type ListenerOptions } from './listener';
+import { listenOnThread } from './thread/listen';
 
 interface DevicePort extends Pick<ListenerOptions, 'port' | 'limits' | 'open'> {
   /** The setting that the port comes from, named when it cannot be opened. */
   setting: string;
+  /** For many small messages. Video has few and large ones, which would only be copied more. */
+  hasOwnThread?: boolean;
 }
 
 export function serveDevicePort(
   { config, certificate, lifecycle, log }: Platform,
-  { setting, ...options }: DevicePort,
+  { setting, hasOwnThread, ...options }: DevicePort,
 ): void {
   // When the database is away every connection fails alike, and one line a second says enough.
   let quietUntil = 0;
@@ -21,13 +24,12 @@ export function serveDevicePort(
   }
 
   lifecycle.onStart(async () => {
-    const secureContext = config.deviceTls ? certificate?.secureContext : undefined;
-    const listener = await listenForDevices({
-      ...options,
-      host: config.host,
-      secureContext,
-      onError,
-    }).catch(explainListenFailure(setting, options.port));
+    const tls = config.deviceTls ? certificate : undefined;
+    const listening = { ...options, host: config.host, onError };
+    const opening = hasOwnThread
+      ? listenOnThread(listening, tls)
+      : listenForDevices({ ...listening, secureContext: tls?.secureContext });
+    const listener = await opening.catch(explainListenFailure(setting, options.port));
     lifecycle.onStop(listener.close);
   });
 }

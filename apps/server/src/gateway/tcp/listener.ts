@@ -43,6 +43,7 @@ export interface DeviceListener {
 
 /** Room in the kernel's queue for a fleet that reconnects at once. */
 const acceptBacklog = 16_384;
+const idleChecks = 10;
 
 export async function listenForDevices(options: ListenerOptions): Promise<DeviceListener> {
   const limits = { ...defaultLimits, ...options.limits };
@@ -69,10 +70,16 @@ export async function listenForDevices(options: ListenerOptions): Promise<Device
   server.listen({ host: options.host, port: options.port, backlog: acceptBacklog });
   await once(server, 'listening');
   server.on('error', options.onError);
+  // One timer for all: a socket's own would be set anew on every read and write.
+  const idleCheck = setInterval(() => {
+    const now = performance.now();
+    for (const connection of connections) connection.dropIfIdle(now);
+  }, limits.idleMs / idleChecks);
 
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
+      clearInterval(idleCheck);
       server.close();
       await Promise.all([...connections].map((connection) => connection.shutDown()));
     },

@@ -6,7 +6,7 @@ import {
 } from '@fleet/protocols/teltonika';
 import type { GatewayFeatures } from '../features';
 import type { Attachment } from '../intake/attachments';
-import { createIntake, positionsPerStore, trackerLimits } from '../intake/intake';
+import { createIntake, positionsPerStore, trackerPort } from '../intake/intake';
 import { noReadings } from '../intake/readings';
 import { serveDevicePort, type DeviceConnection, type Session } from '../tcp';
 import { readRecords } from './readings';
@@ -60,5 +60,5 @@ export function serveTeltonika(features: GatewayFeatures): void {
     return { receive, closed: () => attachment?.detach() };
   }
 
-  serveDevicePort(platform, { setting: 'FLEET_TELTONIKA_PORT', port, limits: trackerLimits, open });
+  serveDevicePort(platform, { setting: 'FLEET_TELTONIKA_PORT', port, ...trackerPort, open });
 }

@@ -1,7 +1,7 @@
 // Checks one report on arrival, and rounds it to the precision that is stored.
 import { DAY } from '@fleet/core/common';
 import type { PositionReport } from '@fleet/core/devices';
-import { COORDINATE_STEPS, MOTION_STEPS, type StoredReport } from '../store/packing';
+import { COORDINATE_STEPS, MOTION_STEPS, StoredReport } from '../store/packing';
 
 /** GPS counts weeks in ten bits, so an old receiver's date can fall back by 1,024 weeks. */
 const WEEK_ROLLOVER_MS = 7168 * DAY;
@@ -28,13 +28,13 @@ export function admit(report: PositionReport, device: number, now: number): Stor
   if (!(ts >= 0 && ts <= now + FUTURE_LIMIT_MS)) return null;
   if (!(Math.abs(lat ?? 0) <= 90 && Math.abs(lon ?? 0) <= 180)) return null;
   const fixed = lat !== null && lon !== null && (lat !== 0 || lon !== 0);
-  return {
+  return new StoredReport(
     ts,
-    lat: fixed ? rounded(lat, COORDINATE_STEPS) : null,
-    lon: fixed ? rounded(lon, COORDINATE_STEPS) : null,
-    speedKmh: motion(report.speedKmh, TOP_SPEED_KMH),
-    heading: motion(report.heading, 360),
-    ignition: report.ignition,
+    fixed ? rounded(lat, COORDINATE_STEPS) : null,
+    fixed ? rounded(lon, COORDINATE_STEPS) : null,
+    motion(report.speedKmh, TOP_SPEED_KMH),
+    motion(report.heading, 360),
+    report.ignition,
     device,
-  };
+  );
 }

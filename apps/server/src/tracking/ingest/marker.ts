@@ -2,30 +2,28 @@
 import { MINUTE, toIso } from '@fleet/core/common';
 import type { PositionReport } from '@fleet/core/devices';
 import { type LatestPosition, MOVING_ABOVE_KMH, vehicleState } from '@fleet/core/tracking';
-import { follow, hasFix, ignitionAt, NEVER, newFollower, STOP_AFTER_MS } from '@fleet/core/trips';
+import { follow, Follower, hasFix, ignitionAt, NEVER, STOP_AFTER_MS } from '@fleet/core/trips';
 
 /** A report dated further ahead than this waits for its time. */
 export const AHEAD_LIMIT_MS = 5 * MINUTE;
 
 const signals = [null, false, true];
 
-export const newMarker = () => ({
-  ...newFollower(),
+export class Marker extends Follower {
   /** The device time of the newest report applied, with or without a fix. */
-  reportTs: NEVER,
+  reportTs = NEVER;
   /** The newest report, dated by the earlier of its device and arrival times. */
-  lastReportAt: NEVER,
+  lastReportAt = NEVER;
   /** An index into `signals`. */
-  signal: 0,
-  movedTs: NEVER,
+  signal = 0;
+  movedTs = NEVER;
   /** NEVER while the ignition is on. */
-  parkedSince: NEVER,
+  parkedSince = NEVER;
   /** The newest report stored; anything newer cannot be a repeat. */
-  storedTs: NEVER,
+  storedTs = NEVER;
   /** When to look for reports that were dated ahead. */
-  dueTs: NEVER,
-});
-export type Marker = ReturnType<typeof newMarker>;
+  dueTs = NEVER;
+}
 
 export function moveMarker(marker: Marker, report: PositionReport) {
   if (hasFix(report) && report.ts >= marker.ts && follow(marker, report) !== 'doubted') {
@@ -79,18 +77,19 @@ export function latestPosition(vehicleId: string, marker: Marker, now: number): 
 }
 
 // Stored as doubles in this order, so changing the fields takes a migration.
-const blank = newMarker();
-export const MARKER_BYTES = Object.keys(blank).length * 8;
+export const MARKER_BYTES = Object.keys(new Marker()).length * 8;
+
+const scratch = Buffer.alloc(MARKER_BYTES);
+const doubles = new DataView(scratch.buffer, scratch.byteOffset);
 
 export function packMarker(marker: Marker): Buffer {
-  const data = Buffer.allocUnsafe(MARKER_BYTES);
-  let at = 0;
-  for (const field in marker) at = data.writeDoubleLE(marker[field as keyof Marker], at);
-  return data;
+  let at = -8;
+  for (const field in marker) doubles.setFloat64((at += 8), marker[field as keyof Marker], true);
+  return Buffer.from(scratch);
 }
 
 export function unpackMarker(data?: Buffer | null, start = 0): Marker {
-  const marker = { ...blank };
+  const marker = new Marker();
   let at = start - 8;
   if (data)
     for (const field in marker) marker[field as keyof Marker] = data.readDoubleLE((at += 8));

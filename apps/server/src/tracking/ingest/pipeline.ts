@@ -1,6 +1,6 @@
 // The way in for every protocol: checks reports, queues them fairly, and commits them in groups.
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import { MINUTE } from '@fleet/core/common';
+import { MINUTE, sum } from '@fleet/core/common';
 import type { PositionReport } from '@fleet/core/devices';
 import type { IngestResult } from '@fleet/core/tracking';
 import { type Fleet, type KnownDevice, pairingAt } from '@fleet/server/fleet';
@@ -9,12 +9,12 @@ import { Counter, Gauge } from 'prom-client';
 import type { TrackId } from '../schema';
 import type { StoredReport } from '../store/packing';
 import { admit, hasRolledOver } from './admit';
-import { createCommitter, type Delivery } from './commit';
+import type { Delivery } from './changes';
+import { createCommitter } from './commit';
 import { FairQueue, type Parcel } from './queue';
 
 interface Waiting extends Parcel {
   deliveries: Delivery[];
-  result: IngestResult;
   resolve: (result: IngestResult) => void;
   reject: (error: unknown) => void;
 }
@@ -30,6 +30,12 @@ const BUSY_ABOVE = { device: 10_000, org: 200_000, all: 400_000 };
 /** Under load, commits start at least this far apart, which makes each one worth its cost. */
 const COMMIT_EVERY_MS = 10;
 const WORTH_A_COMMIT = 200;
+
+function resultOf(reports: number, deliveries: Delivery[]): IngestResult {
+  const stored = sum(deliveries.map((delivery) => delivery.stored));
+  const duplicates = sum(deliveries.map((delivery) => delivery.duplicates));
+  return { stored, duplicates, discarded: reports - stored - duplicates };
+}
 
 export function createPipeline(platform: Platform, fleet: Fleet) {
   const { database, clock, lifecycle, metrics } = platform;
@@ -55,8 +61,13 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
 
   let committed: Waiting[] = [];
   function acknowledge() {
-    storedTotal.inc(committed.reduce((sum, { result }) => sum + result.stored, 0));
-    for (const { resolve, result } of committed) resolve(result);
+    let stored = 0;
+    for (const { resolve, size, deliveries } of committed) {
+      const result = resultOf(size, deliveries);
+      stored += result.stored;
+      resolve(result);
+    }
+    storedTotal.inc(stored);
     committed = [];
   }
 
@@ -65,11 +76,10 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
     while (waiting() > 0) {
       const startedAt = performance.now();
       const parcels = [...live.take(COMMIT_LIMITS.live), ...backlog.take(COMMIT_LIMITS.backlog)];
+      const deliveries: Delivery[] = [];
+      for (const parcel of parcels) deliveries.push(...parcel.deliveries);
       try {
-        await commit(
-          parcels.flatMap(({ deliveries }) => deliveries),
-          acknowledge,
-        );
+        await commit(deliveries, acknowledge);
         committed = parcels;
       } catch (error) {
         for (const { reject } of parcels) reject(error);
@@ -86,8 +96,8 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
 
   const submit = (lane: FairQueue<Waiting>, parcel: Omit<Waiting, 'resolve' | 'reject'>) =>
     new Promise<IngestResult>((resolve, reject) => {
-      const { orgId, deviceId, size, deliveries, result } = parcel;
-      lane.push({ orgId, deviceId, size, deliveries, result, resolve, reject });
+      const { orgId, deviceId, size, deliveries } = parcel;
+      lane.push({ orgId, deviceId, size, deliveries, resolve, reject });
       draining ??= database.detached(drain);
     });
 
@@ -95,7 +105,6 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
   function ingest(device: KnownDevice, reports: readonly PositionReport[]): Promise<IngestResult> {
     const { orgId } = device;
     const arrivedAt = clock.now();
-    const result = { stored: 0, duplicates: 0, discarded: 0 };
     const deliveries: Delivery[] = [];
     let newest = -Infinity;
     for (const raw of reports) {
@@ -104,13 +113,11 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
       // What a device records between two pairings belongs to no vehicle.
       const track =
         report && (device.pairings.length ? pairingAt(device, report.ts)?.vehicleKey : -device.key);
-      if (!report || !track) {
-        result.discarded++;
-        continue;
-      }
+      if (!report || !track) continue;
       const delivery = deliveries.find((other) => other.track === track);
       if (delivery) delivery.reports.push(report);
-      else deliveries.push({ orgId, track, reports: [report], arrivedAt, result });
+      else
+        deliveries.push({ orgId, track, reports: [report], arrivedAt, stored: 0, duplicates: 0 });
     }
     const isFew = reports.length <= LIVE.reports;
     fleet.devices.seen(device, isFew && Number.isFinite(newest) ? newest : undefined);
@@ -120,9 +127,9 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
         'Its dates are 1,024 weeks behind (GPS week rollover). They are corrected on arrival; a firmware update would cure it.',
       );
     }
-    if (deliveries.length === 0) return Promise.resolve(result);
+    if (deliveries.length === 0) return Promise.resolve(resultOf(reports.length, []));
     const lane = isFew && newest >= arrivedAt - LIVE.ageMs ? live : backlog;
-    return submit(lane, { orgId, deviceId: device.id, size: reports.length, deliveries, result });
+    return submit(lane, { orgId, deviceId: device.id, size: reports.length, deliveries });
   }
 
   return {
@@ -139,10 +146,11 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
 
     /** Commits reports that were admitted before; with none, catches the marker up. */
     redeliver({ orgId, track }: TrackId, reports: StoredReport[]) {
-      const result = { stored: 0, duplicates: 0, discarded: 0 };
-      const deliveries = [{ orgId, track, reports, arrivedAt: clock.now(), result }];
+      const deliveries = [
+        { orgId, track, reports, arrivedAt: clock.now(), stored: 0, duplicates: 0 },
+      ];
       const size = Math.max(1, reports.length);
-      return submit(backlog, { orgId, deviceId: String(track), size, deliveries, result });
+      return submit(backlog, { orgId, deviceId: String(track), size, deliveries });
     },
   };
 }

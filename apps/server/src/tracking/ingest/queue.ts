@@ -13,24 +13,39 @@ export class FairQueue<Item extends Parcel> {
   size = 0;
   readonly #orgs = new Map<number, { size: number; devices: Map<string, Line<Item>> }>();
 
+  /** Lined up only when there is more than one commit can take. */
+  readonly #arrivals: Item[] = [];
+
   push(item: Item) {
-    const org = this.#orgs.get(item.orgId) ?? { size: 0, devices: new Map<string, Line<Item>>() };
-    const line = org.devices.get(item.deviceId) ?? { size: 0, items: [] };
-    this.#orgs.set(item.orgId, org);
-    org.devices.set(item.deviceId, line);
-    line.items.push(item);
-    line.size += item.size;
-    org.size += item.size;
+    this.#arrivals.push(item);
     this.size += item.size;
   }
 
+  #lineUp() {
+    for (const item of this.#arrivals.splice(0)) {
+      const org = this.#orgs.get(item.orgId) ?? { size: 0, devices: new Map<string, Line<Item>>() };
+      const line = org.devices.get(item.deviceId) ?? { size: 0, items: [] };
+      this.#orgs.set(item.orgId, org);
+      org.devices.set(item.deviceId, line);
+      line.items.push(item);
+      line.size += item.size;
+      org.size += item.size;
+    }
+  }
+
   waiting(orgId: number, deviceId: string) {
+    this.#lineUp();
     const org = this.#orgs.get(orgId);
     return { org: org?.size ?? 0, device: org?.devices.get(deviceId)?.size ?? 0 };
   }
 
   /** Stops once it has `reports`, or after `turns`. Whoever was served goes to the back. */
   take({ reports, turns }: { reports: number; turns: number }): Item[] {
+    if (this.#orgs.size === 0 && this.size <= reports && this.#arrivals.length <= turns) {
+      this.size = 0;
+      return this.#arrivals.splice(0);
+    }
+    this.#lineUp();
     const taken: Item[] = [];
     const goal = this.size - reports;
     const cursors = new Map<number, Iterator<[string, Line<Item>], undefined>>();

@@ -37,7 +37,8 @@ function parameter(type: string, values: Value[]) {
 
 /**
  * Runs `statement` with the items as a table named `given`, which has `org_id`, `track` and
- * `columns`. Rows come back under the names that the statement gives them.
+ * `columns`. Rows come back under the names that the statement gives them. Prepare it only if one plan
+ * suits tables of every size.
  */
 export async function forEachTrack<
   Row extends object,
@@ -47,6 +48,7 @@ export async function forEachTrack<
   items: readonly Item[],
   columns: Record<string, Column<NoInfer<Item>>>,
   statement: string,
+  preparedAs?: string,
 ): Promise<Row[]> {
   if (items.length === 0) return [];
   const all = Object.entries<Column<Item>>({
@@ -56,8 +58,11 @@ export async function forEachTrack<
   });
   const arrays = all.map(([, [type]], index) => `$${index + 1}::${type}[]`);
   const { rows } = await database.query<Row>(
-    `with given (${all.map(([name]) => name).join()}) as (select * from unnest(${arrays.join()}))
-     ${statement}`,
+    {
+      name: preparedAs,
+      text: `with given (${all.map(([name]) => name).join()}) as (select * from unnest(${arrays.join()}))
+        ${statement}`,
+    },
     all.map(([, [type, value]]) => parameter(type, items.map(value))),
   );
   return rows;

@@ -2,9 +2,18 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import type { PositionReport } from '@fleet/core/devices';
 
-export interface StoredReport extends PositionReport {
-  /** The device's key. */
-  device: number;
+/** A class, since V8 keeps reshaping object literals whose numbers are only sometimes whole. */
+export class StoredReport implements PositionReport {
+  constructor(
+    readonly ts: number,
+    readonly lat: number | null,
+    readonly lon: number | null,
+    readonly speedKmh: number | null,
+    readonly heading: number | null,
+    readonly ignition: boolean | null,
+    /** The device's key. */
+    readonly device: number,
+  ) {}
 }
 
 /** Steps per degree, and per km/h or degree of heading. Reports are rounded to these on arrival. */
@@ -147,15 +156,17 @@ function readBlock(bytes: Bytes, into: StoredReport[]) {
   const headings = bytes.readColumn(count, false);
   for (let row = 0; row < count; row++) {
     const mark = marks[row] ?? 0;
-    into.push({
-      ts: times[row] ?? 0,
-      lat: mark & FIX ? (lats[row] ?? 0) / COORDINATE_STEPS : null,
-      lon: mark & FIX ? (lons[row] ?? 0) / COORDINATE_STEPS : null,
-      speedKmh: mark & SPEED ? (speeds[row] ?? 0) / MOTION_STEPS : null,
-      heading: mark & HEADING ? (headings[row] ?? 0) / MOTION_STEPS : null,
-      ignition: mark & IGNITION ? (mark & IGNITION_ON) > 0 : null,
-      device: Math.floor(mark / FLAG_VALUES),
-    });
+    into.push(
+      new StoredReport(
+        times[row] ?? 0,
+        mark & FIX ? (lats[row] ?? 0) / COORDINATE_STEPS : null,
+        mark & FIX ? (lons[row] ?? 0) / COORDINATE_STEPS : null,
+        mark & SPEED ? (speeds[row] ?? 0) / MOTION_STEPS : null,
+        mark & HEADING ? (headings[row] ?? 0) / MOTION_STEPS : null,
+        mark & IGNITION ? (mark & IGNITION_ON) > 0 : null,
+        Math.floor(mark / FLAG_VALUES),
+      ),
+    );
   }
 }
 

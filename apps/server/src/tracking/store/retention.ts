@@ -52,8 +52,9 @@ export function createRetention(platform: Platform) {
       // Whole UTC days go. The one that the seal cuts is needed to rebuild the first kept day.
       const keptFrom = utcDayOf(seal) * DAY;
       await database.query(
-        `insert into track_heads (org_id, seq, sealed_before) values ($1, 0, $2)
-         on conflict (org_id) do update set sealed_before = greatest(track_heads.sealed_before, $2)`,
+        `insert into track_heads (org_id, seq, sealed_before) values ($1, 1, $2)
+         on conflict (org_id) do update set sealed_before = $2, seq = track_heads.seq + 1
+         where track_heads.sealed_before < $2`,
         [org.id, seal],
       );
       const { rows: tracks } = await database.query<TrackId>(
