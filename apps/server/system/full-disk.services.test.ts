@@ -1,5 +1,5 @@
 // The server's data lives on a small disk of its own, in a private mount namespace.
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { vehicleRoutes } from '@fleet/core/fleet';
 import { createTestStorage, startServerProcess } from '@fleet/server/testing';
@@ -26,8 +26,11 @@ test('a full disk refuses changes clearly, keeps reading, and recovers by itself
 
   const inFolder = (name) => `/proc/${server.child.pid}/root${folder}/${name}`;
   const filler = inFolder('filler');
-  await expect.poll(() => existsSync(inFolder('spare-space'))).toBe(true);
-  await expect(writeFile(filler, Buffer.alloc(200 * 2 ** 20))).rejects.toThrow('ENOSPC');
+  await expect.poll(() => statSync(inFolder('spare-space')).size).toBe(20 * 2 ** 20);
+  // Paused, or it could take a stall in the filling for its end and give up the spare room early.
+  server.child.kill('SIGSTOP');
+  const filling = writeFile(filler, Buffer.alloc(200 * 2 ** 20));
+  await expect(filling.finally(() => server.child.kill('SIGCONT'))).rejects.toThrow('ENOSPC');
   await expect.poll(() => existsSync(inFolder('spare-space'))).toBe(false);
   let attempts = 0;
   const add = () =>

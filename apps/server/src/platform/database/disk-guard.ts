@@ -1,7 +1,7 @@
 // Turns the embedded database read-only before its disk fills, since a failed log write would
 // take reading down too.
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
@@ -9,7 +9,7 @@ import type { Database } from './database';
 
 /** Three log segments. */
 const RESERVE_BYTES = 48 * 1024 * 1024;
-/** Given up when another program fills the disk, since even a read may have to grow a file. */
+/** Given up when another program fills the disk, since a read may create a free-space map. */
 const BALLAST_BYTES = 20 * 1024 * 1024;
 const CHECK_EVERY_MS = 250;
 
@@ -32,7 +32,9 @@ export function guardDisk(folder: string, database: Database, log: Logger) {
     if (isFull && !wasFull) log.error('The disk is full: changes are refused until there is room');
     if (wasFull && !isFull) log.info('The disk has room again');
     wasFull = isFull;
-    if (free > RESERVE_BYTES + BALLAST_BYTES && !existsSync(ballast)) {
+    // By its size, since a kill can leave it half written.
+    const isWhole = statSync(ballast, { throwIfNoEntry: false })?.size === BALLAST_BYTES;
+    if (free > RESERVE_BYTES + BALLAST_BYTES && !isWhole) {
       await writeFile(ballast, randomBytes(BALLAST_BYTES));
     }
   }
