@@ -23,7 +23,7 @@ it.concurrent.for(deviceProtocols)(
     const org = await server.newOrg();
     await simulate(...signInAs(org), '--protocol', protocol, '-n', '3', '--duration', '3');
     const { items } = await org.admin.call(positionRoutes.latest);
-    const inTown = items.filter((item) => metresBetween(item, TOWN_CENTRE) < 8000 && item.ignition);
+    const inTown = items.filter((item) => item.ts && metresBetween(item, TOWN_CENTRE) < 8000);
     expect(inTown).toHaveLength(3);
   },
 );

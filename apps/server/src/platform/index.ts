@@ -8,7 +8,7 @@ export { migrate, refuseNewerData, type Migrations } from './database/migrate';
 export { allRows, decodeCursor, encodeCursor, paginate } from './database/paging';
 export { createPdf } from './documents/pdf';
 export { spreadsheetDownload, toCsv, type SheetRow } from './documents/spreadsheet';
-export { zipStream } from './documents/zip';
+export { zipStream, zipWithSums, type SummedEntry } from './documents/zip';
 export * from './errors';
 export type { ByteRange, FileContent, FileStore } from './files/file-store';
 export { isFolderInUse, withSocketPath } from './folder-lock';

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { countOf, dayBounds, slicesOf, toIso } from '@fleet/core/common';
 import { complianceRecordRoutes, type AuditPackQuery } from '@fleet/core/compliance';
-import { invalid, notFound, zipStream } from '@fleet/server/platform';
+import { invalid, notFound, zipWithSums, type SummedEntry } from '@fleet/server/platform';
 import { documentKey, safeName } from '../records/documents';
 import { loadAllRequirements } from '../rules/requirements';
 import { scopeOf, type Parts, type Scope } from '../scope';
@@ -128,16 +128,13 @@ export function serveAuditPack(parts: Parts): void {
     const content =
       format === 'pdf'
         ? openReport()
-        : zipStream([
-            { path: 'report.pdf', content: async () => openReport() },
-            ...documents.map(({ id, path }) => ({
+        : zipWithSums([
+            ['report.pdf', openReport],
+            ...documents.map(({ id, path, sha256 }): SummedEntry => [
               path,
-              content: () => files.get(documentKey(scope.org.id, id)),
-            })),
-            {
-              path: 'SHA256SUMS',
-              content: documents.map(({ sha256, path }) => `${sha256}  ${path}\n`).join(''),
-            },
+              () => files.get(documentKey(scope.org.id, id)),
+              sha256,
+            ]),
           ]);
     return { content, filename: `audit-${asOf}.${format}`, contentType: `application/${format}` };
   });

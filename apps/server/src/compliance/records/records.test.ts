@@ -181,7 +181,9 @@ describe('the audit pack', () => {
     ]);
     const sumOf = ([path, bytes]) =>
       `${createHash('sha256').update(bytes).digest('hex')}  ${path}\n`;
-    expect(strFromU8(sums)).toBe(Object.entries(documents).map(sumOf).join(''));
+    expect(strFromU8(sums)).toBe(
+      [['report.pdf', pdf], ...Object.entries(documents)].map(sumOf).join(''),
+    );
     const text = await pdfText(pdf);
     expect(text).toContain('Completed, later undone');
     expect(text).not.toContain('Elsewhere');

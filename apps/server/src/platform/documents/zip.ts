@@ -1,5 +1,6 @@
 // ZIP downloads, streamed one entry at a time.
-import type { Readable } from 'node:stream';
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 
 export interface ZipEntry {
@@ -33,4 +34,29 @@ export function zipStream(entries: Iterable<ZipEntry>): Readable {
   }
   zip.end();
   return output;
+}
+
+type Chunks = Iterable<string | Buffer> | AsyncIterable<string | Buffer>;
+/** A hash from when the file was stored is listed as it is, so that later damage shows. */
+export type SummedEntry = [path: string, open: () => Chunks | Promise<Chunks>, sha256?: string];
+
+/** Ends with SHA256SUMS, which lists every other entry for `sha256sum -c`. */
+export function zipWithSums(entries: SummedEntry[]): Readable {
+  const sums: string[] = [];
+  async function* hashed([path, open, sha256]: SummedEntry) {
+    const hash = createHash('sha256');
+    for await (const chunk of await open()) {
+      hash.update(chunk);
+      yield chunk;
+    }
+    sums.push(`${sha256 ?? hash.digest('hex')}  ${path}\n`);
+  }
+  // Entries are opened in turn, so by then every other one has been hashed.
+  const list: SummedEntry = ['SHA256SUMS', () => [sums.join('')]];
+  return zipStream(
+    [...entries, list].map((entry) => ({
+      path: entry[0],
+      content: async () => Readable.from(hashed(entry), { objectMode: false }),
+    })),
+  );
 }
