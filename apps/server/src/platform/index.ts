@@ -1,4 +1,5 @@
 // What every feature stands on: settings, database, files, jobs, the bus, mail and HTTP.
+export type { Certificate } from './certificate';
 export { createClock, type Clock } from './clock';
 export { isLoopback, readConfig, type Config, type Environment } from './config';
 export { createPlatform, type Platform } from './create-platform';
