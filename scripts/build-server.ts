@@ -26,7 +26,7 @@ async function blankDatabase(): Promise<string> {
 
 const blank = await blankDatabase();
 rmSync('dist/server', { recursive: true, force: true });
-await build({
+const { outputFiles } = await build({
   entryPoints: {
     main: 'apps/server/src/cli/main.ts',
     'embedded-worker': 'apps/server/src/platform/database/embedded-worker.ts',
@@ -45,5 +45,12 @@ await build({
     js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);`,
   },
   logLevel: 'warning',
+  write: false,
 });
+// V8 keeps the source in memory, at twice the size if even one comment or pattern is not ASCII.
+const escaped = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+mkdirSync('dist/server', { recursive: true });
+for (const { path, text } of outputFiles) {
+  writeFileSync(path, text.replace(/[\u0080-\uffff]/g, escaped), { mode: 0o755 });
+}
 copyFileSync(blank, 'dist/server/blank-database.tgz');

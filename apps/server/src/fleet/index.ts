@@ -12,7 +12,7 @@ import { createDowntime } from './vehicles/downtime';
 import { serveVehicles } from './vehicles/routes';
 import { createVehicles } from './vehicles/vehicles';
 
-export { pairingAt, type KnownDevice } from './devices/directory';
+export { oneForEachDevice, pairingAt, type KnownDevice } from './devices/directory';
 export { assignedAt, overlaps, vehicleLabelSql } from './expressions';
 export { fleetMigrations } from './schema';
 

@@ -1,6 +1,7 @@
 // The live map's data: every vehicle's marker, or those that changed since a cursor.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { roundTo, toIso } from '@fleet/core/common';
-import { type Feed, positionRoutes } from '@fleet/core/tracking';
+import { type Feed, type LatestPosition, positionRoutes } from '@fleet/core/tracking';
 import { NEVER } from '@fleet/core/trips';
 import { type Db, invalid, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
@@ -16,6 +17,9 @@ import {
 
 /** Without `allIds`, only a vehicle that is new since the cursor comes with its id. */
 type Entry = [key: number, vehicleId: string | null];
+
+/** Between these, devices get their answers. */
+const MARKERS_AT_ONCE = 1000;
 
 async function changesSince(db: Db, cursor: string | undefined, { allIds = false } = {}) {
   if (cursor && !/^\d{1,15}$/.test(cursor)) {
@@ -46,14 +50,20 @@ async function changesSince(db: Db, cursor: string | undefined, { allIds = false
   return {
     whole,
     cursor: String(Math.max(head, changed.newest ?? 0)),
-    listed,
-    markerAt: (row: number) => unpackMarker(packed, row * MARKER_BYTES),
+    /** The marker is good only during its visit. */
+    async forEachListed(visit: (entry: Entry, marker: Marker) => void) {
+      const marker = new Marker();
+      for (const [row, entry] of listed.entries()) {
+        visit(entry, unpackMarker(packed, row * MARKER_BYTES, marker));
+        if ((row + 1) % MARKERS_AT_ONCE === 0) await nextTurn();
+      }
+    },
     removed: whole ? [] : (changed.removed ?? []),
   };
 }
 
-function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: number): Feed {
-  const { cursor, whole, listed } = changes;
+async function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: number) {
+  const { cursor, whole } = changes;
   const feed: Feed = {
     cursor,
     serverTime,
@@ -70,8 +80,7 @@ function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverTime: n
     heading: [],
     ignition: [],
   };
-  listed.forEach(([key, vehicleId], row) => {
-    const marker = changes.markerAt(row);
+  await changes.forEachListed(([key, vehicleId], marker) => {
     const view = markerView(marker);
     const { lastReportAt } = marker;
     if (vehicleId) feed.ids[key] = vehicleId;
@@ -107,10 +116,14 @@ export function serveLatest({ http, database, clock, effects, live }: Platform) 
     positionRoutes.latest,
     async ({ db, query }) => {
       const changes = await changesSince(db, query.since, { allIds: true });
-      const { listed, markerAt, removed, cursor } = changes;
+      const { removed, cursor } = changes;
       const now = clock.now();
+      const items: LatestPosition[] = [];
+      await changes.forEachListed(([, id], marker) =>
+        items.push(latestPosition(id ?? '', marker, now)),
+      );
       return {
-        items: listed.map(([, id], row) => latestPosition(id ?? '', markerAt(row), now)),
+        items,
         removed: removed.map(([, id]) => id),
         cursor,
         serverTime: toIso(now),

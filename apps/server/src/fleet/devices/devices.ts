@@ -218,7 +218,7 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
 
     /** A new or reset device has its first code adopted, since it may hold another server's. */
     async authenticate(device: KnownDevice, code: string) {
-      if (device.authCodeSettled) return hashToken(code).equals(device.authCodeHash ?? Buffer.of());
+      if (device.authCodeSettled) return hashToken(code).toString('hex') === device.authCodeHash;
       return takeAuthCode(device, code, true);
     },
 

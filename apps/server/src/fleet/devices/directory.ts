@@ -29,10 +29,11 @@ type Settings =
 export interface KnownDevice extends Pick<Device, Settings> {
   orgId: number;
   key: number;
-  authCodeHash: Buffer | null;
+  /** The hashes are in hex: a small Buffer that is kept holds on to its whole pool. */
+  authCodeHash: string | null;
   authCodeSettled: boolean;
   /** Of its HTTP key. A change means that an admin reset the device. */
-  keyHash: Buffer;
+  keyHash: string;
   pairings: Pairing[];
 }
 
@@ -44,14 +45,17 @@ declare module '@fleet/server/platform' {
 export const pairingAt = ({ pairings }: KnownDevice, ts: number) =>
   pairings.find(({ from, to }) => (from === null || from <= ts) && (to === null || ts < to));
 
+/** The bounds of a cache of devices. Not `max`, which takes all its memory at once. */
+export const oneForEachDevice = { maxSize: 100_000, sizeCalculation: () => 1 };
+
 export function createDirectory({ database, bus }: Platform) {
   // The time limit covers a lost bus message.
   const cache = new LRUCache<string, KnownDevice>({
-    max: 100_000,
+    ...oneForEachDevice,
     ttl: 5 * MINUTE,
     ttlResolution: 1000,
   });
-  const idsByName = new LRUCache<string, string>({ max: 100_000 });
+  const idsByName = new LRUCache<string, string>(oneForEachDevice);
   let changes = 0;
   bus.subscribe('deviceChanged', ({ deviceId }) => {
     changes += 1;
@@ -61,7 +65,7 @@ export function createDirectory({ database, bus }: Platform) {
 
   async function load(column: 'serialKey' | 'keyHash' | 'deviceId', value: string | Buffer) {
     const changesBefore = changes;
-    const device: KnownDevice | undefined = await database.unscoped
+    const row = await database.unscoped
       .selectFrom('deviceDirectory as entry')
       .innerJoin('devices', (join) =>
         join.onRef('devices.orgId', '=', 'entry.orgId').onRef('devices.id', '=', 'entry.deviceId'),
@@ -80,7 +84,12 @@ export function createDirectory({ database, bus }: Platform) {
       )
       .where(column, '=', value)
       .executeTakeFirst();
-    if (device && changes === changesBefore) cache.set(device.id, device);
+    if (!row) return undefined;
+    const device: KnownDevice = Object.assign(row, {
+      keyHash: row.keyHash.toString('hex'),
+      authCodeHash: row.authCodeHash?.toString('hex') ?? null,
+    });
+    if (changes === changesBefore) cache.set(device.id, device);
     return device;
   }
 
@@ -108,9 +117,10 @@ export function createDirectory({ database, bus }: Platform) {
     },
     byKey(key: string) {
       const hash = hashToken(key);
+      const hex = hash.toString('hex');
       return find(
-        `key:${hash.toString('hex')}`,
-        (device) => device.keyHash.equals(hash),
+        `key:${hex}`,
+        (device) => device.keyHash === hex,
         () => load('keyHash', hash),
       );
     },

@@ -63,7 +63,7 @@ export function serveCommandPolls({
         const woken = new Promise<void>((resolve) => (wake = resolve));
         const pending = await commands.pending(device);
         // Commands are kept from a caller who has gone, or whose key was replaced while it waited.
-        if (hasHungUp || !(await devices.byId(device.id))?.keyHash.equals(device.keyHash))
+        if (hasHungUp || (await devices.byId(device.id))?.keyHash !== device.keyHash)
           return { items: [] };
         if (pending.length > 0 && !ack)
           await commands.markDelivered(

@@ -1,5 +1,5 @@
 // Ties each connected device to its one connection, and keeps that in step with an admin's changes.
-import type { KnownDevice } from '@fleet/server/fleet';
+import { type KnownDevice, oneForEachDevice } from '@fleet/server/fleet';
 import { LRUCache } from 'lru-cache';
 import type { GatewayFeatures } from '../features';
 import type { DeviceConnection } from '../tcp';
@@ -17,7 +17,7 @@ export interface Attachment {
 
 export function createAttachments({ platform, fleet }: GatewayFeatures) {
   const attached = new Map<string, { connection: DeviceConnection; refresh(): void }>();
-  const onsetsByDevice = new LRUCache<string, Onsets>({ max: 100_000 });
+  const onsetsByDevice = new LRUCache<string, Onsets>(oneForEachDevice);
   platform.bus.subscribe('deviceChanged', ({ deviceId }) => attached.get(deviceId)?.refresh());
   platform.bus.onResync(() => attached.forEach(({ refresh }) => refresh()));
 
@@ -27,8 +27,7 @@ export function createAttachments({ platform, fleet }: GatewayFeatures) {
       await earlier;
       // If the database is away, the device comes back later like any other.
       const now = await fleet.devices.byId(id).catch(() => undefined);
-      const isSame =
-        now?.serial === serial && now.protocol === protocol && now.keyHash.equals(keyHash);
+      const isSame = now?.serial === serial && now.protocol === protocol && now.keyHash === keyHash;
       attachment.device = isSame ? now : undefined;
       if (!isSame) connection.close();
     }

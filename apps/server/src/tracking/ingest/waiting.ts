@@ -18,16 +18,19 @@ async function releaseDue({ database, clock }: Platform, pipeline: Pipeline) {
 
 /** Deletes only after the copy is on disk; a crash in between costs a harmless repeat. */
 async function adoptUnpaired({ database, lifecycle }: Platform, pipeline: Pipeline) {
-  const { rows } = await database.query<TrackId & { vehicleKey: number }>(
-    `select tracks.org_id as "orgId", track, vehicles.key as "vehicleKey" from tracks
-     join devices on devices.org_id = tracks.org_id and devices.key = -track
-     join pairings on (pairings.org_id, pairings.device_id) = (devices.org_id, devices.id)
-     join vehicles on (vehicles.org_id, vehicles.id) = (pairings.org_id, pairings.vehicle_id)
-     where track < 0 and pairings."from" is null and exists (
+  // Look-ups and no joins: just after a large import, the planner would join these for minutes.
+  const { rows } = await database.query<TrackId & { vehicleKey: number | null }>(
+    `select org_id as "orgId", track, (
+       select (select key from vehicles where (org_id, id) = (pairings.org_id, vehicle_id))
+       from pairings where org_id = tracks.org_id and "from" is null
+         and device_id = (select id from devices where (org_id, key) = (tracks.org_id, -track))
+     ) as "vehicleKey"
+     from tracks where track < 0 and exists (
        select from position_batches batches
-       where (batches.org_id, batches.track) = (tracks.org_id, tracks.track))`,
+       where (batches.org_id, batches.track) = (tracks.org_id, tracks.track) offset 0)`,
   );
   for (const { orgId, track, vehicleKey } of rows) {
+    if (vehicleKey === null) continue;
     const db = database.forOrg(orgId);
     while (!lifecycle.stopping.aborted) {
       const batches = await db
