@@ -3,11 +3,16 @@ import { authRoutes, meRoutes } from '@fleet/core/accounts';
 import type { Href } from 'expo-router';
 import { callApi } from './api';
 import { restartAt } from './navigation';
-import { endSession, holdLink, saveSession, takeHeldLink } from './session';
+import { endSession, holdLink, saveSession, takeHeldLink, useSession } from './session';
 
 export async function enterWith(token: string, destination?: Href) {
   const account = await callApi(meRoutes.read, {}, { token });
+  const before = useSession.getState();
   await saveSession(token, account);
+  // An invite or a reset link can be opened while someone else is signed in.
+  if (before.token && before.account?.id !== account.id) {
+    callApi(authRoutes.logout, {}, { token: before.token }).catch(() => {});
+  }
   if (!account.org) return restartAt('/create-org');
   const held = takeHeldLink();
   restartAt(destination ?? held);

@@ -54,7 +54,7 @@ export function DriverScreen() {
   const query = useDriver(id);
   const scorecard = useScorecard(id);
   const card = scorecard.data;
-  const mayEdit = useCan('manageDrivers') && query.data;
+  const mayEdit = useCan('manageDrivers') && query.data?.archivedAt === null;
   return (
     <Screen
       title={query.data?.name ?? 'Driver'}

@@ -1,5 +1,5 @@
 // The phone's side of getting started: server address, account, fleet, and signing out.
-import { userRoutes } from '@fleet/core/accounts';
+import { meRoutes, userRoutes } from '@fleet/core/accounts';
 import { deviceRoutes, driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { getItemAsync } from 'expo-secure-store';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { openScreen } from '@/lib/navigation';
+import { cacheKey, useSession } from '@/lib/session';
 import {
   answerNextAlert,
   fill,
@@ -99,6 +100,23 @@ test('a pasted invite link names the server and joins the organization', async (
   expect((await org.admin.call(userRoutes.list)).items).toContainEqual(
     expect.objectContaining({ name: 'New Officer', invited: false }),
   );
+});
+
+test("joining as someone else leaves nothing of the last user's on the phone", async () => {
+  const [before, after] = [await newOrg(), await newOrg()];
+  const email = uniqueEmail();
+  const { inviteUrl } = await after.admin.call(userRoutes.invite, {
+    body: { email, role: 'safety' },
+  });
+  await openApp(inviteUrl.replace(new URL(inviteUrl).origin, ''), before.admin);
+  await AsyncStorage.setItem(cacheKey('left-behind'), 'private');
+  await fill('Your name', 'New Officer');
+  await fill('Password', TEST_PASSWORD);
+  await press('Join');
+  await waitFor(() => expect(JSON.stringify(useSession.getState().account)).toContain(email));
+  expect(await AsyncStorage.getItem(cacheKey('left-behind'))).toBeNull();
+  await waitFor(async () => expect((await before.admin.attempt(meRoutes.read)).status).toBe(401));
+  await screen.findByText('No vehicles yet');
 });
 
 test("the system's date picker gives the same day far from UTC, and a failed save loses nothing", async () => {

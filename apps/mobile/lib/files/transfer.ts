@@ -4,14 +4,14 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { absoluteUrl, bearer, parseAnswer, refusalError, unreachableError } from '../api';
-import { useSession } from '../session';
+import { onUserLeft } from '../session';
 import type { OnProgress, PickedFile } from './types';
 
 const downloads = () => new Directory(Paths.cache, 'downloads');
 
 // Audit packs and clips are personal data, so they go when their user does.
-useSession.subscribe(({ token }, before) => {
-  if (before.token && !token && downloads().exists) downloads().delete();
+onUserLeft(() => {
+  if (downloads().exists) downloads().delete();
 });
 
 /** The library tells of a refusal only in its error's message. */

@@ -48,7 +48,20 @@ export async function rememberServer(server: string) {
   await AsyncStorage.setItem(keys.server, server);
 }
 
+async function eraseCache() {
+  const stored = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(stored.filter((key) => key.startsWith(CACHE_PREFIX)));
+}
+
+/** Calls back when a user signs out, or someone else signs in over them. */
+export const onUserLeft = (forget: () => void) =>
+  useSession.subscribe(({ account }, before) => {
+    if (before.account && account?.id !== before.account.id) forget();
+  });
+
 export async function saveSession(token: string, account: Account) {
+  const before = useSession.getState().account;
+  if (before && before.id !== account.id) await eraseCache();
   await secrets.write(keys.token, token);
   await AsyncStorage.setItem(keys.account, JSON.stringify(account));
   useSession.setState({ token, account });
@@ -62,6 +75,5 @@ export async function updateAccount(account: Account) {
 export async function endSession() {
   useSession.setState({ token: null, account: null });
   await secrets.erase(keys.token);
-  const stored = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(stored.filter((key) => key.startsWith(CACHE_PREFIX)));
+  await eraseCache();
 }

@@ -5,6 +5,6 @@ export const hlsSettings = {
   backBufferLength: 10,
   /** After a stall, plays a little fast until it is live again. */
   maxLiveSyncPlaybackRate: 1.25,
-  /** The default adds a second of delay forevery stall, for good. */
+  /** The default adds a second of delay for every stall, for good. */
   liveSyncOnStallIncrease: 0.2,
 };
