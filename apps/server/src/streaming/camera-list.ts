@@ -95,16 +95,10 @@ export function serveCameraList({
     const all = await matching
       .select(['vehicles.id', sql<number>`cardinality(cameras)`.as('cameras')])
       .execute();
-    const positions = await tracking.latestOfMany(
-      org.id,
-      all.map(({ id }) => id),
-    );
-    const online = positions.filter((position) => isReporting(position, clock.now()));
+    const reporting = await tracking.reportingVehicleIds(org.id);
+    const online = all.map(({ id }) => id).filter((id) => reporting.has(id));
     if (query.online !== undefined) {
-      const isOnline = isAnyOf(
-        'vehicles.id',
-        online.map(({ vehicleId }) => vehicleId),
-      );
+      const isOnline = isAnyOf('vehicles.id', online);
       matching = matching.where((is) => (query.online ? isOnline : is.not(isOnline)));
     }
     const listed = db.selectFrom(withDetails(matching).as('listed')).selectAll();

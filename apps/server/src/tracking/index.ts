@@ -11,6 +11,7 @@ import { createPipeline } from './ingest/pipeline';
 import { deliverWaiting } from './ingest/waiting';
 import { serveLatest } from './latest';
 import { servePlaces } from './places/routes';
+import { reportingVehicleIds } from './reporting';
 import { positionMigrations } from './schema';
 import { PACK_EVERY_MS, packDueBatches } from './store/closing';
 import { createRetention } from './store/retention';
@@ -36,6 +37,8 @@ export function createTracking({ platform, fleet }: { platform: Platform; fleet:
     ingest: pipeline.ingest,
     isBusy: pipeline.isBusy,
     ...latest,
+    reportingVehicleIds: (orgId: number) =>
+      reportingVehicleIds(database.forOrg(orgId), platform.clock.now()),
     ...totals,
     ...createRetention(platform),
 

@@ -78,6 +78,19 @@ test('lists the newest 1,000 visits, and says that there are more', async () => 
   expect(Date.parse(items[0].arrivedAt)).toBeCloseTo(shuttle.ts - 120_000, -4);
 });
 
+test('a large fleet, which is searched a few days at a time, shows each visit once', async () => {
+  await server.platform.database.query(
+    `insert into vehicles (org_id, plate, plate_key, sort_key, type, status, reading_km, created_at)
+     select $1, n, n, n, 'van', 'active', 0, now() from generate_series(1, 3000) n`,
+    [org.orgId],
+  );
+  const shuttle = new Journey(at('00:00'), { everyS: 60 });
+  for (let leg = 0; leg < 40; leg++) shuttle.drive(2, 60, leg % 2 ? 270 : 90).park(leg * 5 + 1);
+  await van.post(shuttle.reports);
+  const { items } = await whoWasAt(east(1), { ...span, to: at('00:00', '2026-10-28') });
+  expect([items.length, new Set(items.map(({ arrivedAt }) => arrivedAt)).size]).toEqual([40, 40]);
+});
+
 test('a place can be renamed and removed, and needs a real shape', async () => {
   const shape = { kind: 'circle', ...HOME, radiusM: 100 };
   const params = { id: (await addPlace('Depot', shape)).id };

@@ -171,7 +171,9 @@ export const positionMigrations = {
       path bytea,
       primary key (org_id, track, closed_ts, from_ts, kind)
     );
-    create index track_segments_end on track_segments (org_id, to_ts, from_ts);
+    -- With the latitudes, a search for visits rules most segments out without reading their rows.
+    create index track_segments_end on track_segments (org_id, to_ts, from_ts, south, north)
+      where kind in ('trip', 'stop');
     create table daily_totals (
       ${ofTrack},
       from_ts bigint not null,

@@ -28,6 +28,12 @@ export async function trackOf(db: Db, vehicleId: string) {
 }
 export type VehicleTrack = Awaited<ReturnType<typeof trackOf>>;
 
+/** Archived vehicles count, since their history stays. */
+export async function fleetSize(db: Db) {
+  const counted = db.selectFrom('vehicles').select(({ fn }) => fn.countAll<number>().as('size'));
+  return (await counted.executeTakeFirstOrThrow()).size;
+}
+
 /** The reports from `from` up to and including `to`, and the route that they give. */
 export async function readRoute(database: Database, vehicle: VehicleTrack, span: Span) {
   const from = Math.max(span.from, vehicle.sealedBefore);

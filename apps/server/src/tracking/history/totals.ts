@@ -3,6 +3,7 @@ import { daysBetween, HOUR, MINUTE, roundTo, shiftDay } from '@fleet/core/common
 import type { DayTotals } from '@fleet/core/tracking';
 import { type Db, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
+import { fleetSize } from './stored';
 
 /** The organization's days; both are included. */
 export interface DayRange {
@@ -44,12 +45,8 @@ const sumsIn = (db: Db, range: DayRange, vehicleKeys?: readonly number[]) =>
 
 /** By vehicle key and by driver. With `vehicleKeys`, only what was driven in those counts. */
 async function fleetUse(db: Db, { fromDay, toDay }: DayRange, vehicleKeys?: readonly number[]) {
-  const { size } = await db
-    .selectFrom('vehicles')
-    .select(({ fn }) => fn.countAll<number>().as('size'))
-    .executeTakeFirstOrThrow();
   const days = daysBetween(fromDay, toDay) + 1;
-  const stride = Math.min(days, Math.ceil(VEHICLE_DAYS_AT_ONCE / size));
+  const stride = Math.min(days, Math.ceil(VEHICLE_DAYS_AT_ONCE / (await fleetSize(db))));
   const vehicles = new Map<number, { metres: number; engineMs: number }>();
   const driverMetres = new Map<string, number>();
   for (let first = 0; first < days; first += stride) {

@@ -1,5 +1,5 @@
 // Which vehicles were inside a shape, and when. It reads stops and trip paths, never raw positions.
-import { MINUTE, toIso, groupBy } from '@fleet/core/common';
+import { DAY, MINUTE, toIso, groupBy } from '@fleet/core/common';
 import type { Span } from '@fleet/core/fleet';
 import {
   type Box,
@@ -14,10 +14,12 @@ import { vehicleLabelSql } from '@fleet/server/fleet';
 import { type Db, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { driverNamer } from '../history/naming';
-import { readPaths, selectSegments, type Stretch } from '../history/stored';
+import { fleetSize, readPaths, selectSegments, type Stretch } from '../history/stored';
 import { cellsTouchedBy } from '../store/footprint';
 
 const SEGMENTS_PER_PAGE = 1000;
+/** Keeps each query short when few match: the embedded database answers nobody else meanwhile. */
+const VEHICLE_DAYS_AT_ONCE = 1500;
 /** A box that crosses longitude 180 may be written on either side of it. */
 const TURNS = [-360, 0, 360];
 
@@ -48,13 +50,16 @@ async function openSegmentsIn(db: Db, box: Box, span: Span, now: number) {
   );
 }
 
-/** Newest first, by the time they ended. */
-const closedSegmentsIn = (db: Db, box: Box, span: Span, endedBefore: number) =>
+/** Written out, so that it is seen to be the index's own condition. */
+const isTripOrStop = sql<boolean>`kind in ('trip', 'stop')`;
+
+/** Newest first, by the time they ended, which is within `ended`. */
+const closedSegmentsIn = (db: Db, box: Box, startedBefore: number, ended: Span) =>
   selectSegments(db)
-    .where('toTs', '>=', span.from)
-    .where('toTs', '<', endedBefore)
-    .where('fromTs', '<', span.to)
-    .where('kind', 'in', ['trip', 'stop'])
+    .where('toTs', '>=', ended.from)
+    .where('toTs', '<', ended.to)
+    .where('fromTs', '<', startedBefore)
+    .where(isTripOrStop)
     .where('south', '<=', box.north)
     .where('north', '>=', box.south)
     .where(({ or }) =>
@@ -70,6 +75,26 @@ const closedSegmentsIn = (db: Db, box: Box, span: Span, endedBefore: number) =>
     .orderBy('toTs', 'desc')
     .fetch(SEGMENTS_PER_PAGE, 'with ties')
     .execute();
+
+/** Back through time. With each page, all that ended at `reached` or later has been given. */
+async function* closedPages(db: Db, box: Box, span: Span) {
+  const strideMs = Math.ceil((VEHICLE_DAYS_AT_ONCE * DAY) / ((await fleetSize(db)) || 1));
+  for (let reached = Number.MAX_SAFE_INTEGER; reached > span.from;) {
+    const next = await db
+      .selectFrom('trackSegments')
+      .select('toTs')
+      .where('toTs', '<', reached)
+      .where(isTripOrStop)
+      .orderBy('toTs', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    if (!next) return;
+    const ended = { from: Math.max(span.from, next.toTs - strideMs), to: reached };
+    const page = await closedSegmentsIn(db, box, span.to, ended);
+    reached = page[SEGMENTS_PER_PAGE - 1]?.to ?? ended.from;
+    if (page.length > 0) yield { page, reached };
+  }
+}
 
 async function staysOf({ database }: Platform, shape: PlaceShape, segments: Stretch[]) {
   const stays: TrackStay[] = segments
@@ -100,15 +125,12 @@ export async function findVisits(platform: Platform, db: Db, shape: PlaceShape, 
   const box = shapeBox(shape);
   const open = await openSegmentsIn(db, box, span, platform.clock.now());
   const stays = await staysOf(platform, shape, open);
-  let found: TrackStay[];
-  for (let endedBefore = Number.MAX_SAFE_INTEGER; ;) {
-    const page = await closedSegmentsIn(db, box, span, endedBefore);
+  let found = visitsFrom(stays, span);
+  for await (const { page, reached } of closedPages(db, box, span)) {
     stays.push(...(await staysOf(platform, shape, page)));
     found = visitsFrom(stays, span);
-    endedBefore = page.at(-1)?.to ?? 0;
     // Older segments cannot change a visit that began well after they ended.
-    const hasEnough = (found[MAX_VISITS]?.from ?? 0) > endedBefore + MINUTE;
-    if (page.length < SEGMENTS_PER_PAGE || hasEnough) break;
+    if ((found[MAX_VISITS]?.from ?? 0) > reached + MINUTE) break;
   }
 
   const shown = found.slice(0, MAX_VISITS);
