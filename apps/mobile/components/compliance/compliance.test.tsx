@@ -2,7 +2,7 @@
 import { dayOf, shiftDay } from '@fleet/core/common';
 import { complianceRecordRoutes, requirementRoutes } from '@fleet/core/compliance';
 import { screen } from '@testing-library/react-native';
-import { answerNextAlert, newOrg, openApp, press } from '@/testing';
+import { answerNextAlert, fill, newOrg, openApp, press } from '@/testing';
 import { disk } from '@/testing/files';
 
 jest.mock('expo-image-picker', () => ({
@@ -49,4 +49,18 @@ test('a failed inspection with a photo grounds the truck until it is undone', as
   answerNextAlert('Undo record');
   await press('Undo');
   expect(await screen.findByText('No record')).toBeTruthy();
+});
+
+test('removing a requirement asks once, even with unsaved edits', async () => {
+  const { admin } = await newOrg();
+  await admin.call(requirementRoutes.adopt, { body: { set: 'us' } });
+  const rules = async () => (await admin.call(requirementRoutes.list)).items;
+  const rule = (await rules()).find(({ builtIn }) => !builtIn)!;
+  await openApp(`/requirements/${rule.id}`, admin);
+  await fill('Title', 'Half typed');
+  answerNextAlert('Remove');
+  await press('Remove requirement');
+  await screen.findByText('Driving license');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+  expect((await rules()).map(({ id }) => id)).not.toContain(rule.id);
 });

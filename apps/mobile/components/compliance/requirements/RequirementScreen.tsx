@@ -7,13 +7,11 @@ import {
 } from '@fleet/core/compliance';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { EditGate } from '@/components/fleet/EditGate';
+import { RemoveButton } from '@/components/fleet/RemoveButton';
 import {
-  Button,
-  confirm,
   FormScreen,
   NumberField,
-  QueryState,
-  Screen,
   SegmentedField,
   Separator,
   SwitchField,
@@ -40,23 +38,6 @@ const blank: RequirementRule = {
   every: { count: 12, unit: 'month' },
 };
 
-const leave = () => goBack('/requirements');
-
-function RemoveButton({ rule }: { rule: Requirement }) {
-  const remove = useApiMutation(requirementRoutes.remove);
-  async function press() {
-    const isSure = await confirm({
-      title: `Remove ${rule.title}?`,
-      message:
-        'Its items leave the worklist and send no more reminders. Records and documents stay.',
-      action: 'Remove',
-      destructive: true,
-    });
-    if (isSure) remove.mutate({ params: { id: rule.id } }, { onSuccess: leave });
-  }
-  return <Button kind="danger" label="Remove requirement" onPress={() => void press()} />;
-}
-
 function RequirementForm({ existing }: { existing?: Requirement }) {
   const { unit } = useOrg();
   const before = existing ?? blank;
@@ -82,7 +63,7 @@ function RequirementForm({ existing }: { existing?: Requirement }) {
     if (existing) await update.mutateAsync({ params: { id: existing.id }, body });
     else await create.mutateAsync({ body });
     toast(`${body.title} saved`);
-    leave();
+    goBack('/requirements');
   }
 
   return (
@@ -96,7 +77,18 @@ function RequirementForm({ existing }: { existing?: Requirement }) {
       after={
         <>
           {review && <PreviewSheet {...review} />}
-          {existing && !existing.builtIn && <RemoveButton rule={existing} />}
+          {existing && !existing.builtIn && (
+            <RemoveButton
+              verb="Remove"
+              kind="requirement"
+              name={existing.title}
+              consequence="Its items leave the worklist and send no more reminders. Records and documents stay."
+              route={requirementRoutes.remove}
+              id={existing.id}
+              form={form}
+              list="/requirements"
+            />
+          )}
         </>
       }
     >
@@ -138,10 +130,9 @@ export const NewRequirementScreen = () => <RequirementForm />;
 export function EditRequirementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const rule = useApiQuery(requirementRoutes.read, { params: { id } }, { poll: false });
-  if (rule.data && rule.isFetchedAfterMount) return <RequirementForm existing={rule.data} />;
   return (
-    <Screen title="Edit requirement" width="form" backTo="/requirements">
-      <QueryState query={{ ...rule, data: undefined }}>{() => null}</QueryState>
-    </Screen>
+    <EditGate title="Edit requirement" query={rule}>
+      {(existing) => <RequirementForm existing={existing} />}
+    </EditGate>
   );
 }
