@@ -72,7 +72,7 @@ test("a vehicle's card takes the focus, gives it back on Escape, and leads to a 
   await page.keyboard.press('Enter');
   await expect(card).toBeFocused();
   await tabTo(button(page, 'History'), 'Enter', 4);
-  await tabTo(button(page, /^Last drive/));
+  await tabTo(button(page, 'Yesterday'));
   const scrubber = page.getByRole('slider');
   await expect(scrubber).toHaveAttribute('aria-valuetext', /^9:00:00/);
   await tabTo(scrubber, 'ArrowRight');

@@ -107,18 +107,21 @@ test('the live map searches, filters with counts, clusters, follows and works of
 
 test('route history shows totals, stops and a replay, and exports the day', async ({
   page,
+  server,
   org,
   open,
 }) => {
   const vehicle = await withMorningRound(org);
   const shape = { kind: 'circle', ...east(6000), radiusM: 100 };
   await org.admin.call(placeRoutes.create, { body: { name: 'Bakery', shape } });
-  await open(`/vehicles/${vehicle.id}/history`);
-  await button(page, 'Yesterday').click();
+  await server.tracking.catchUp();
+  await open(`/vehicles/${vehicle.id}/history?day=2020-01-01`);
+  await button(page, /^Last drive/).click();
   await expect(page.getByRole('region', { name: 'Day totals' })).toContainText(
     /Distance(8\.9|9) km.*15 min.*Trips2/,
   );
   await expect(marker(page, 'Stop 1')).toHaveAccessibleName('Stop 1, Bakery');
+  await photograph(page, 'history');
   await expectAccessible(page);
 
   await button(page, /Bakery 20 min 9:10\sAM – 9:30\sAM/).click();
@@ -144,7 +147,6 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
   await expect(
     page.getByRole('dialog').getByRole('button', { name: /, (8\.9|9) km$/ }),
   ).toBeVisible();
-  await photograph(page, 'history-calendar');
   await button(page, 'Close').click();
   await button(page, 'Request video here').click();
   await expect(page).toHaveURL(
