@@ -3,8 +3,8 @@ import { spawn } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePorts } from '@fleet/server/platform';
 import { AwsClient } from 'aws4fetch';
+import { freePorts } from './ports';
 import { endProcess, eventually, requireProgram } from './programs';
 
 const credentials = { accessKeyId: 'fleet', secretAccessKey: 'fleet-test-secret' };

@@ -3,7 +3,7 @@ import { MINUTE, toIso } from '@fleet/core/common';
 import { cameraLabels, cameras } from '@fleet/core/devices';
 import { vehicleLabel } from '@fleet/core/fleet';
 import { cameraStatusLabels, MAX_STILL_BYTES, type CameraConditions } from '@fleet/core/streaming';
-import { pairingAt, type Fleet, type KnownDevice } from '@fleet/server/fleet';
+import { oneForEachDevice, pairingAt, type Fleet, type KnownDevice } from '@fleet/server/fleet';
 import type { Notices } from '@fleet/server/notices';
 import { excluded, invalid, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
@@ -15,7 +15,7 @@ export function createCameraReports(deps: { platform: Platform; fleet: Fleet; no
   const { fleet, notices } = deps;
   const { database, clock, bus, live } = deps.platform;
   // JT/T 808 devices repeat their conditions with every position.
-  const known = new LRUCache<string, CameraConditions>({ max: 100_000, ttl: 5 * MINUTE });
+  const known = new LRUCache<string, CameraConditions>({ ...oneForEachDevice, ttl: 5 * MINUTE });
   bus.subscribe('cameraConditionsChanged', ({ deviceId }) => known.delete(deviceId));
 
   /** At most once a day for each, since a loose cable comes and goes with every bump. */

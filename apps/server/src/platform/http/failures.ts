@@ -37,6 +37,7 @@ const byCode: Record<string, () => ApiError> = {
   '40P01': unavailable,
   ECONNREFUSED: unavailable,
   ECONNRESET: unavailable,
+  EPIPE: unavailable,
 };
 
 export function toApiError(error: unknown): ApiError {
