@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { endProcess, eventually, requireProgram } from './programs';
 
+/** It does not retry: Caddy 2.6 retries a POST without its body, which can fail every one in turn. */
 export async function startBalancer(port: number, servers: string[]) {
   requireProgram('caddy', 'apt-get install caddy');
   const folder = mkdtempSync(join(tmpdir(), 'fleet-caddy-'));
@@ -18,7 +19,6 @@ export async function startBalancer(port: number, servers: string[]) {
       bind 127.0.0.1
       reverse_proxy ${servers.join(' ')} {
         lb_policy round_robin
-        lb_try_duration 5s
         flush_interval -1
       }
     }`,

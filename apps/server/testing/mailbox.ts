@@ -17,6 +17,8 @@ export async function startMailbox() {
       }, done);
     },
   });
+  // A server that is killed in the middle of a letter resets its connection.
+  smtp.on('error', () => {});
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
