@@ -38,8 +38,9 @@ function toXlsx(rows: readonly SheetRow[]): Promise<Uint8Array> {
   const written = lastXlsx.then(async () => {
     // The built one, also when the rest runs from source.
     const file = join(packageRoot, 'dist/server/xlsx-worker.js');
-    const [bytes] = await once(new Worker(file, { workerData: rows, execArgv: [] }), 'message');
-    return bytes as Uint8Array;
+    const worker = new Worker(file, { workerData: rows, execArgv: [] });
+    const [bytes] = (await once(worker, 'message')) as [Uint8Array];
+    return bytes;
   });
   lastXlsx = written.catch(() => {});
   return written;

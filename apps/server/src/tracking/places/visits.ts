@@ -11,13 +11,14 @@ import {
 } from '@fleet/core/tracking';
 import { joinStays, openSegments, type Stay, staysAlong } from '@fleet/core/trips';
 import { vehicleLabelSql } from '@fleet/server/fleet';
-import { type Db, isAnyOf, type Platform } from '@fleet/server/platform';
+import { allRows, type Db, isAnyOf, paginate, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { driverNamer } from '../history/naming';
 import { fleetSize, readPaths, selectSegments, type Stretch } from '../history/stored';
 import { cellsTouchedBy } from '../store/footprint';
 
 const SEGMENTS_PER_PAGE = 1000;
+const LOGBOOKS_PER_PAGE = 1000;
 /** Keeps each query short when few match: the embedded database answers nobody else meanwhile. */
 const VEHICLE_DAYS_AT_ONCE = 1500;
 /** A box that crosses longitude 180 may be written on either side of it. */
@@ -31,23 +32,28 @@ const boxesMeet = (a: Box, b: Box) =>
   TURNS.some((turn) => a.west <= b.east + turn && a.east >= b.west + turn);
 
 async function openSegmentsIn(db: Db, box: Box, span: Span, now: number) {
-  const rows = await db
+  const logbooks = db
     .selectFrom('trackProgress')
     .innerJoin('vehicles', 'vehicles.key', 'trackProgress.track')
-    .select(['vehicles.orgId', 'track', 'logbook', 'archivedAt'])
-    .execute();
-  return rows.flatMap(({ orgId, track, logbook, archivedAt }) =>
-    openSegments(logbook, archivedAt ? Date.parse(archivedAt) : now)
-      .filter((segment) => segment.from < span.to && boxesMeet(segment, box))
-      .map((segment): Stretch => ({
-        ...segment,
-        orgId,
-        track,
-        path: null,
-        lasts: segment.lasts && !archivedAt,
-      }))
-      .filter((segment) => segment.lasts || segment.to >= span.from),
-  );
+    .select(['vehicles.orgId', 'track', 'logbook', 'archivedAt']);
+  return allRows(LOGBOOKS_PER_PAGE, async (page) => {
+    const { items, next } = await paginate(logbooks, page, { track: 'track' });
+    return {
+      next,
+      items: items.flatMap(({ orgId, track, logbook, archivedAt }) =>
+        openSegments(logbook, archivedAt ? Date.parse(archivedAt) : now)
+          .filter((segment) => segment.from < span.to && boxesMeet(segment, box))
+          .map((segment): Stretch => ({
+            ...segment,
+            orgId,
+            track,
+            path: null,
+            lasts: segment.lasts && !archivedAt,
+          }))
+          .filter((segment) => segment.lasts || segment.to >= span.from),
+      ),
+    };
+  });
 }
 
 /** Written out, so that it is seen to be the index's own condition. */
