@@ -1,4 +1,5 @@
 // The phone's radio: real requests and sockets, with an airplane mode that cuts both.
+import { Agent } from 'node:http';
 import { runInThisContext } from 'node:vm';
 import axios, { AxiosError, getAdapter } from 'axios';
 import NodeSocket from 'ws';
@@ -33,11 +34,17 @@ class PhoneSocket extends NodeSocket {
 export function installRadio() {
   const send = getAdapter('http');
   axios.defaults.proxy = false;
+  // No connection is kept: compiling the app holds this thread for so long that the server drops it.
+  axios.defaults.httpAgent = new Agent({ keepAlive: false });
   axios.defaults.adapter = (config) =>
     isConnected
       ? send(config)
       : Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
   // Expo's fetch needs its native half, so the tests' own calls use Node's.
-  Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch') });
+  const nodeFetch = runInThisContext('fetch');
+  Object.defineProperty(globalThis, 'fetch', {
+    value: (url, init: RequestInit = {}) =>
+      nodeFetch(url, { ...init, headers: { ...init.headers, connection: 'close' } }),
+  });
   Object.assign(globalThis, { WebSocket: PhoneSocket });
 }
