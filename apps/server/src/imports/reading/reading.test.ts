@@ -114,10 +114,19 @@ describe('XLSX', () => {
     ['a prefixed address', `<row r="400">${wide.replace('r=', 'x:r=')}</row>`],
     ['a cell that names another row', `<row r="400">${wide.replace('400', '9')}</row>`],
     ['rows without numbers', `<row r="9">${wide.replace('400', '9')}</row>${'<row/>'.repeat(400)}`],
+    [
+      'a row number that the library misses',
+      `<row r="9">${wide.replace('400', '9')}</row>${Array.from({ length: 400 }, (_, at) => `<row r = "${at + 10}"/>`).join('')}`,
+    ],
   ])('sees a vast, empty sheet coming: %s', async (_, rows) => {
     expect(cellsSpanned(rows)).toBeGreaterThan(400 * 16_384);
     const sparse = await withSheet((xml) => xml.replace('</sheetData>', `${rows}</sheetData>`));
     await expect(readTable(sparse, 'drivers')).rejects.toThrow(/too large/);
+  });
+
+  it('refuses a row 0, which would let the next cell place its row', async () => {
+    const file = await withSheet((xml) => xml.replace('r="A1"', 'r="A0"'));
+    await expect(readTable(file, 'drivers')).rejects.toThrow(/cannot be read/);
   });
 
   it('takes a workbook that links to the sheets of another', async () => {

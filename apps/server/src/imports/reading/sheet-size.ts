@@ -9,8 +9,8 @@ const ADDRESSES = /[\s:]r\s*=\s*["']([^"']*)/g;
 function addressIn(attributes: string) {
   let [row, column] = [0, 0];
   for (const [, address = ''] of attributes.matchAll(ADDRESSES)) {
-    const [, letters = '', digits] = /^([A-Z]{0,3})(\d{1,7})$/.exec(address) ?? [];
-    if (!digits || row || column) return undefined;
+    const [, letters = '', digits] = /^([A-Z]{0,3})([1-9]\d{0,6})$/.exec(address) ?? [];
+    if (!digits || row) return undefined;
     row = Number(digits);
     column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
   }
@@ -31,8 +31,8 @@ export function cellsSpanned(xml: string): number | undefined {
     rows = Math.max(rows + Number(tag === 'row'), rowsBefore + address.row);
     const hasValue = tag === 'c' && !attributes.endsWith('/>');
     if (hasValue) filledColumns = Math.max(filledColumns, address.column, 1);
-    // Empty rows at the end are dropped only when they are numbered.
-    if (hasValue || (tag === 'row' && !address.row)) filledRows = rows;
+    // Empty rows at the end are dropped only when they are numbered in the usual spelling.
+    if (hasValue || (tag === 'row' && !/^ r="[1-9]/.test(attributes))) filledRows = rows;
   }
   return rows + filledRows * filledColumns;
 }
