@@ -40,6 +40,7 @@ const { outputFiles } = await build({
   target: 'node20',
   format: 'esm',
   external: LEFT_OUTSIDE,
+  inject: ['scripts/server-globals.ts'],
   // For the bundled CommonJS libraries, which `require` Node's own modules.
   banner: {
     js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);`,

@@ -56,7 +56,7 @@ ensure(
 ensure(
   'Building the server',
   'dist/server/.stamp',
-  ['apps/server/src', 'packages'],
+  ['apps/server/src', 'packages', 'scripts'],
   'npm run -s build:server',
 );
 ensure(

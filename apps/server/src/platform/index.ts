@@ -25,3 +25,4 @@ export { packageRoot } from './package-root';
 export type { DeviceCaller, Effects, Tables, Topics } from './registry';
 export { platformMigrations } from './schema';
 export { hashToken, randomToken, sameSecret } from './signer';
+export { mapInTurns } from './turns';

@@ -1,9 +1,8 @@
 // The live map's data: every vehicle's marker, or those that changed since a cursor.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { roundTo, toIso } from '@fleet/core/common';
-import { type Feed, type LatestPosition, positionRoutes } from '@fleet/core/tracking';
+import { type Feed, positionRoutes } from '@fleet/core/tracking';
 import { NEVER } from '@fleet/core/trips';
-import { type Db, invalid, isAnyOf, type Platform } from '@fleet/server/platform';
+import { type Db, invalid, isAnyOf, mapInTurns, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { takeHeads } from './ingest/heads';
 import {
@@ -17,9 +16,6 @@ import {
 
 /** Without `allIds`, only a vehicle that is new since the cursor comes with its id. */
 type Entry = [key: number, vehicleId: string | null];
-
-/** Between these, devices get their answers. */
-const MARKERS_AT_ONCE = 1000;
 
 async function changesSince(db: Db, cursor: string | undefined, { allIds = false } = {}) {
   if (cursor && !/^\d{1,15}$/.test(cursor)) {
@@ -51,12 +47,9 @@ async function changesSince(db: Db, cursor: string | undefined, { allIds = false
     whole,
     cursor: String(Math.max(head, changed.newest ?? 0)),
     /** The marker is good only during its visit. */
-    async forEachListed(visit: (entry: Entry, marker: Marker) => void) {
+    mapListed<Result>(visit: (entry: Entry, marker: Marker) => Result) {
       const marker = new Marker();
-      for (const [row, entry] of listed.entries()) {
-        visit(entry, unpackMarker(packed, row * MARKER_BYTES, marker));
-        if ((row + 1) % MARKERS_AT_ONCE === 0) await nextTurn();
-      }
+      return mapInTurns(listed, (entry, row) => visit(entry, unpackMarker(packed, row * MARKER_BYTES, marker)));
     },
     removed: whole ? [] : (changed.removed ?? []),
   };
@@ -80,7 +73,7 @@ async function toFeed(changes: Awaited<ReturnType<typeof changesSince>>, serverT
     heading: [],
     ignition: [],
   };
-  await changes.forEachListed(([key, vehicleId], marker) => {
+  await changes.mapListed(([key, vehicleId], marker) => {
     const view = markerView(marker);
     const { lastReportAt } = marker;
     if (vehicleId) feed.ids[key] = vehicleId;
@@ -118,12 +111,8 @@ export function serveLatest({ http, database, clock, effects, live }: Platform) 
       const changes = await changesSince(db, query.since, { allIds: true });
       const { removed, cursor } = changes;
       const now = clock.now();
-      const items: LatestPosition[] = [];
-      await changes.forEachListed(([, id], marker) =>
-        items.push(latestPosition(id ?? '', marker, now)),
-      );
       return {
-        items,
+        items: await changes.mapListed(([, id], marker) => latestPosition(id ?? '', marker, now)),
         removed: removed.map(([, id]) => id),
         cursor,
         serverTime: toIso(now),

@@ -2,7 +2,7 @@
 import { HOUR, toIso, groupBy } from '@fleet/core/common';
 import { type DayAt, periodsOf } from '@fleet/core/trips';
 import type { Fleet } from '@fleet/server/fleet';
-import type { Database, Platform } from '@fleet/server/platform';
+import { type Database, mapInTurns, type Platform } from '@fleet/server/platform';
 import { AHEAD_LIMIT_MS } from '../ingest/marker';
 import type { TrackId } from '../schema';
 import { forEachTrack, jsonBytes } from '../store/bulk';
@@ -109,7 +109,7 @@ export async function deriveSlice(
   const chosen = affordable(tasks);
   const reports = await readRanges(database, chosen);
   const assignments = groupBy(await assignmentsOf(database, chosen), ({ track }) => track);
-  const replays = chosen.map((task, index) => {
+  const replays = await mapInTurns(chosen, (task, index) => {
     const spans = assignments.get(task.track) ?? [];
     const periodAt = periodsOf(daysOf(task.timeZone), spans, [task.readingTs]);
     return replay(task, reports[index] ?? [], periodAt, now);

@@ -17,22 +17,28 @@ function parameter(type: string, values: Value[]) {
   // The other types hold no text of users', so they need none of the driver's slow quoting.
   if (!binary) return `{${values.map(String).join()}}`;
   const header = [1, 1, binary.id, values.length, 1];
-  const sizeOf = (value: Value) => (value instanceof Buffer ? value.length : binary.bytes);
-  const array = Buffer.allocUnsafe(
-    values.reduce<number>((sum, value) => sum + 4 + sizeOf(value), header.length * 4),
-  );
-  let at = header.reduce((offset, word) => array.writeInt32BE(word, offset), 0);
+  let size = (header.length + values.length) * 4;
   for (const value of values) {
-    at = array.writeInt32BE(value === null ? -1 : sizeOf(value), at);
-    if (value instanceof Buffer) {
+    if (value !== null) size += typeof value === 'object' ? value.length : binary.bytes;
+  }
+  const array = Buffer.allocUnsafe(size);
+  const words = new DataView(array.buffer, array.byteOffset, size);
+  let at = 0;
+  const writeWord = (word: number) => words.setInt32((at += 4) - 4, word);
+  header.forEach(writeWord);
+  for (const value of values) {
+    if (value === null) writeWord(-1);
+    else if (typeof value === 'object') {
+      writeWord(value.length);
       array.set(value, at);
       at += value.length;
-    } else if (typeof value === 'number') {
-      if (binary.bytes === 8) at = array.writeInt32BE(Math.floor(value / 2 ** 32), at);
-      at = array.writeInt32BE(value | 0, at);
+    } else {
+      writeWord(binary.bytes);
+      if (binary.bytes === 8) writeWord(Math.floor(Number(value) / 2 ** 32));
+      writeWord(Number(value));
     }
   }
-  return array.subarray(0, at);
+  return array;
 }
 
 /**

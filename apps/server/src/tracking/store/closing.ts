@@ -1,6 +1,6 @@
 // Packs derived batches: a closed UTC day into one record, and today's many small ones into few.
 import { DAY, HOUR, SECOND } from '@fleet/core/common';
-import type { Database, Platform } from '@fleet/server/platform';
+import { type Database, mapInTurns, type Platform } from '@fleet/server/platform';
 import type { TrackId } from '../schema';
 import { forEachTrack, ofGiven } from './bulk';
 import { compareReports, packTightly, type StoredReport, unpackReports } from './packing';
@@ -56,7 +56,7 @@ async function takeBatches(database: Database, due: readonly Due[]): Promise<Pac
      select org_id as "orgId", track, day, max(seq) as seq, string_agg(data, '') as data
      from (table loose union all table packed) blocks group by 1, 2, 3`,
   );
-  return rows.map(({ data, ...row }) => ({
+  return mapInTurns(rows, ({ data, ...row }) => ({
     ...row,
     reports: unpackReports(data).sort(compareReports),
   }));

@@ -30,7 +30,10 @@ const HEADING = 4;
 const IGNITION = 8;
 const IGNITION_ON = 16;
 const FLAG_VALUES = 32;
+/** Device and flags, time, latitude, longitude, speed, heading. */
 const COLUMNS = 6;
+/** The coordinates change at a steady rate, so they store the change of the change. */
+const isSmooth = (column: number) => column === 2 || column === 3;
 const LONGEST_NUMBER = 8;
 
 const flagsOf = (report: StoredReport) =>
@@ -81,57 +84,59 @@ class Bytes {
     throw new Error('A block of positions is damaged');
   }
 
-  /** `smooth` columns, which change at a steady rate, store the change of the change. */
-  writeColumn(values: number[], smooth: boolean) {
-    const first = values[0] ?? 0;
+  writeColumn(cells: Float64Array, column: number, count: number) {
+    const end = count * COLUMNS;
+    const first = cells[column]!;
     this.write(first);
-    if (values.length < 2) return;
+    if (count < 2) return;
     let unit = 0;
-    for (let row = 1; row < values.length && unit !== 1; row++) {
-      unit = gcd(Math.abs((values[row] ?? 0) - first), unit);
+    for (let at = column + COLUMNS; at < end && unit !== 1; at += COLUMNS) {
+      unit = gcd(Math.abs(cells[at]! - first), unit);
     }
     this.write(unit);
-    for (let row = 1, expected = 0; unit > 0 && row < values.length; row++) {
-      const change = ((values[row] ?? 0) - (values[row - 1] ?? 0)) / unit;
+    for (let at = column + COLUMNS, expected = 0; unit > 0 && at < end; at += COLUMNS) {
+      const change = (cells[at]! - cells[at - COLUMNS]!) / unit;
       this.write(change - expected);
-      if (smooth) expected = change;
+      if (isSmooth(column)) expected = change;
     }
   }
 
-  readColumn(count: number, smooth: boolean): number[] {
-    let value = this.read();
-    const values = [value];
+  readColumn(cells: Float64Array, column: number, count: number) {
+    let value = (cells[column] = this.read());
     const unit = count < 2 ? 0 : this.read();
-    for (let row = 1, change = 0; row < count; row++) {
-      if (unit > 0) change = this.read() + (smooth ? change : 0);
-      values.push((value += change * unit));
+    for (let at = column + COLUMNS, change = 0; at < count * COLUMNS; at += COLUMNS) {
+      if (unit > 0) change = this.read() + (isSmooth(column) ? change : 0);
+      cells[at] = value += change * unit;
     }
-    return values;
   }
 }
 
-/** A missing value repeats the one before, which costs next to nothing. */
-function steps(reports: readonly StoredReport[], field: keyof PositionReport, perUnit: number) {
-  let last = 0;
-  return reports.map((report) => {
-    const value = report[field];
-    return typeof value === 'number' ? (last = Math.round(value * perUnit)) : last;
-  });
-}
+// Most blocks hold a single report, and would cost more to make room for than to pack.
+const smallTable = new Float64Array(256 * COLUMNS);
+/** Room for a block's numbers, a row for each report. It is good until the next call. */
+const tableFor = (count: number) =>
+  count * COLUMNS <= smallTable.length ? smallTable : new Float64Array(count * COLUMNS);
 
 export function packReports(reports: readonly StoredReport[]): Buffer {
+  const cells = tableFor(reports.length);
+  let at = 0;
+  function put(value: number | null, steps: number) {
+    // A missing value repeats the one before, which costs next to nothing.
+    cells[at] = value !== null ? Math.round(value * steps) : at < COLUMNS ? 0 : cells[at - COLUMNS]!;
+    at++;
+  }
+  for (const report of reports) {
+    put(report.device * FLAG_VALUES + flagsOf(report), 1);
+    put(report.ts, 1);
+    put(report.lat, COORDINATE_STEPS);
+    put(report.lon, COORDINATE_STEPS);
+    put(report.speedKmh, MOTION_STEPS);
+    put(report.heading, MOTION_STEPS);
+  }
   const bytes = new Bytes(Buffer.allocUnsafe((reports.length + 2) * COLUMNS * LONGEST_NUMBER));
   bytes.buffer[bytes.at++] = PLAIN;
   bytes.write(reports.length);
-  bytes.writeColumn(
-    reports.map((report) => report.device * FLAG_VALUES + flagsOf(report)),
-    false,
-  );
-  bytes.writeColumn(steps(reports, 'ts', 1), false);
-  bytes.writeColumn(steps(reports, 'lat', COORDINATE_STEPS), true);
-  bytes.writeColumn(steps(reports, 'lon', COORDINATE_STEPS), true);
-  bytes.writeColumn(steps(reports, 'speedKmh', MOTION_STEPS), false);
-  bytes.writeColumn(steps(reports, 'heading', MOTION_STEPS), false);
+  for (let column = 0; column < COLUMNS; column++) bytes.writeColumn(cells, column, reports.length);
   return bytes.buffer.subarray(0, bytes.at);
 }
 
@@ -148,21 +153,17 @@ export function packTightly(reports: readonly StoredReport[]): Buffer {
 
 function readBlock(bytes: Bytes, into: StoredReport[]) {
   const count = bytes.readSize();
-  const marks = bytes.readColumn(count, false);
-  const times = bytes.readColumn(count, false);
-  const lats = bytes.readColumn(count, true);
-  const lons = bytes.readColumn(count, true);
-  const speeds = bytes.readColumn(count, false);
-  const headings = bytes.readColumn(count, false);
-  for (let row = 0; row < count; row++) {
-    const mark = marks[row] ?? 0;
+  const cells = tableFor(count);
+  for (let column = 0; column < COLUMNS; column++) bytes.readColumn(cells, column, count);
+  for (let at = 0; at < count * COLUMNS; at += COLUMNS) {
+    const mark = cells[at]!;
     into.push(
       new StoredReport(
-        times[row] ?? 0,
-        mark & FIX ? (lats[row] ?? 0) / COORDINATE_STEPS : null,
-        mark & FIX ? (lons[row] ?? 0) / COORDINATE_STEPS : null,
-        mark & SPEED ? (speeds[row] ?? 0) / MOTION_STEPS : null,
-        mark & HEADING ? (headings[row] ?? 0) / MOTION_STEPS : null,
+        cells[at + 1]!,
+        mark & FIX ? cells[at + 2]! / COORDINATE_STEPS : null,
+        mark & FIX ? cells[at + 3]! / COORDINATE_STEPS : null,
+        mark & SPEED ? cells[at + 4]! / MOTION_STEPS : null,
+        mark & HEADING ? cells[at + 5]! / MOTION_STEPS : null,
         mark & IGNITION ? (mark & IGNITION_ON) > 0 : null,
         Math.floor(mark / FLAG_VALUES),
       ),

@@ -1,6 +1,6 @@
 // Reads stored reports, whether their day is still loose batches or already packed.
 import { DAY } from '@fleet/core/common';
-import type { Database } from '@fleet/server/platform';
+import { type Database, mapInTurns } from '@fleet/server/platform';
 import type { TrackId } from '../schema';
 import { forEachTrack, ofGiven } from './bulk';
 import { compareReports, type StoredReport, unpackReports } from './packing';
@@ -59,7 +59,7 @@ export async function readRanges(
     `select (select encode(string_agg(data, ''), 'base64') from ${blocksSql(ranges)}) as data
      from given`,
   );
-  return ranges.map(({ from, to }, index) =>
+  return mapInTurns(ranges, ({ from, to }, index) =>
     unpackReports(Buffer.from(rows[index]?.data ?? '', 'base64'))
       .filter(({ ts }) => from <= ts && ts <= to)
       .sort(compareReports),

@@ -18,7 +18,8 @@ export interface Mailbag {
   bytes: Uint8Array;
 }
 
-const fullBytes = 256 * 1024;
+/** A full bag leaves at once, so that the other thread can start on it. */
+const full = { notes: 64, bytes: 256 * 1024 };
 const noBytes = Buffer.alloc(0);
 
 /** Gives the function that posts a note. Notes leave in order, once this turn's work is done. */
@@ -42,9 +43,9 @@ export function mailTo(port: Pick<MessagePort, 'postMessage'>) {
   return (note: number, slot: number, bytes?: Buffer) => {
     if (words.length === 0) setImmediate(send);
     words.push(note, slot, bytes?.length ?? 0);
-    if (!bytes) return;
-    parts.push(bytes);
-    if ((length += bytes.length) >= fullBytes) send();
+    if (bytes) parts.push(bytes);
+    length += bytes?.length ?? 0;
+    if (length >= full.bytes || words.length >= full.notes * 3) send();
   };
 }
 
