@@ -17,7 +17,7 @@ import { drawingMap, expectAt, marker, report } from './support/map';
 const HOME = { lat: 52.5, lon: 13.4 };
 const yesterday = () => dayOf(Date.now() - DAY, 'UTC');
 const nineOClock = () => Date.parse(yesterday()) + 9 * HOUR;
-const east = (metres, from = HOME) => displace(from, metres, 0);
+const east = (meters, from = HOME) => displace(from, meters, 0);
 
 /** From 9:00: 6 km east in 10 minutes, 20 minutes parked, 3 km on in 5 minutes, parked. */
 function morningRound(from = HOME) {

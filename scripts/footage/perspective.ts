@@ -4,11 +4,11 @@ import { fill, gradient, moved, wave } from './svg';
 export const HORIZON = 168;
 const LENS = 430;
 const CAMERA_HEIGHT = 1.9;
-/** Metres driven in one loop; everything beside the road repeats within it. */
-const LOOP_METRES = 144;
-const VIEW_METRES = 2 * LOOP_METRES;
+/** Meters driven in one loop; everything beside the road repeats within it. */
+const LOOP_METERS = 144;
+const VIEW_METERS = 2 * LOOP_METERS;
 
-/** Screen position of a point `x` metres right, `z` ahead and `y` above a gently bending road. */
+/** Screen position of a point `x` meters right, `z` ahead and `y` above a gently bending road. */
 export const project = (x: number, z: number, y = 0) =>
   `${320 + ((x + z * z * 0.0003) * LENS) / z},${HORIZON + ((CAMERA_HEIGHT - y) * LENS) / z}`;
 
@@ -20,26 +20,26 @@ export function strip(
   right: number,
   paint: string,
   near = 1,
-  far = VIEW_METRES,
+  far = VIEW_METERS,
 ): string {
   const edge = (x: number) => depths(near, far).map((z) => project(x, z));
   return fill(`M${[...edge(left), ...edge(right).reverse()].join(' ')}Z`, paint);
 }
 
 export function barrier(x: number): string {
-  const edge = (y: number) => depths(1, VIEW_METRES).map((z) => project(x, z, y));
+  const edge = (y: number) => depths(1, VIEW_METERS).map((z) => project(x, z, y));
   return fill(`M${[...edge(0.5), ...edge(0.8).reverse()].join(' ')}Z`, '#b4babd');
 }
 
 export interface Prop {
   x: number;
   z: number;
-  /** Drawn in metres, standing on the origin. */
+  /** Drawn in meters, standing on the origin. */
   shape: string;
 }
 
 const stand = ({ x, z, shape }: Prop) =>
-  `<g opacity="${Math.min(1, (VIEW_METRES - z) / 120)}">
+  `<g opacity="${Math.min(1, (VIEW_METERS - z) / 120)}">
     ${moved(`translate(${project(x, z)}) scale(${LENS / z})`, shape)}</g>`;
 
 /** `count` things for each loop's length of road, where they are at this phase. */
@@ -51,7 +51,7 @@ export const passing = (
 ) =>
   Array.from({ length: count * 2 }, (_, index) => ({
     ...make(index % count),
-    z: (((index + 0.4) / count + 8 - phase * laps) * LOOP_METRES) % VIEW_METRES,
+    z: (((index + 0.4) / count + 8 - phase * laps) * LOOP_METERS) % VIEW_METERS,
   })).filter(({ z }) => z > 1.5);
 
 export const inOrder = (...props: Prop[]) =>

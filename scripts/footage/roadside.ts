@@ -1,4 +1,4 @@
-// What the road camera passes. Sizes are in metres.
+// What the road camera passes. Sizes are in meters.
 import { HORIZON } from './perspective';
 import { blurred, fill, gradient, moved, oval, repeat, scatter, slab, stroke } from './svg';
 

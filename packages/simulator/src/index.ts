@@ -4,7 +4,7 @@ export {
   type Random,
   seededRandom,
   type Site,
-  TOWN_CENTRE,
+  TOWN_CENTER,
   TOWN_NAME,
   townSites,
   townSketch,

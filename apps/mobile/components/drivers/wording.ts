@@ -2,7 +2,7 @@
 import { eventTypeLabels, type Scorecard } from '@fleet/core/safety';
 import { countOf, formatNumber, type Formats } from '@/lib/format';
 
-/** A mile holds more kilometres, so a rate converts the opposite way to a distance. */
+/** A mile holds more kilometers, so a rate converts the opposite way to a distance. */
 export const formatRate = (per100Km: number, format: Formats) =>
   formatNumber(format.toKm(per100Km), 2);
 

@@ -65,7 +65,7 @@ export function DayView({ vehicleId, history, openAt, head }: Props) {
       const isOnePlace = entry.kind === 'stop' || entry.kind === 'idle';
       setCamera(
         isOnePlace
-          ? { centre: entry, zoom: mapZoom.vehicle }
+          ? { center: entry, zoom: mapZoom.vehicle }
           : fitPoints([entry, ...routeWithin(history, span)]),
       );
     },
@@ -83,7 +83,7 @@ export function DayView({ vehicleId, history, openAt, head }: Props) {
     setShownAt(cursor);
     if (point && viewport && !isInView(viewport.box, point)) {
       setViewport(undefined);
-      setCamera({ centre: point });
+      setCamera({ center: point });
     }
   }
 

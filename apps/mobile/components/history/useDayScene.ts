@@ -1,7 +1,7 @@
 // What route history draws: the route by speed, numbered stops and events.
 import type { Span } from '@fleet/core/fleet';
 import { eventTypeLabels, type SafetyEvent } from '@fleet/core/safety';
-import { type DayHistory, metresBetween, type TimelineEntry } from '@fleet/core/tracking';
+import { type DayHistory, metersBetween, type TimelineEntry } from '@fleet/core/tracking';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { colors } from '@/constants';
@@ -35,7 +35,7 @@ export function useDayScene(
   const pins = useMemo(() => {
     const spots: TimelineEntry[][] = [];
     for (const stop of history.timeline.filter(({ kind }) => kind === 'stop')) {
-      const spot = spots.find(([first]) => metresBetween(first!, stop) < SAME_STOP_M);
+      const spot = spots.find(([first]) => metersBetween(first!, stop) < SAME_STOP_M);
       if (spot) spot.push(stop);
       else spots.push([stop]);
     }

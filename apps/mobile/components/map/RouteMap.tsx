@@ -39,7 +39,7 @@ export function RouteMap({ label, pin, route, vehicle, follow, style }: Props) {
   const fitted = follow ? undefined : route;
   const camera = useMemo(() => {
     const point = lat === undefined || lon === undefined ? [] : [{ lat, lon }];
-    if (follow && point[0]) return { centre: point[0], zoom: mapZoom.vehicle, glides: true };
+    if (follow && point[0]) return { center: point[0], zoom: mapZoom.vehicle, glides: true };
     return fitPoints([...point, ...(fitted ?? [])]);
   }, [follow, lat, lon, fitted]);
 

@@ -1,5 +1,5 @@
 // The organization's places as a quiet layer under whatever else a map shows.
-import { type Place, shapeCentre } from '@fleet/core/tracking';
+import { type Place, shapeCenter } from '@fleet/core/tracking';
 import { useMemo } from 'react';
 import { mapZoom } from '@/constants/map';
 import { usePlaces } from '@/lib/hooks/places';
@@ -14,7 +14,7 @@ export function placeNames(places: readonly Place[], viewport?: MapViewport): Ma
   const pins = places
     .map(({ id, name, shape }): MapPin => ({
       id,
-      ...shapeCentre(shape),
+      ...shapeCenter(shape),
       look: { kind: 'name' },
       label: name,
       caption: name,

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { FloatingButton } from '@/components/ui';
 import { useOrg } from '@/lib/session';
 import { MapButtons } from '../map/MapButtons';
-import { boxCentre, fitBox } from '../map/surface/camera';
+import { boxCenter, fitBox } from '../map/surface/camera';
 import { MapSurface } from '../map/surface/MapSurface';
 import type { MapViewport } from '../map/surface/scene';
 import { usePlaceLayer } from '../map/usePlaceLayer';
@@ -44,7 +44,7 @@ export function DrawingMap({ shape, onChange, placeId }: Props) {
           <FloatingButton
             icon="pin-outline"
             label="Mark the middle of the map"
-            onPress={() => draw(boxCentre(viewport.box))}
+            onPress={() => draw(boxCenter(viewport.box))}
           />
         )}
       </MapButtons>

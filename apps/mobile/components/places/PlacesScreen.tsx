@@ -1,5 +1,5 @@
 // The organization's places, on a map and in a list.
-import { shapeCentre } from '@fleet/core/tracking';
+import { shapeCenter } from '@fleet/core/tracking';
 import { useMemo, useState } from 'react';
 import {
   Button,
@@ -38,7 +38,7 @@ export function PlacesScreen() {
   const [fitted, setFitted] = useState(items?.slice(0, 0));
   if (items?.length && items !== fitted) {
     setFitted(items);
-    setCamera(fitFleet(items.map(({ shape }) => shapeCentre(shape))));
+    setCamera(fitFleet(items.map(({ shape }) => shapeCenter(shape))));
   }
   const add = {
     icon: 'add',

@@ -1,5 +1,5 @@
 // Drawing a circle or polygon on the map: what a tap does, and the handles that reshape it.
-import { displace, metresBetween, type PlaceShape, type Point } from '@fleet/core/tracking';
+import { displace, metersBetween, type PlaceShape, type Point } from '@fleet/core/tracking';
 import type { MapPin } from '../map/surface/scene';
 
 /** The limits that the API sets. */
@@ -32,11 +32,11 @@ export function handlesOf(shape: PlaceShape | undefined, onChange: (shape: Place
     );
   }
   const resize = (to: Point) => {
-    const radiusM = Math.min(RADIUS_M.most, Math.max(RADIUS_M.least, metresBetween(shape, to)));
+    const radiusM = Math.min(RADIUS_M.most, Math.max(RADIUS_M.least, metersBetween(shape, to)));
     onChange({ ...shape, radiusM: Math.round(radiusM) });
   };
   return [
-    handle('centre', 'Center', shape, (to) => onChange({ ...shape, ...to })),
+    handle('center', 'Center', shape, (to) => onChange({ ...shape, ...to })),
     handle('edge', 'Edge', displace(shape, shape.radiusM, 0), resize),
   ];
 }

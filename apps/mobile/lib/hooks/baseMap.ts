@@ -1,6 +1,6 @@
 // Queries for the web map's base map.
 import { type BaseMap, baseMapRoutes, type Sketch } from '@fleet/core/basemap';
-import { metresBetween, type Point } from '@fleet/core/tracking';
+import { metersBetween, type Point } from '@fleet/core/tracking';
 import { useApiQuery } from '../api';
 
 const SKETCH_REACH_M = 20_000;
@@ -18,5 +18,5 @@ export const useSketch = (choice?: BaseMap) =>
 export const isOverSketch = (sketch: Sketch | undefined, point: Point) =>
   sketch?.features.some(({ geometry: { type, coordinates } }) => {
     if (type !== 'Point') return false;
-    return metresBetween(point, { lon: coordinates[0], lat: coordinates[1] }) < SKETCH_REACH_M;
+    return metersBetween(point, { lon: coordinates[0], lat: coordinates[1] }) < SKETCH_REACH_M;
   });

@@ -2,9 +2,9 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { deviceProtocols, vehicleRoutes } from '@fleet/core/fleet';
-import { metresBetween, positionRoutes } from '@fleet/core/tracking';
+import { metersBetween, positionRoutes } from '@fleet/core/tracking';
 import { startTestServer, TEST_PASSWORD } from '@fleet/server/testing';
-import { TOWN_CENTRE } from '@fleet/simulator';
+import { TOWN_CENTER } from '@fleet/simulator';
 import { afterAll, expect, it, vi } from 'vitest';
 import { simulateCommand } from './simulate';
 
@@ -23,7 +23,7 @@ it.concurrent.for(deviceProtocols)(
     const org = await server.newOrg();
     await simulate(...signInAs(org), '--protocol', protocol, '-n', '3', '--duration', '3');
     const { items } = await org.admin.call(positionRoutes.latest);
-    const inTown = items.filter((item) => item.ts && metresBetween(item, TOWN_CENTRE) < 8000);
+    const inTown = items.filter((item) => item.ts && metersBetween(item, TOWN_CENTER) < 8000);
     expect(inTown).toHaveLength(3);
   },
 );

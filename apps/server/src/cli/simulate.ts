@@ -100,7 +100,7 @@ async function enrolDevices(options: Options, runs: Run[], inTown: boolean) {
   const form = { protocol, cameras: hasCameras(protocol) ? [...cameras] : [] };
   const devices: LinkOptions[] = [];
   for (const { number, vehicle } of runs) {
-    const { serial, key, utcOffsetMin } = await account.enrol(number, vehicle, form);
+    const { serial, key, utcOffsetMin } = await account.enroll(number, vehicle, form);
     devices.push({ url, serial, key, utcOffsetMin, port, tls });
   }
   await account.signOut();

@@ -42,6 +42,7 @@ export interface StoredCheck extends Check {
   subject: SubjectType;
   subjectId: string;
   subjectLabel: string;
+  subjectSort: string;
   group: string | null;
   /** Lower-case text for searching. */
   words: string;
@@ -159,7 +160,8 @@ export const complianceMigrations = {
       verdict text collate "C",
       key text collate "C" not null,
       subject text collate "C" not null,
-      subject_label text collate "C" not null,
+      subject_label text not null,
+      subject_sort text collate "C" not null,
       "group" text,
       words text collate "C" not null,
       requirement_id uuid,

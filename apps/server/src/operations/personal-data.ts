@@ -12,17 +12,17 @@ async function tripsOf(db: Db, driverId: string) {
     .selectFrom('assignments')
     .innerJoin('vehicles', 'vehicles.id', 'assignments.vehicleId')
     .innerJoin('trackSegments', 'trackSegments.track', 'vehicles.key')
-    .select(['plate', 'fromTs', 'toTs', 'metres', 'maxSpeedKmh'])
+    .select(['plate', 'fromTs', 'toTs', 'meters', 'maxSpeedKmh'])
     .where('driverId', '=', driverId)
     .where('kind', '=', 'trip')
     .where(sql<boolean>`tstzrange(assignments."from", assignments."to") @> ${startedAt}`)
     .orderBy('fromTs')
     .execute();
-  return trips.map(({ fromTs, toTs, metres, ...trip }) => ({
+  return trips.map(({ fromTs, toTs, meters, ...trip }) => ({
     ...trip,
     startTs: toIso(fromTs),
     endTs: toIso(toTs),
-    distanceKm: metres / 1000,
+    distanceKm: meters / 1000,
   }));
 }
 

@@ -10,7 +10,8 @@ export async function mapInTurns<Item, Result>(
   const results: Result[] = [];
   let turnEnds = performance.now() + TURN_MS;
   for (const item of items) {
-    if (performance.now() > turnEnds) turnEnds = await nextTurn().then(() => performance.now() + TURN_MS);
+    if (performance.now() > turnEnds)
+      turnEnds = await nextTurn().then(() => performance.now() + TURN_MS);
     results.push(work(item, results.length));
   }
   return results;

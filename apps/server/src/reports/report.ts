@@ -100,8 +100,8 @@ export async function buildReport(
   ]);
 
   const rows = vehicles.flatMap((vehicle) => {
-    const { metres = 0, engineMs = 0 } = used.vehicles.get(vehicle.key) ?? {};
-    const [km, engineHours] = [metres / 1000, engineMs / HOUR];
+    const { meters = 0, engineMs = 0 } = used.vehicles.get(vehicle.key) ?? {};
+    const [km, engineHours] = [meters / 1000, engineMs / HOUR];
     const { downMs = 0, retiredMs = 0 } = down.get(vehicle.id) ?? {};
     const events = vehicleEvents.get(vehicle.id)?.events ?? 0;
     const hasLeft = vehicle.status === 'retired' || vehicle.archivedAt !== null;
@@ -127,7 +127,7 @@ export async function buildReport(
       })),
     drivers: ranked(
       drivers.flatMap(({ id, name }) => {
-        const km = (used.driverMetres.get(id) ?? 0) / 1000;
+        const km = (used.driverMeters.get(id) ?? 0) / 1000;
         const { events = 0, weight = 0 } = driverEvents.get(id) ?? {};
         if (km + events === 0) return [];
         const score = safetyScore(weight, km);

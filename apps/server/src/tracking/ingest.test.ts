@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 const ago = (seconds, more = {}) => ({ ts: now - seconds * SECOND, ...HOME, ...more });
-const east = (metres) => displace(HOME, metres, 0);
+const east = (meters) => displace(HOME, meters, 0);
 const trouble = async () => {
   await server.fleet.devices.flush();
   return (await org.admin.call(deviceRoutes.read, { params: { id: van.device.id } })).trouble;

@@ -49,7 +49,9 @@ async function changesSince(db: Db, cursor: string | undefined, { allIds = false
     /** The marker is good only during its visit. */
     mapListed<Result>(visit: (entry: Entry, marker: Marker) => Result) {
       const marker = new Marker();
-      return mapInTurns(listed, (entry, row) => visit(entry, unpackMarker(packed, row * MARKER_BYTES, marker)));
+      return mapInTurns(listed, (entry, row) =>
+        visit(entry, unpackMarker(packed, row * MARKER_BYTES, marker)),
+      );
     },
     removed: whole ? [] : (changed.removed ?? []),
   };

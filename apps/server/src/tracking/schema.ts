@@ -59,7 +59,7 @@ declare module '@fleet/server/platform' {
       fromTs: number;
       day: string;
       driverId: string | null;
-      metres: number;
+      meters: number;
       drivingMs: number;
       engineMs: number;
       maxSpeedKmh: number;
@@ -130,7 +130,7 @@ export const positionMigrations = {
       seq bigint not null,
       kept_from bigint not null default 0,
       reading_ts bigint not null,
-      metres_since_reading bigint not null,
+      meters_since_reading bigint not null,
       engine_ms bigint not null,
       pack_due_ts bigint,
       loose_batches integer not null,
@@ -164,7 +164,7 @@ export const positionMigrations = {
       west double precision not null,
       east double precision not null,
       max_speed_kmh double precision not null,
-      metres integer not null,
+      meters integer not null,
       level smallint,
       kind text not null,
       cells varbit,
@@ -178,7 +178,7 @@ export const positionMigrations = {
       ${ofTrack},
       from_ts bigint not null,
       day date not null,
-      metres integer not null,
+      meters integer not null,
       driving_ms integer not null,
       engine_ms integer not null,
       max_speed_kmh double precision not null,

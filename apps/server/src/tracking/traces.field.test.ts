@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { dayOf, MINUTE } from '@fleet/core/common';
-import { metresBetween } from '@fleet/core/tracking';
+import { metersBetween } from '@fleet/core/tracking';
 import { startTestServer } from '@fleet/server/testing';
 import { readTrack } from '@fleet/simulator';
 import polylines from '@googlemaps/polyline-codec';
@@ -48,7 +48,7 @@ describe.each(traces)('$file', (trace) => {
     });
   }
 
-  if (reports.every((report) => metresBetween(report, reports[0]) < 200)) {
+  if (reports.every((report) => metersBetween(report, reports[0]) < 200)) {
     test('never leaves its spot, so it has no trip and no distance', async () => {
       expect(inOrder.trips).toEqual([]);
       expect((await inOrder.vehicle.vehicle()).odometerKm).toBe(0);
@@ -79,7 +79,7 @@ describe.each(traces)('$file', (trace) => {
       const cutShort = await send(reports.filter(({ ts }) => ts <= bad.at(-1)));
       drawn.push(await cutShort.vehicle.marker());
       const good = reports.find(({ ts }) => !bad.includes(ts));
-      const farthestKm = Math.max(...drawn.map((point) => metresBetween(point, good) / 1000));
+      const farthestKm = Math.max(...drawn.map((point) => metersBetween(point, good) / 1000));
       expect(farthestKm).toBeLessThan(trace.cleanHaversineKm);
     });
   }

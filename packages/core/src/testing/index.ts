@@ -21,12 +21,12 @@ export class Journey {
 
   /** Reports at the start and after every interval, so the distance is exactly speed by time. */
   drive(minutes: number, speedKmh = 60, heading = 90) {
-    const metres = (speedKmh / 3.6) * this.everyS;
+    const meters = (speedKmh / 3.6) * this.everyS;
     const angle = (heading * Math.PI) / 180;
     this.#report(speedKmh, true, heading);
     for (let s = this.everyS; s <= minutes * 60; s += this.everyS) {
       this.ts += this.everyS * SECOND;
-      this.at = displace(this.at, metres * Math.sin(angle), metres * Math.cos(angle));
+      this.at = displace(this.at, meters * Math.sin(angle), meters * Math.cos(angle));
       this.#report(speedKmh, true, heading);
     }
     this.ts += SECOND / 100;

@@ -1,8 +1,8 @@
 // The geometry of places: what lies in one, and where a straight way enters and leaves it.
 import {
   displace,
-  METRES_PER_DEGREE,
-  metresBetween,
+  METERS_PER_DEGREE,
+  metersBetween,
   offsetFrom,
   type Point,
   unwrapLon,
@@ -38,12 +38,12 @@ export function shapeBox(shape: PlaceShape): Box {
   return boxAround([displace(shape, -radiusM, -radiusM), shape, displace(shape, radiusM, radiusM)]);
 }
 
-export function shapeCentre(shape: PlaceShape): Point {
+export function shapeCenter(shape: PlaceShape): Point {
   const { south, north, west, east } = shapeBox(shape);
   return { lat: (south + north) / 2, lon: wrapLon((west + east) / 2) };
 }
 
-/** Each edge of a polygon, as its two ends in metres from `origin`. */
+/** Each edge of a polygon, as its two ends in meters from `origin`. */
 function edgesFrom(origin: Point, corners: readonly Point[]) {
   const flat = corners.map((corner) => offsetFrom(origin, corner));
   return flat.map((start, index) => [start, flat[(index + 1) % flat.length] ?? start] as const);
@@ -52,8 +52,8 @@ function edgesFrom(origin: Point, corners: readonly Point[]) {
 export function shapeContains(shape: PlaceShape, point: Point): boolean {
   if (shape.kind === 'circle') {
     return (
-      Math.abs(point.lat - shape.lat) * METRES_PER_DEGREE <= shape.radiusM &&
-      metresBetween(shape, point) <= shape.radiusM
+      Math.abs(point.lat - shape.lat) * METERS_PER_DEGREE <= shape.radiusM &&
+      metersBetween(shape, point) <= shape.radiusM
     );
   }
   const origin = shape.points[0] ?? point;

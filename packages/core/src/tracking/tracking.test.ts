@@ -5,7 +5,7 @@ import { MINUTE, toIso } from '../common';
 import {
   borderCrossings,
   displace,
-  metresBetween,
+  metersBetween,
   placeFinder,
   pointBetween,
   shapeContains,
@@ -34,41 +34,41 @@ test('utilization is a share of ten hours a day, capped at 100', () => {
 });
 
 test('a degree of longitude at the equator is 111.2 km, across longitude 180 too', () => {
-  expect(metresBetween({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111_195, 0);
+  expect(metersBetween({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111_195, 0);
 });
 
-const polygon = (centre, corners) => ({
+const polygon = (center, corners) => ({
   kind: 'polygon',
-  points: corners.map(([east, north]) => displace(centre, east, north)),
+  points: corners.map(([east, north]) => displace(center, east, north)),
 });
 // prettier-ignore
 const horseshoe = [[-300, -300], [300, -300], [300, 300], [100, 300], [100, -100], [-100, -100], [-100, 300], [-300, 300]];
 
 test('a concave polygon on longitude 180 holds its arms and not its hollow', () => {
-  const centre = { lat: -16.8, lon: 180 };
-  const holds = (east) => shapeContains(polygon(centre, horseshoe), displace(centre, east, 0));
+  const center = { lat: -16.8, lon: 180 };
+  const holds = (east) => shapeContains(polygon(center, horseshoe), displace(center, east, 0));
   expect([-400, -200, 0, 200, 400].map(holds)).toEqual([false, true, false, true, false]);
 });
 
 test('the smallest of overlapping places names a point', () => {
-  const centre = { lat: 50, lon: 8 };
+  const center = { lat: 50, lon: 8 };
   const find = placeFinder([
-    { name: 'Port', shape: { kind: 'circle', ...centre, radiusM: 2000 } },
-    { name: 'Gate', shape: { kind: 'circle', ...centre, radiusM: 100 } },
+    { name: 'Port', shape: { kind: 'circle', ...center, radiusM: 2000 } },
+    { name: 'Gate', shape: { kind: 'circle', ...center, radiusM: 100 } },
   ]);
-  const names = [0, 500, 2500].map((east) => find(displace(centre, east, 0))?.name);
+  const names = [0, 500, 2500].map((east) => find(displace(center, east, 0))?.name);
   expect(names).toEqual(['Gate', 'Port', undefined]);
 });
 
 test('a straight way is inside or outside all along between two crossings', () => {
-  const offset = fc.integer({ min: -900, max: 900 }).map((metres) => metres + 0.37);
-  const centres = fc.constantFrom({ lat: 60, lon: 10 }, { lat: -16.8, lon: 179.999 });
+  const offset = fc.integer({ min: -900, max: 900 }).map((meters) => meters + 0.37);
+  const centers = fc.constantFrom({ lat: 60, lon: 10 }, { lat: -16.8, lon: 179.999 });
   fc.assert(
-    fc.property(centres, fc.boolean(), offset, offset, offset, offset, (centre, round, ...ends) => {
+    fc.property(centers, fc.boolean(), offset, offset, offset, offset, (center, round, ...ends) => {
       const shape = round
-        ? { kind: 'circle', ...centre, radiusM: 400 }
-        : polygon(centre, horseshoe);
-      const [from, to] = [displace(centre, ends[0], ends[1]), displace(centre, ends[2], ends[3])];
+        ? { kind: 'circle', ...center, radiusM: 400 }
+        : polygon(center, horseshoe);
+      const [from, to] = [displace(center, ends[0], ends[1]), displace(center, ends[2], ends[3])];
       const crossings = borderCrossings(shape, from, to);
       for (let share = 0.05; share < 1; share += 0.1) {
         if (crossings.some((crossing) => Math.abs(crossing - share) < 0.01)) continue;

@@ -1,6 +1,6 @@
 // One drive, from its first movement: its distance, its time, and where it last came to a halt.
 import { MINUTE, SECOND } from '../common';
-import { type Box, metresBetween, MOVING_ABOVE_KMH, type Point, unwrapLon } from '../tracking';
+import { type Box, metersBetween, MOVING_ABOVE_KMH, type Point, unwrapLon } from '../tracking';
 import { addTallies, type PeriodAt, spread, sumOf, type Tally, tallyFor } from './tally';
 
 export const TRIP_STARTS_AT_M = 200;
@@ -23,7 +23,7 @@ export type Moment = Point & { ts: number };
 export interface Step {
   from: Moment;
   to: Moment;
-  metres: number;
+  meters: number;
   fromSpeedKmh: number;
   speedKmh: number;
   /** Both speeds are the device's own. */
@@ -72,8 +72,8 @@ export function haltAt(drive: Drive, moment: Moment, rolling: boolean) {
 
 /** How long the vehicle has stood. One that turns up elsewhere is allowed a crawl to get there. */
 export function stoodMs(drive: Drive, { from, to }: Step): number {
-  const left = metresBetween(drive.halt, to) > ONE_PLACE_M;
-  const crawlMs = left ? Math.min(to.ts - from.ts, metresBetween(from, to) / CRAWL_M_PER_MS) : 0;
+  const left = metersBetween(drive.halt, to) > ONE_PLACE_M;
+  const crawlMs = left ? Math.min(to.ts - from.ts, metersBetween(from, to) / CRAWL_M_PER_MS) : 0;
   return to.ts - drive.halt.ts - crawlMs;
 }
 
@@ -86,20 +86,20 @@ function widen(box: Box, point: Point) {
 }
 
 export function extendDrive(drive: Drive, step: Step, periodAt: PeriodAt) {
-  const { to, metres, speedKmh, fromSpeedKmh } = step;
+  const { to, meters, speedKmh, fromSpeedKmh } = step;
   const from = Math.max(step.from.ts, drive.start.ts);
   const ms = to.ts - from;
   const bySpeed = step.speedsReported && ms > 0 && ms <= SPEED_MEASURES_MS;
-  const metresBySpeed = bySpeed ? ((fromSpeedKmh + speedKmh) / 2 / 3600) * ms : metres;
+  const metersBySpeed = bySpeed ? ((fromSpeedKmh + speedKmh) / 2 / 3600) * ms : meters;
   const moving = speedKmh > MOVING_ABOVE_KMH;
-  const driving = moving || metres > CRAWL_M_PER_MS * Math.max(ms, SPEED_MEASURES_MS / 2);
-  const left = metresBetween(drive.halt, to) > ONE_PLACE_M;
+  const driving = moving || meters > CRAWL_M_PER_MS * Math.max(ms, SPEED_MEASURES_MS / 2);
+  const left = metersBetween(drive.halt, to) > ONE_PLACE_M;
   const arrived = drive.rolling && !moving && to.ts - drive.halt.ts <= BRAKING_MS;
   const movedOn = left || arrived;
   if (movedOn) haltAt(drive, to, moving);
   spread(movedOn ? drive.untilHalt : drive.sinceHalt, periodAt, from, to.ts, (tally, share) => {
-    tally.metres += metres * share;
-    tally.metresBySpeed += metresBySpeed * share;
+    tally.meters += meters * share;
+    tally.metersBySpeed += metersBySpeed * share;
     if (driving) tally.drivingMs += ms * share;
     if (step.engineInferred) tally.engineMs += ms * share;
     tally.maxSpeedKmh = Math.max(tally.maxSpeedKmh, speedKmh);
@@ -111,15 +111,15 @@ export function extendDrive(drive: Drive, step: Step, periodAt: PeriodAt) {
 }
 
 export const isFar = (drive: Drive, point: Point) =>
-  metresBetween(drive.start, point) >= (drive.mayBeDrift ? DRIFT_LIMIT_M : TRIP_STARTS_AT_M);
+  metersBetween(drive.start, point) >= (drive.mayBeDrift ? DRIFT_LIMIT_M : TRIP_STARTS_AT_M);
 
 /** The drive's tallies up to its halt, with the better of its two measures of distance. */
 export function settledTallies({ untilHalt }: Drive): Tally[] {
-  const ratio = sumOf(untilHalt, 'metresBySpeed') / sumOf(untilHalt, 'metres');
+  const ratio = sumOf(untilHalt, 'metersBySpeed') / sumOf(untilHalt, 'meters');
   const bySpeed = Math.abs(ratio - 1) <= SPEED_TRUSTED_WITHIN;
   return untilHalt.map((tally) => ({
     ...tally,
-    metres: bySpeed ? tally.metresBySpeed : tally.metres,
-    metresBySpeed: 0,
+    meters: bySpeed ? tally.metersBySpeed : tally.meters,
+    metersBySpeed: 0,
   }));
 }

@@ -1,7 +1,7 @@
 // Follows a vehicle fix by fix: holds back impossible jumps, and fills in speed and heading.
 import { MINUTE, SECOND } from '../common';
 import type { PositionReport } from '../devices';
-import { headingBetween, metresBetween, type Point } from '../tracking';
+import { headingBetween, metersBetween, type Point } from '../tracking';
 
 export const NEVER = -1;
 
@@ -44,14 +44,14 @@ export type Fix = PositionReport & Point;
 export const hasFix = <Report extends PositionReport>(report: Report): report is Report & Point =>
   report.lat !== null && report.lon !== null;
 
-const reachable = (metres: number, ms: number) => metres <= ERROR_M + (TOP_SPEED_MS * ms) / SECOND;
+const reachable = (meters: number, ms: number) => meters <= ERROR_M + (TOP_SPEED_MS * ms) / SECOND;
 
 /** Notes a fix that cannot be reached, and says whether enough of them now agree. */
 function outvoted(follower: Follower, fix: Fix): boolean {
-  const metres = metresBetween({ lat: follower.doubtLat, lon: follower.doubtLon }, fix);
-  if (follower.doubtTs !== NEVER && reachable(metres, fix.ts - follower.doubtTs)) {
+  const meters = metersBetween({ lat: follower.doubtLat, lon: follower.doubtLon }, fix);
+  if (follower.doubtTs !== NEVER && reachable(meters, fix.ts - follower.doubtTs)) {
     // A repeat of the same coordinates is no second opinion until it has lasted.
-    if (metres > 0 || fix.ts - follower.doubtFromTs >= HELD_TO_BELIEVE_MS) follower.doubtVotes++;
+    if (meters > 0 || fix.ts - follower.doubtFromTs >= HELD_TO_BELIEVE_MS) follower.doubtVotes++;
   } else {
     follower.doubtFromTs = fix.ts;
     follower.doubtVotes = 0;
@@ -70,37 +70,37 @@ function startStride(follower: Follower, fix: Fix) {
 
 function stride(follower: Follower, fix: Fix, repeated: boolean) {
   const start = { lat: follower.strideLat, lon: follower.strideLon };
-  const metres = metresBetween(start, fix);
+  const meters = metersBetween(start, fix);
   const ms = fix.ts - Math.max(follower.strideTs, follower.ts - REPEATS_MS);
-  const whole = metres >= STRIDE_M && (ms >= SHORTEST_TIMING_MS || follower.speedKmh === 0);
+  const whole = meters >= STRIDE_M && (ms >= SHORTEST_TIMING_MS || follower.speedKmh === 0);
   const awaitsRefresh = repeated && fix.ts - follower.ts < SHORTEST_TIMING_MS && ms < STRIDE_MS;
   if (ms > 0 && (whole || (ms >= SHORTEST_TIMING_MS && !awaitsRefresh))) {
-    const speed = repeated || (!whole && ms >= STRIDE_MS) ? 0 : (metres * SECOND) / ms;
+    const speed = repeated || (!whole && ms >= STRIDE_MS) ? 0 : (meters * SECOND) / ms;
     follower.speedKmh = Math.round(Math.min(speed, TOP_SPEED_MS) * 36) / 10;
   }
   if (!whole) return;
-  follower.strideM = metres;
+  follower.strideM = meters;
   if (fix.heading === null) follower.heading = Math.round(headingBetween(start, fix)) % 360;
   startStride(follower, fix);
 }
 
 /** `leap`: the fix is believed, but not the way to it. Fixes must come in time order. */
 export function follow(follower: Follower, fix: Fix): 'step' | 'leap' | 'doubted' {
-  const metres = metresBetween(follower, fix);
+  const meters = metersBetween(follower, fix);
   let leap = follower.ts === NEVER;
   if (!leap) {
-    if ((fix.lat === 0 || fix.lon === 0) && metres > ZERO_WITHIN_M) return 'doubted';
+    if ((fix.lat === 0 || fix.lon === 0) && meters > ZERO_WITHIN_M) return 'doubted';
     const knownAt = Math.max(follower.changedTs, follower.ts - REPEATS_MS);
-    if (!reachable(metres, fix.ts - knownAt)) {
+    if (!reachable(meters, fix.ts - knownAt)) {
       if (!outvoted(follower, fix)) return 'doubted';
       const frozenMs = fix.ts - follower.changedTs;
-      leap = frozenMs > LONGEST_FREEZE_MS || !reachable(metres, frozenMs);
+      leap = frozenMs > LONGEST_FREEZE_MS || !reachable(meters, frozenMs);
     }
   }
   follower.strideM = 0;
   if (leap) startStride(follower, fix);
-  else stride(follower, fix, metres === 0);
-  if (leap || metres > 0) follower.changedTs = fix.ts;
+  else stride(follower, fix, meters === 0);
+  if (leap || meters > 0) follower.changedTs = fix.ts;
   follower.ts = fix.ts;
   follower.lat = fix.lat;
   follower.lon = fix.lon;

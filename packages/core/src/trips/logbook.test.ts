@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../common';
 import { Journey } from '../testing';
-import { displace, metresBetween } from '../tracking';
+import { displace, metersBetween } from '../tracking';
 import {
   believedRoute,
   daysIn,
@@ -37,7 +37,7 @@ function derive(reports, { zone = 'UTC', assignments = [], now = Infinity, pause
     tallies,
     kinds: segments.map((segment) => segment.kind),
     trips: segments.filter((segment) => segment.kind === 'trip'),
-    km: total('metres') / 1000,
+    km: total('meters') / 1000,
     engineMin: total('engineMs') / MINUTE,
     drivingMin: total('drivingMs') / MINUTE,
   };
@@ -139,10 +139,10 @@ describe('a trip', () => {
 });
 
 describe('bad fixes', () => {
-  const wander = (reports, metres) =>
+  const wander = (reports, meters) =>
     reports.map((fix, i) => ({
       ...fix,
-      ...displace(fix, metres * Math.sin(i * 1.7), metres * Math.cos(i * 0.9)),
+      ...displace(fix, meters * Math.sin(i * 1.7), meters * Math.cos(i * 0.9)),
       speedKmh: (i * 7) % 15,
     }));
 
@@ -194,7 +194,7 @@ describe('bad fixes', () => {
 
 describe('totals', () => {
   const rows = ({ tallies }) =>
-    tallies.map(({ day, driverId, metres }) => [day, driverId, Math.round(metres / 1000)]);
+    tallies.map(({ day, driverId, meters }) => [day, driverId, Math.round(meters / 1000)]);
 
   test("split at the organization's midnight and at a change of driver", () => {
     const assignments = [{ driverId: 'ana', from: Date.parse('2026-06-10T22:10Z'), to: Infinity }];
@@ -257,7 +257,7 @@ test('trips, stops and gaps follow one another, and the trips add up to the tota
         expect(segment.to).toBeGreaterThanOrEqual(segment.from);
         if (index > 0) expect(segment.from).toBe(line[index - 1].to);
       });
-      expect(trips.reduce((sum, trip) => sum + trip.metres, 0) / 1000).toBeCloseTo(km, 1);
+      expect(trips.reduce((sum, trip) => sum + trip.meters, 0) / 1000).toBeCloseTo(km, 1);
     }),
     seeded,
   );
@@ -267,20 +267,20 @@ test('a thinned route stays within its tolerance at every moment, and within its
   fc.assert(
     fc.property(journeys, (reports) => {
       const route = believedRoute(reports);
-      const thin = thinRoute(route, { metres: 10, kmh: 5 });
+      const thin = thinRoute(route, { meters: 10, kmh: 5 });
       for (const point of route) {
         const after = thin.find(({ ts }) => ts >= point.ts);
         const before = thin.findLast(({ ts }) => ts <= point.ts);
         const share = (point.ts - before.ts) / (after.ts - before.ts || 1);
         const at = (axis) => before[axis] + (after[axis] - before[axis]) * share;
-        expect(metresBetween(point, { lat: at('lat'), lon: at('lon') })).toBeLessThan(10.5);
+        expect(metersBetween(point, { lat: at('lat'), lon: at('lon') })).toBeLessThan(10.5);
       }
     }),
     { ...seeded, numRuns: 40 },
   );
   const zigzag = new Journey(START, { everyS: 1 });
   for (let leg = 0; leg < 600; leg++) zigzag.drive(0.1, 50 + (leg % 40), leg % 2 ? 0 : 120);
-  const thin = thinRoute(believedRoute(zigzag.reports), { metres: 3, kmh: 3 }, 200);
+  const thin = thinRoute(believedRoute(zigzag.reports), { meters: 3, kmh: 3 }, 200);
   expect(thin.length).toBeGreaterThan(100);
   expect(thin.length).toBeLessThanOrEqual(200);
 });

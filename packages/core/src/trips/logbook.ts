@@ -2,7 +2,7 @@
 // Its state is plain JSON, so the work can pause after any report and resume with the same result.
 import { MINUTE, SECOND } from '../common';
 import type { PositionReport } from '../devices';
-import { metresBetween, MOVING_ABOVE_KMH, OFFLINE_AFTER_MS, type Point } from '../tracking';
+import { metersBetween, MOVING_ABOVE_KMH, OFFLINE_AFTER_MS, type Point } from '../tracking';
 import {
   type Drive,
   extendDrive,
@@ -70,7 +70,7 @@ const stopAt = (start: Moment, lostAt: Moment | null = null): Stop => ({
 
 /** A stop, and the gap that led to it. */
 export function stopSegments({ start, lostAt }: Stop, to: number): Segment[] {
-  const gap = lostAt ? [segmentAt('gap', lostAt, start.ts, metresBetween(lostAt, start))] : [];
+  const gap = lostAt ? [segmentAt('gap', lostAt, start.ts, metersBetween(lostAt, start))] : [];
   return to > start.ts ? [...gap, segmentAt('stop', start, to)] : gap;
 }
 
@@ -80,7 +80,7 @@ export function endDrive(book: Logbook, closed: Segment[]) {
   book.drive = null;
   if (!drive || !stop) return;
   if (drive.farFixes === 0) {
-    if (metresBetween(stop.spot, drive.halt) > ONE_PLACE_M) stop.spot = pointOf(drive.halt);
+    if (metersBetween(stop.spot, drive.halt) > ONE_PLACE_M) stop.spot = pointOf(drive.halt);
     return;
   }
   closed.push(...stopSegments(stop, drive.start.ts), tripSegment(drive));
@@ -103,7 +103,7 @@ export function endIdling(book: Logbook, to: number, closed: Segment[]) {
 
 /** The vehicle is at `to`, and did not get there on a trip that we saw. */
 function turnUp(book: Logbook, stop: Stop, { from, to }: Step, closed: Segment[]) {
-  if (metresBetween(stop.start, to) <= SAME_STOP_M) {
+  if (metersBetween(stop.start, to) <= SAME_STOP_M) {
     if (to.ts - from.ts > SILENCE_MS) stop.spot = pointOf(to);
   } else if (stop.lostAt && from.ts - stop.start.ts < STOP_AFTER_MS) {
     book.stop = stopAt(to, stop.lostAt);
@@ -117,18 +117,18 @@ function driveOn(book: Logbook, drive: Drive, step: Step, periodAt: PeriodAt) {
   extendDrive(drive, step, periodAt);
   if (drive.farFixes > 1) return;
   if (isFar(drive, step.to)) {
-    if (metresBetween(step.from, step.to) > 0) drive.farFixes++;
-  } else if (drive.farFixes === 1 && metresBetween(drive.start, step.to) <= ONE_PLACE_M) {
+    if (metersBetween(step.from, step.to) > 0) drive.farFixes++;
+  } else if (drive.farFixes === 1 && metersBetween(drive.start, step.to) <= ONE_PLACE_M) {
     book.drive = null;
   }
 }
 
 /** When a step away from rest began. A long one is mostly rest, and then a drive at town speed. */
 function firstMovement({ from, to, fromSpeedKmh }: Step): number {
-  const metres = metresBetween(from, to);
-  if (metres === 0) return to.ts;
+  const meters = metersBetween(from, to);
+  if (meters === 0) return to.ts;
   if (to.ts - from.ts <= BACKDATE_MS || fromSpeedKmh > MOVING_ABOVE_KMH) return from.ts;
-  return Math.max(from.ts, to.ts - Math.round(metres / TOWN_M_PER_MS));
+  return Math.max(from.ts, to.ts - Math.round(meters / TOWN_M_PER_MS));
 }
 
 function takeStep(book: Logbook, step: Step, off: boolean, leap: boolean, context: Context) {
@@ -137,7 +137,7 @@ function takeStep(book: Logbook, step: Step, off: boolean, leap: boolean, contex
   const silent = to.ts - from.ts > SILENCE_MS;
   const before = book.drive;
   if (before) {
-    const atStart = !before.farFixes && metresBetween(before.start, to) <= ONE_PLACE_M;
+    const atStart = !before.farFixes && metersBetween(before.start, to) <= ONE_PLACE_M;
     const falseStart = atStart && step.speedKmh <= MOVING_ABOVE_KMH;
     if (silent || (leap && !before.farFixes)) endDriveInSilence(book, from, closed);
     else if (stoodMs(before, step) >= (falseStart ? FALSE_START_MS : STOP_AFTER_MS)) {
@@ -146,7 +146,7 @@ function takeStep(book: Logbook, step: Step, off: boolean, leap: boolean, contex
   }
   const stop = (book.stop ??= stopAt(to));
   if (silent || leap || off) return turnUp(book, stop, step, closed);
-  if (step.speedKmh <= MOVING_ABOVE_KMH && metresBetween(stop.spot, to) <= ONE_PLACE_M) return;
+  if (step.speedKmh <= MOVING_ABOVE_KMH && metersBetween(stop.spot, to) <= ONE_PLACE_M) return;
   const ts = Math.max(stop.start.ts, book.ignition === false ? to.ts : firstMovement(step));
   book.drive = startDrive({ ts, lat: stop.spot.lat, lon: stop.spot.lon }, periodAt);
   driveOn(book, book.drive, step, periodAt);
@@ -180,7 +180,7 @@ export function logReport(book: Logbook, report: PositionReport, context: Contex
     const step: Step = {
       from: from.ts === NEVER ? to : from,
       to,
-      metres: follower.strideM,
+      meters: follower.strideM,
       fromSpeedKmh,
       speedKmh: follower.speedKmh,
       speedsReported: book.speedReported && report.speedKmh !== null,

@@ -1,7 +1,7 @@
 // The believed way of a vehicle, and a thinned copy of it that keeps shape, timing and speed.
 import { MINUTE } from '../common';
 import type { PositionReport } from '../devices';
-import { METRES_PER_DEGREE, metresBetween, type RoutePoint, wrapLon } from '../tracking';
+import { METERS_PER_DEGREE, metersBetween, type RoutePoint, wrapLon } from '../tracking';
 import { TRIP_STARTS_AT_M } from './drive';
 import { follow, Follower, hasFix } from './follower';
 
@@ -18,7 +18,7 @@ export function believedRoute(reports: readonly PositionReport[]): RoutePoint[] 
     const afterGap =
       last !== undefined &&
       (verdict === 'leap' ||
-        (ts - last.ts > GAP_AFTER_MS && metresBetween(last, follower) > TRIP_STARTS_AT_M));
+        (ts - last.ts > GAP_AFTER_MS && metersBetween(last, follower) > TRIP_STARTS_AT_M));
     route.push({ ts, lat, lon, speedKmh, heading, afterGap });
   }
   return route;
@@ -26,7 +26,7 @@ export function believedRoute(reports: readonly PositionReport[]): RoutePoint[] 
 
 export interface Tolerance {
   /** How far a dropped point may lie from where steady travel between the kept ones puts it. */
-  metres: number;
+  meters: number;
   kmh: number;
 }
 
@@ -45,7 +45,7 @@ function prominence(route: readonly RoutePoint[], tolerance: Tolerance): Float64
     pieces.push([anchor, index, Infinity]);
     anchor = index;
   });
-  const northScale = METRES_PER_DEGREE / tolerance.metres;
+  const northScale = METERS_PER_DEGREE / tolerance.meters;
   for (let piece; (piece = pieces.pop());) {
     const [first, last, ceiling] = piece;
     const a = route[first];

@@ -10,7 +10,7 @@ export interface Segment extends Box {
   to: number;
   lat: number;
   lon: number;
-  metres: number;
+  meters: number;
   idleMs: number;
   maxSpeedKmh: number;
 }
@@ -19,14 +19,14 @@ export const segmentAt = (
   kind: Segment['kind'],
   start: Moment,
   to: number,
-  metres = 0,
+  meters = 0,
 ): Segment => ({
   kind,
   from: start.ts,
   to,
   lat: start.lat,
   lon: start.lon,
-  metres: Math.round(metres),
+  meters: Math.round(meters),
   idleMs: 0,
   maxSpeedKmh: 0,
   ...boxAround([start]),
@@ -36,7 +36,7 @@ export function tripSegment(drive: Drive): Segment {
   const tallies = settledTallies(drive);
   const { start, halt } = drive;
   return {
-    ...segmentAt('trip', start, halt.ts, sumOf(tallies, 'metres')),
+    ...segmentAt('trip', start, halt.ts, sumOf(tallies, 'meters')),
     idleMs: Math.max(0, Math.round(halt.ts - start.ts - sumOf(tallies, 'drivingMs'))),
     maxSpeedKmh: Math.max(...tallies.map((tally) => tally.maxSpeedKmh)),
     ...drive.box,

@@ -13,9 +13,9 @@ export interface Tally {
   from: number;
   day: string;
   driverId: string | null;
-  metres: number;
+  meters: number;
   /** The same distance by the device's own speed, while a trip has yet to choose between them. */
-  metresBySpeed: number;
+  metersBySpeed: number;
   drivingMs: number;
   engineMs: number;
   maxSpeedKmh: number;
@@ -33,8 +33,8 @@ export function tallyFor(tallies: Tally[], period: Pick<Period, 'from' | 'day' |
     from,
     day,
     driverId,
-    metres: 0,
-    metresBySpeed: 0,
+    meters: 0,
+    metersBySpeed: 0,
     drivingMs: 0,
     engineMs: 0,
     maxSpeedKmh: 0,
@@ -64,8 +64,8 @@ export function spread(
 export function addTallies(into: Tally[], tallies: readonly Tally[]) {
   for (const tally of tallies) {
     const sum = tallyFor(into, tally);
-    sum.metres += tally.metres;
-    sum.metresBySpeed += tally.metresBySpeed;
+    sum.meters += tally.meters;
+    sum.metersBySpeed += tally.metersBySpeed;
     sum.drivingMs += tally.drivingMs;
     sum.engineMs += tally.engineMs;
     sum.maxSpeedKmh = Math.max(sum.maxSpeedKmh, tally.maxSpeedKmh);
@@ -73,5 +73,5 @@ export function addTallies(into: Tally[], tallies: readonly Tally[]) {
   }
 }
 
-export const sumOf = (tallies: readonly Tally[], field: 'metres' | 'metresBySpeed' | 'drivingMs') =>
+export const sumOf = (tallies: readonly Tally[], field: 'meters' | 'metersBySpeed' | 'drivingMs') =>
   tallies.reduce((sum, tally) => sum + tally[field], 0);

@@ -19,7 +19,7 @@ export interface OsmandMessage {
 export interface Reading {
   /** Dates a report that has no time. */
   now: number;
-  /** Of query and form speeds, knots unless set. JSON is always in metres a second. */
+  /** Of query and form speeds, knots unless set. JSON is always in meters a second. */
   speedUnit?: keyof typeof kmhPerSpeedUnit | null;
 }
 

@@ -8,17 +8,17 @@ const BRAKING = 1.5;
 const STEP_M = 25;
 
 interface Waypoint extends Point {
-  /** Metres a second. */
+  /** Meters a second. */
   speed: number;
   second: number;
-  metres: number;
+  meters: number;
   waitS: number;
 }
 
 export interface Drive {
   seconds: number;
-  metres: number;
-  at(second: number): Point & { speed: number; heading: number; metres: number };
+  meters: number;
+  at(second: number): Point & { speed: number; heading: number; meters: number };
 }
 
 const headingOf = (from: Point, to: Point) =>
@@ -29,7 +29,7 @@ const waypoint = ({ x, y }: Point, speed: number): Waypoint => ({
   y,
   speed,
   second: 0,
-  metres: 0,
+  meters: 0,
   waitS: 0,
 });
 
@@ -87,14 +87,14 @@ function timeDrive(points: Waypoint[]): Drive {
   limitChange(points, ACCELERATION);
   limitChange(points.toReversed(), BRAKING);
   const end = points.reduce((before, point) => {
-    const metres = lengthBetween(before, point);
-    point.metres = before.metres + metres;
-    point.second = before.second + before.waitS + (2 * metres) / (before.speed + point.speed);
+    const meters = lengthBetween(before, point);
+    point.meters = before.meters + meters;
+    point.second = before.second + before.waitS + (2 * meters) / (before.speed + point.speed);
     return point;
   });
   return {
     seconds: end.second,
-    metres: end.metres,
+    meters: end.meters,
     at(second) {
       const index = pointAhead(points, second);
       const [from, to] = [points[index - 1]!, points[index]!];
@@ -103,8 +103,8 @@ function timeDrive(points: Waypoint[]): Drive {
       const speed = from.speed + (to.speed - from.speed) * share;
       const covered = (share * (from.speed + speed)) / (from.speed + to.speed);
       const { x, y } = between(from, to, covered);
-      const metres = from.metres + (to.metres - from.metres) * covered;
-      return { x, y, speed, heading: headingOf(from, to), metres };
+      const meters = from.meters + (to.meters - from.meters) * covered;
+      return { x, y, speed, heading: headingOf(from, to), meters };
     },
   };
 }

@@ -1,6 +1,6 @@
 import { sketchSchema } from '@fleet/core/basemap';
 import { DAY, HOUR } from '@fleet/core/common';
-import { metresBetween } from '@fleet/core/tracking';
+import { metersBetween } from '@fleet/core/tracking';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { townSites, townSketch } from '../town';
@@ -23,16 +23,16 @@ describe('simulated vehicles', () => {
   it('never jump, and stand only at a site with the engine off', () => {
     holds((vehicle, from) => {
       const fixes = [...vehicle.history(from, from + 3 * HOUR)];
-      const hops = fixes.slice(1).map((fix, index) => metresBetween(fixes[index], fix));
+      const hops = fixes.slice(1).map((fix, index) => metersBetween(fixes[index], fix));
       expect(Math.max(...hops)).toBeLessThan(300);
-      const atSite = (fix) => townSites.some((site) => metresBetween(site, fix) < site.radiusM);
+      const atSite = (fix) => townSites.some((site) => metersBetween(site, fix) < site.radiusM);
       expect(fixes.filter((fix) => !fix.ignition && !atSite(fix))).toEqual([]);
     });
   });
 
   it('report speeds that add up to the distance driven', () => {
     const fixes = [...simulatedVehicle(0, { seed: 1 }).history(START, START + DAY, 1)];
-    const hops = fixes.slice(1).reduce((sum, fix, at) => sum + metresBetween(fixes[at], fix), 0);
+    const hops = fixes.slice(1).reduce((sum, fix, at) => sum + metersBetween(fixes[at], fix), 0);
     expect(hops).toBeGreaterThan(80_000);
     expect(fixes.reduce((sum, fix) => sum + fix.speedKmh / 3.6, 0) / hops).toBeCloseTo(1, 1);
   });

@@ -1,7 +1,7 @@
 // The quickest way through the town's streets.
 import { type Junction, lengthBetween, type RoadClass } from '../town';
 
-/** Cruising speeds in metres a second. */
+/** Cruising speeds in meters a second. */
 export const CRUISE: Record<RoadClass, number> = { street: 9, avenue: 13.5, highway: 22.5 };
 
 export interface Leg {

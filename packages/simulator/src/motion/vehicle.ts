@@ -83,7 +83,7 @@ export function simulatedVehicle(index: number, { seed, busyAt }: FleetOptions):
     return planned.get(day)!.find((activity) => ts < activity.to)!;
   }
 
-  /** Each vehicle has a bay of its own in every yard, and steers for it on the last metres. */
+  /** Each vehicle has a bay of its own in every yard, and steers for it on the last meters. */
   function locate({ x, y }: Point, inBay: number) {
     const reach = bayDistance * inBay;
     const spot = toLatLon({ x: x + Math.sin(bayAngle) * reach, y: y + Math.cos(bayAngle) * reach });
@@ -102,7 +102,7 @@ export function simulatedVehicle(index: number, { seed, busyAt }: FleetOptions):
       };
     }
     const place = activity.drive.at(((ts - activity.from) / SECOND) * habits.pace);
-    const fromYard = Math.min(place.metres, activity.drive.metres - place.metres);
+    const fromYard = Math.min(place.meters, activity.drive.meters - place.meters);
     return {
       ts,
       ...locate(place, Math.max(0, 1 - fromYard / BAY_APPROACH_M)),

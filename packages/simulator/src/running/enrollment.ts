@@ -18,7 +18,7 @@ export async function signIn(url: string, account: { email: string; password: st
     },
 
     /** Enrolling the same `number` again reuses its vehicle and device, with a new key. */
-    async enrol(number: number, vehicle: VehicleForm, device: Omit<DeviceForm, 'serial'>) {
+    async enroll(number: number, vehicle: VehicleForm, device: Omit<DeviceForm, 'serial'>) {
       // Fifteen digits suit every protocol, and no real IMEI starts with 97.
       const serial = `97${user.orgId?.padStart(6, '0')}${String(number).padStart(7, '0')}`;
       const [known] = (await call(deviceRoutes.list, { query: { search: serial } })).items;

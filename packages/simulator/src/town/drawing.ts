@@ -60,10 +60,10 @@ const riverBand = (halfWidth: number, reach: number) =>
     }),
   );
 
-const pond = (centre: Point, radius: number) =>
+const pond = (center: Point, radius: number) =>
   steps(0, 2 * Math.PI, 28).map((angle) => {
     const reach = radius * (1 + 0.18 * Math.sin(angle * 3) + 0.1 * Math.cos(angle * 2));
-    return { x: centre.x + reach * Math.cos(angle), y: centre.y + reach * Math.sin(angle) };
+    return { x: center.x + reach * Math.cos(angle), y: center.y + reach * Math.sin(angle) };
   });
 
 const blocks = steps(-16, 16, 32)

@@ -3,4 +3,4 @@ export { townSketch } from './drawing';
 export { type Random, seededRandom } from './random';
 export { type Site, townCustomers, townDepots, townSites } from './sites';
 export type { Junction, RoadClass } from './streets';
-export { between, lengthBetween, type Point, toLatLon, TOWN_CENTRE, TOWN_NAME } from './terrain';
+export { between, lengthBetween, type Point, toLatLon, TOWN_CENTER, TOWN_NAME } from './terrain';

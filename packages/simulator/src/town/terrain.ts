@@ -1,4 +1,4 @@
-// The lie of the land in Alderwick, an invented town, in metres east and north of its centre.
+// The lie of the land in Alderwick, an invented town, in meters east and north of its center.
 import { displace } from '@fleet/core/tracking';
 
 export interface Point {
@@ -7,10 +7,10 @@ export interface Point {
 }
 
 /** Open grassland, so that no real street shows through on a real base map. */
-export const TOWN_CENTRE = { lat: 42.25, lon: -101.45 };
+export const TOWN_CENTER = { lat: 42.25, lon: -101.45 };
 export const TOWN_NAME = 'Alderwick';
 
-export const toLatLon = ({ x, y }: Point) => displace(TOWN_CENTRE, x, y);
+export const toLatLon = ({ x, y }: Point) => displace(TOWN_CENTER, x, y);
 
 export const lengthBetween = (a: Point, b: Point) => Math.hypot(b.x - a.x, b.y - a.y);
 

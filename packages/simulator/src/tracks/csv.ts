@@ -1,15 +1,15 @@
 // Reads a track from CSV as loggers and spreadsheets save it.
 import { toKm } from '@fleet/core/common';
 import { CsvError, type Info, parse } from 'csv-parse/sync';
-import { KMH_PER_METRE_A_SECOND, type TrackRow } from './row';
+import { KMH_PER_METER_A_SECOND, type TrackRow } from './row';
 
 const speedUnits: Record<string, number> = {
   speed: 1,
   speedkmh: 1,
   speedkph: 1,
   speedmph: toKm(1, 'mi'),
-  speedms: KMH_PER_METRE_A_SECOND,
-  speedmps: KMH_PER_METRE_A_SECOND,
+  speedms: KMH_PER_METER_A_SECOND,
+  speedmps: KMH_PER_METER_A_SECOND,
   speedknots: 1.852,
 };
 

@@ -1,6 +1,6 @@
 // Reads a track from GPX 1.0 or 1.1, with speed and course wherever an extension keeps them.
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { KMH_PER_METRE_A_SECOND, type TrackRow } from './row';
+import { KMH_PER_METER_A_SECOND, type TrackRow } from './row';
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -38,7 +38,7 @@ export function gpxRows(text: string): TrackRow[] {
       lat: read('lat'),
       lon: read('lon'),
       speed: read('speed'),
-      speedUnit: KMH_PER_METRE_A_SECOND,
+      speedUnit: KMH_PER_METER_A_SECOND,
       heading: read('course'),
       ignition: '',
     };

@@ -9,13 +9,13 @@ export interface TrackRow {
   lat: string;
   lon: string;
   speed: string;
-  /** Kilometres an hour in one unit of `speed`. */
+  /** Kilometers an hour in one unit of `speed`. */
   speedUnit: number;
   heading: string;
   ignition: string;
 }
 
-export const KMH_PER_METRE_A_SECOND = 3.6;
+export const KMH_PER_METER_A_SECOND = 3.6;
 
 const isBlank = (text: string) => /^(|-|n\/?a|#n\/a|nan|null|none)$/i.test(text);
 

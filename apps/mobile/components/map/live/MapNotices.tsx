@@ -6,7 +6,7 @@ import { colors, space } from '@/constants';
 import { isOverSketch, useBaseMap, useSketch } from '@/lib/hooks/baseMap';
 import type { useTrackedVehicles } from '@/lib/hooks/roster';
 import { useCan } from '@/lib/session';
-import { boxCentre } from '../surface/camera';
+import { boxCenter } from '../surface/camera';
 import type { MapViewport } from '../surface/scene';
 import { isOnMap } from './clusters';
 
@@ -67,7 +67,7 @@ export function StreetsHint({ viewport }: { viewport: MapViewport }) {
   const sketch = useSketch(choice);
   const [isDismissed, setDismissed] = useState(false);
   if (isDismissed || choice?.kind !== 'none' || sketch.isLoading) return null;
-  if (isOverSketch(sketch.data, boxCentre(viewport.box))) return null;
+  if (isOverSketch(sketch.data, boxCenter(viewport.box))) return null;
   return (
     <Banner
       icon="map-outline"

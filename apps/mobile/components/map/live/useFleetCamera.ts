@@ -27,7 +27,7 @@ export function useFleetCamera(
     place: `${subject?.lat},${subject?.lon}`,
   };
   const [seen, setSeen] = useState<Partial<typeof now>>({ place: now.place });
-  const close = subject && { centre: subject, zoom: mapZoom.vehicle };
+  const close = subject && { center: subject, zoom: mapZoom.vehicle };
   const changed = (key: keyof typeof now) => now[key] !== seen[key];
 
   if (changed('question') || changed('selectedId') || changed('subjectId') || changed('place')) {
@@ -41,7 +41,7 @@ export function useFleetCamera(
       const isOpening = seen.question === undefined && !isDesk;
       setCamera(fitFleet(isOpening ? bulkOf(points()) : points()));
     } else if (subject && isFollowing && !changed('subjectId') && changed('place')) {
-      setCamera({ centre: subject, glides: true });
+      setCamera({ center: subject, glides: true });
     }
   }
 

@@ -1,5 +1,5 @@
 // The live map's state: filters, the chosen vehicle, the camera, and what is drawn.
-import { metresBetween } from '@fleet/core/tracking';
+import { metersBetween } from '@fleet/core/tracking';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { colors } from '@/constants';
@@ -45,7 +45,7 @@ export function useLiveMap() {
   const onOpenCluster = useCallback(
     (members: LocatedVehicle[]) => {
       const points = members.map(({ position }) => position);
-      if (isClosest || points.every((point) => metresBetween(point, points[0]!) < SAME_SPOT_M)) {
+      if (isClosest || points.every((point) => metersBetween(point, points[0]!) < SAME_SPOT_M)) {
         setHuddle(new Set(members.map(({ vehicle }) => vehicle.id)));
       } else move(fitPoints(points, CLUSTER_REACH_M));
     },

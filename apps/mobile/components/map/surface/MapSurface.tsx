@@ -1,5 +1,5 @@
 // The map on a phone: Google Maps, through react-native-maps.
-import { metresBetween } from '@fleet/core/tracking';
+import { metersBetween } from '@fleet/core/tracking';
 import Constants from 'expo-constants';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -24,7 +24,7 @@ const DASHES_PER_LINE = 20;
 /** Android counts a dash in pixels. iOS counts it in meters, so there it is a share of the line. */
 function dashesOf(points: MapLine['points']) {
   const [dash, gap] = mapSize.dash;
-  const lengthM = Math.max(1, metresBetween(points[0]!, points.at(-1)!));
+  const lengthM = Math.max(1, metersBetween(points[0]!, points.at(-1)!));
   const unit = Platform.OS === 'ios' ? lengthM / DASHES_PER_LINE / (dash + gap) : PixelRatio.get();
   return [dash * unit, gap * unit];
 }
@@ -32,7 +32,7 @@ function dashesOf(points: MapLine['points']) {
 const Lines = memo(function Lines({ lines }: { lines?: readonly MapLine[] }) {
   return lines?.map(({ points, color, style }, index) => (
     <Polyline
-      // A native line keeps a dash or colours that are taken away, so each style has its own.
+      // A native line keeps a dash or colors that are taken away, so each style has its own.
       key={`${index} ${style} ${typeof color}`}
       coordinates={points.map(toLatLng)}
       {...(typeof color === 'string' ? { strokeColor: color } : { strokeColors: [...color] })}
@@ -78,9 +78,9 @@ function GoogleMap(props: MapSurfaceProps) {
         edgePadding: { top: margin, right: margin, bottom: margin, left: margin },
         animated: current > mapZoom.least,
       });
-    } else if ('centre' in to) {
+    } else if ('center' in to) {
       map.current?.animateCamera(
-        { center: toLatLng(to.centre), ...((to.zoom ?? 0) > current && { zoom: to.zoom }) },
+        { center: toLatLng(to.center), ...((to.zoom ?? 0) > current && { zoom: to.zoom }) },
         { duration: to.glides && current > mapZoom.least ? mapMs.glide : motionMs.camera },
       );
     } else map.current?.animateCamera({ zoom: current + to.zoomBy }, { duration: motionMs.camera });

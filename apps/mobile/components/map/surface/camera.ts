@@ -3,8 +3,8 @@ import {
   type Box,
   boxAround,
   displace,
-  METRES_PER_DEGREE,
-  metresBetween,
+  METERS_PER_DEGREE,
+  metersBetween,
   type Point,
   unwrapLon,
   wrapLon,
@@ -27,23 +27,23 @@ function boxNear(points: readonly Point[], meridian: number): Box {
   return box;
 }
 
-export const metresPerPixel = (lat: number, zoom: number) =>
-  (360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)) / (mapSize.tile * 2 ** zoom);
+export const metersPerPixel = (lat: number, zoom: number) =>
+  (360 * METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180)) / (mapSize.tile * 2 ** zoom);
 
-export const boxCentre = ({ south, north, west, east }: Box): Point => ({
+export const boxCenter = ({ south, north, west, east }: Box): Point => ({
   lat: (south + north) / 2,
   lon: wrapLon((west + east) / 2),
 });
 
 export function fitBox(box: Box, leastReachM = LEAST_REACH_M): CameraMove {
-  const centre = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };
-  const reach = displace({ lat: centre.lat, lon: 0 }, leastReachM, leastReachM);
+  const center = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };
+  const reach = displace({ lat: center.lat, lon: 0 }, leastReachM, leastReachM);
   return {
     fit: {
-      south: Math.min(box.south, 2 * centre.lat - reach.lat),
+      south: Math.min(box.south, 2 * center.lat - reach.lat),
       north: Math.max(box.north, reach.lat),
-      west: Math.min(box.west, centre.lon - reach.lon),
-      east: Math.max(box.east, centre.lon + reach.lon),
+      west: Math.min(box.west, center.lon - reach.lon),
+      east: Math.max(box.east, center.lon + reach.lon),
     },
   };
 }
@@ -65,7 +65,7 @@ export function bulkOf(points: readonly Point[]): readonly Point[] {
     points.map((point) => point[axis]).sort((a, b) => a - b)[points.length >> 1]!;
   const middle = { lat: median('lat'), lon: median('lon') };
   return points
-    .map((point) => ({ point, away: metresBetween(point, middle) }))
+    .map((point) => ({ point, away: metersBetween(point, middle) }))
     .sort((a, b) => a.away - b.away)
     .slice(0, Math.ceil(points.length * BULK.share))
     .map(({ point }) => point);

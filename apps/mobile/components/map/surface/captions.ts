@@ -2,7 +2,7 @@
 import { offsetFrom } from '@fleet/core/tracking';
 import { size, typeScale } from '@/constants';
 import { mapSize } from '@/constants/map';
-import { metresPerPixel } from './camera';
+import { metersPerPixel } from './camera';
 import type { MapPin } from './scene';
 
 const { fontSize, lineHeight } = typeScale.pill;
@@ -18,7 +18,7 @@ const overlap = (a: Patch, b: Patch) =>
 export function withRoomyCaptions(pins: MapPin[], zoom: number): MapPin[] {
   const [origin] = pins;
   if (!origin) return pins;
-  const scale = metresPerPixel(origin.lat, zoom);
+  const scale = metersPerPixel(origin.lat, zoom);
   const discs = pins.map((pin): Patch => {
     const { x, y } = offsetFrom(origin, pin);
     return { x: x / scale, y: -y / scale, width: size.marker, height: size.marker };

@@ -1,5 +1,5 @@
 // Slides a marker from where it is drawn to its newest fix, and never beyond it.
-import { metresBetween, type Point, pointBetween } from '@fleet/core/tracking';
+import { metersBetween, type Point, pointBetween } from '@fleet/core/tracking';
 import { mapMs } from '@/constants/map';
 
 /** Farther than this, the way between two fixes is anyone's guess. */
@@ -18,7 +18,7 @@ export function createGlider(start: Point, draw: (point: Point) => void) {
       if (next.lat === target.lat && next.lon === target.lon) return;
       stop();
       target = next;
-      if (!glides || metresBetween(shown, next) > LONGEST_GLIDE_M) return show(next);
+      if (!glides || metersBetween(shown, next) > LONGEST_GLIDE_M) return show(next);
       const [from, began] = [shown, Date.now()];
       const step = () => {
         const share = (Date.now() - began) / mapMs.glide;

@@ -46,7 +46,7 @@ export interface MapArea {
 export type CameraMove =
   | { fit: Box }
   /** Zooms in to `zoom`, but never out. */
-  | { centre: Point; zoom?: number; glides?: boolean }
+  | { center: Point; zoom?: number; glides?: boolean }
   | { zoomBy: number };
 
 export interface MapViewport {

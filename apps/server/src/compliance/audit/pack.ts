@@ -21,7 +21,7 @@ async function coverageOf({ db, org }: Scope, { subjectId, group }: AuditPackQue
     if (chosen.length < ids.length) throw notFound('Vehicle or driver');
     return { name: chosen.map(({ label }) => label).join(', '), ids: chosen.map(({ id }) => id) };
   }
-  let subjects = selectSubjects(db).select('id').orderBy('subject', 'desc').orderBy('label');
+  let subjects = selectSubjects(db).select('id').orderBy('subject', 'desc').orderBy('sortKey');
   if (group) {
     const drivers = db
       .selectFrom('assignments')

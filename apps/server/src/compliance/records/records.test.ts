@@ -215,7 +215,8 @@ test('the exported worklist is in the order of the one on screen', async () => {
   const rule = await clerk.require({ title: 'Permit' });
   for (const [name, nextDueDate] of [
     ['B', '2027-03-20'],
-    ['D'],
+    ['van 10'],
+    ['Van 9'],
     ['A', '2028-01-01'],
     ['C', '2027-03-15'],
   ]) {
@@ -224,9 +225,11 @@ test('the exported worklist is in the order of the one on screen', async () => {
   }
   const file = Buffer.from(await bytesOf(views.exportWorklist, { query: { format: 'csv' } }));
   const names = parse(file, { bom: true, from: 2 }).map(([, name]) => name);
-  expect(names).toEqual(['D', 'C', 'B', 'A']);
+  expect(names).toEqual(['Van 9', 'van 10', 'C', 'B', 'A']);
   const { items } = await clerk.admin.call(views.worklist);
   expect(items.map(({ subjectLabel }) => subjectLabel)).toEqual(names);
+  const grid = await clerk.admin.call(views.grid, { query: { subject: 'vehicle' } });
+  expect(grid.items.map(({ label }) => label)).toEqual(['A', 'B', 'C', 'Van 9', 'van 10']);
 });
 
 test('importing due dates twice changes nothing, also after one has been met', async () => {

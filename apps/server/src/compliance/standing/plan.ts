@@ -81,6 +81,7 @@ function describeChecks(rules: Requirement[], dossier: Dossier, today: string): 
     subject: who.subject,
     subjectId: who.id,
     subjectLabel: who.label,
+    subjectSort: who.sortKey,
     group: who.group,
     words: `${who.label} ${who.detail.replace(/^License /, '')} ${check.title}`.toLowerCase(),
     byUse: items.some(

@@ -13,6 +13,7 @@ export function selectSubjects(db: Db) {
     .select([
       sql<SubjectType>`'vehicle'`.as('subject'),
       vehicleLabelSql().as('label'),
+      'sortKey',
       sql<string>`concat_ws(' · ', case when name is not null then plate end, initcap(type), "group")`.as(
         'detail',
       ),
@@ -28,6 +29,7 @@ export function selectSubjects(db: Db) {
       sql<string | null>`null::text`.as('group'),
       sql<SubjectType>`'driver'`.as('subject'),
       'name as label',
+      sql<string>`lower(name)`.as('sortKey'),
       sql<string>`'License ' || license_no`.as('detail'),
       sql<VehicleType | null>`null::text`.as('type'),
       sql<boolean>`archived_at is null`.as('active'),
@@ -38,7 +40,7 @@ export function selectSubjects(db: Db) {
 }
 
 export const loadSubjects = (db: Db, ids: readonly string[]) =>
-  selectSubjects(db).selectAll().where(isAnyOf('id', ids)).orderBy('label').execute();
+  selectSubjects(db).selectAll().where(isAnyOf('id', ids)).orderBy('sortKey').execute();
 
 export type Subject = Awaited<ReturnType<typeof loadSubjects>>[number];
 

@@ -17,16 +17,16 @@ import { selectSubjects, type Subject } from '../standing/subjects';
 import { filterChecks, linesOf, rankOf, rankSql, toLines } from './checks';
 
 const compare = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
-type Named = Pick<StoredCheck, 'subjectLabel' | 'subjectId' | 'title'>;
+type Named = Pick<StoredCheck, 'subjectSort' | 'subjectId' | 'title'>;
 const bySubject = (a: Named, b: Named) =>
-  compare(a.subjectLabel, b.subjectLabel) ||
+  compare(a.subjectSort, b.subjectSort) ||
   compare(a.subjectId, b.subjectId) ||
   compare(a.title, b.title);
 
 const worklistOrder = {
   rank: 'rank',
   sortDay: 'sortDay',
-  subjectLabel: 'subjectLabel',
+  subjectSort: 'subjectSort',
   subjectId: 'subjectId',
   title: 'title',
   key: 'key',
@@ -57,7 +57,7 @@ export async function worklistPage(scope: Scope, query: CheckFilter & PageQuery)
  */
 export async function wholeWorklist(scope: Scope, filter: CheckFilter) {
   const selected = selectRanked(scope, filter)
-    .select(['subjectId', 'key', 'subject', 'subjectLabel', 'title', 'kind'])
+    .select(['subjectId', 'key', 'subject', 'subjectLabel', 'subjectSort', 'title', 'kind'])
     .select(['rank', 'dueOn', 'blocksDriving', 'ownerId']);
   const checks = await allRows(2000, (page) =>
     paginate(selected, page, { subjectId: 'subjectId', key: 'key' }),
@@ -86,7 +86,7 @@ export async function gridColumns({ db }: Scope, subject: GridFilter['subject'])
 
 function selectGrid(scope: Scope, { subject, group, search, status }: GridFilter) {
   let subjects = selectSubjects(scope.db)
-    .select(['id', 'label', 'detail'])
+    .select(['id', 'label', 'detail', 'sortKey'])
     .where((row) => row.and({ subject, group, active: true }));
   if (search) subjects = subjects.where(containsText(['label', 'detail'], search));
   if (status) {
@@ -105,13 +105,13 @@ async function withChecks(scope: Scope, subjects: Pick<Subject, 'id' | 'label' |
 }
 
 export async function gridPage(scope: Scope, query: GridFilter & PageQuery) {
-  const order = { label: 'label', id: 'id' } as const;
+  const order = { sortKey: 'sortKey', id: 'id' } as const;
   const { items, next } = await paginate(selectGrid(scope, query), query, order);
   return { items: await withChecks(scope, items), next };
 }
 
 export async function wholeGrid(scope: Scope, filter: GridFilter) {
-  const subjects = await selectGrid(scope, filter).orderBy('label').orderBy('id').execute();
+  const subjects = await selectGrid(scope, filter).orderBy('sortKey').orderBy('id').execute();
   const rows = [];
   for (const slice of slicesOf(subjects, 300)) rows.push(...(await withChecks(scope, slice)));
   return rows;

@@ -35,10 +35,10 @@ export function serveViews(parts: Parts): void {
   http.route(routes.findSubjects, ({ db, query }) =>
     paginate(
       selectSubjects(db)
-        .select(['id as subjectId', 'subject', 'label', 'detail', 'active'])
+        .select(['id as subjectId', 'subject', 'label', 'detail', 'active', 'sortKey'])
         .where(containsText(['label', 'detail'], query.search ?? '')),
       query,
-      { label: 'label', id: 'subjectId' },
+      { sortKey: 'sortKey', id: 'subjectId' },
     ),
   );
 

@@ -32,7 +32,7 @@ export const selectDated = ({ db }: Scope) =>
     .where('dueOn', 'is not', null)
     .$narrowType<{ dueOn: string }>()
     .orderBy('dueOn')
-    .orderBy('subjectLabel');
+    .orderBy('subjectSort');
 
 /** Call it in a transaction: the rung reached and its notice are stored together. */
 export async function sendReminders(scope: Scope) {

@@ -1,10 +1,11 @@
 // What is known of each device's health. Reports touch memory only; the database follows in batches.
-import { SECOND, toIso } from '@fleet/core/common';
+import { SECOND, slicesOf, toIso } from '@fleet/core/common';
 import type { Platform } from '@fleet/server/platform';
 
 const ROUTINE_FLUSH_MS = 30 * SECOND;
 const PROMPT_FLUSH_MS = 100;
 const MAX_UNKNOWN_CODES = 50;
+const DEVICES_AT_ONCE = 500;
 
 interface DeviceRef {
   id: string;
@@ -42,18 +43,12 @@ export function createPresence({ database, clock, lifecycle, live, log }: Platfo
     return newsOf(device);
   }
 
-  async function write() {
-    clearTimeout(promptFlush);
-    promptFlush = undefined;
-    const rows = [...pending].map(([id, news]) => ({
+  async function writeSlice(slice: [string, News][]) {
+    const rows = slice.map(([id, news]) => ({
       ...news,
       id,
       seenAt: news.seenAt && toIso(news.seenAt),
     }));
-    const orgIds = [...orgsToTell];
-    pending = new Map();
-    orgsToTell.clear();
-    if (rows.length === 0) return;
     await database.query(
       `update device_status status set
          last_seen_at = greatest(last_seen_at, "seenAt"),
@@ -68,6 +63,16 @@ export function createPresence({ database, clock, lifecycle, live, log }: Platfo
        where status.org_id = "orgId" and status.device_id = news.id`,
       [JSON.stringify(rows)],
     );
+  }
+
+  async function write() {
+    clearTimeout(promptFlush);
+    promptFlush = undefined;
+    const all = [...pending];
+    const orgIds = [...orgsToTell];
+    pending = new Map();
+    orgsToTell.clear();
+    for (const slice of slicesOf(all, DEVICES_AT_ONCE)) await writeSlice(slice);
     for (const orgId of orgIds) live.changed(orgId, ['devices']);
   }
 

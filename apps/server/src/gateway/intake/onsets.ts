@@ -9,7 +9,7 @@ interface Spell {
   level: number;
 }
 
-/** Records this close together tell of one manoeuvre, in whichever order they arrive. */
+/** Records this close together tell of one maneuver, in whichever order they arrive. */
 export const repeatMs = 5_000;
 /** After a longer silence, a state that is still set counts as a new alarm. */
 export const stateMs = 10 * 60_000;

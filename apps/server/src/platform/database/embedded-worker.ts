@@ -57,8 +57,8 @@ const settings = [
   // The default, fdatasync, does nothing under Emscripten.
   'wal_sync_method=fsync',
   'timezone=UTC',
-  // Taken in full at the start, and of little use when the files are in memory too.
-  `shared_buffers=${folder ? 128 : 32}MB`,
+  // Taken in full at the start, and the system caches the files anyway.
+  `shared_buffers=${folder ? 64 : 32}MB`,
   'work_mem=16MB',
   'random_page_cost=1.1',
   'max_wal_size=256MB',

@@ -48,7 +48,7 @@ export async function staffedVehicle(
     driver,
     assignment,
     sendSpeeds,
-    /** At 60 km/h, a kilometre for each fix. */
+    /** At 60 km/h, a kilometer for each fix. */
     drive: (km: number, endedAgoMs = HOUR) =>
       sendSpeeds(Date.now() - endedAgoMs - km * 60 * SECOND, Array(km + 1).fill(60), 60 * SECOND),
     async report(report?: Report) {

@@ -13,9 +13,9 @@ interface Loaded extends TrackId {
   logbook: Logbook | null;
   keptFrom: number;
   readingTs: number;
-  /** The reading that `metresSinceReading` counts from. */
+  /** The reading that `metersSinceReading` counts from. */
   countedFromTs: number;
-  metresSinceReading: number;
+  metersSinceReading: number;
   engineMs: number;
   changedFrom: number | null;
   changedTo: number | null;
@@ -58,7 +58,7 @@ const load = (database: Database, tracks: readonly TrackId[], horizon: number) =
        logbook, coalesce(kept_from, 0) as "keptFrom",
        coalesce((extract(epoch from reading_at) * 1000)::int8, 0) as "readingTs",
        coalesce(reading_ts, 0) as "countedFromTs",
-       coalesce(metres_since_reading, 0) as "metresSinceReading",
+       coalesce(meters_since_reading, 0) as "metersSinceReading",
        coalesce(engine_ms, 0) as "engineMs",
        least(first_ts, from_ts) as "changedFrom", greatest(last_ts, to_ts) as "changedTo",
        least(first_ts, fresh_from) as "freshFrom", first_ts as "oldestNewTs",

@@ -48,7 +48,7 @@ const segmentColumns = {
   west: field('float8', 'west'),
   east: field('float8', 'east'),
   max_speed_kmh: field('float8', 'maxSpeedKmh'),
-  metres: field('int', 'metres'),
+  meters: field('int', 'meters'),
   kind: field('text', 'kind'),
   level: ['int2', ({ traced }: ClosedSegment) => traced?.level ?? null],
   cells: ['varbit', ({ traced }: ClosedSegment) => traced?.cells ?? null],

@@ -6,35 +6,35 @@ import type { TrackId } from '../schema';
 import { forEachTrack, ofGiven } from '../store/bulk';
 import type { Replay } from './replay';
 
-type Row = TrackId & Omit<Tally, 'metresBySpeed'>;
+type Row = TrackId & Omit<Tally, 'metersBySpeed'>;
 
 export interface TotalsChange {
-  metresSinceReading: number;
+  metersSinceReading: number;
   engineMs: number;
   driverIds: string[];
 }
 
 const rowsOf = ({ orgId, track, tallies }: Replay): Row[] =>
   tallies
-    .map(({ from, day, driverId, metres, drivingMs, engineMs, maxSpeedKmh, trips }) => ({
+    .map(({ from, day, driverId, meters, drivingMs, engineMs, maxSpeedKmh, trips }) => ({
       orgId,
       track,
       from,
       day,
       driverId,
-      metres: Math.round(metres),
+      meters: Math.round(meters),
       drivingMs: Math.round(drivingMs),
       // The engine runs while driving, also where the ignition was reported late.
       engineMs: Math.round(Math.max(engineMs, drivingMs)),
       maxSpeedKmh,
       trips,
     }))
-    .filter((row) => row.metres > 0 || row.engineMs > 0 || row.trips > 0);
+    .filter((row) => row.meters > 0 || row.engineMs > 0 || row.trips > 0);
 
 const isSame = (a: Row, b: Row) =>
   (Object.keys(a) as (keyof Row)[]).every((name) => a[name] === b[name]);
 
-const sum = (rows: Row[], name: 'metres' | 'engineMs') =>
+const sum = (rows: Row[], name: 'meters' | 'engineMs') =>
   rows.reduce((total, row) => total + row[name], 0);
 
 /** Gives the new odometer figures of the tracks for which anything changed. */
@@ -47,7 +47,7 @@ export async function saveTotals(database: Database, replays: readonly Replay[])
       until_ts: ['int8', ({ totalsUntil }) => totalsUntil],
     },
     `select totals.* from given cross join lateral (
-       select org_id as "orgId", track, from_ts as "from", day, driver_id as "driverId", metres,
+       select org_id as "orgId", track, from_ts as "from", day, driver_id as "driverId", meters,
          driving_ms as "drivingMs", engine_ms as "engineMs", max_speed_kmh as "maxSpeedKmh", trips
        from daily_totals totals
        where ${ofGiven('totals')} and from_ts >= first_ts and from_ts < until_ts offset 0
@@ -58,7 +58,7 @@ export async function saveTotals(database: Database, replays: readonly Replay[])
   const removed: Row[] = [];
   const changes = new Map<number, TotalsChange>();
   for (const replay of replays) {
-    const { readingTs, countedFromTs, metresSinceReading, engineMs } = replay.task;
+    const { readingTs, countedFromTs, metersSinceReading, engineMs } = replay.task;
     const [olds, news] = [storedByTrack.get(replay.track) ?? [], rowsOf(replay)];
     const added = news.filter((row) => !olds.some((old) => isSame(row, old)));
     const gone = olds.filter((old) => !news.some((row) => isSame(row, old)));
@@ -69,11 +69,11 @@ export async function saveTotals(database: Database, replays: readonly Replay[])
     const sinceReading = (rows: Row[]) =>
       sum(
         rows.filter((row) => row.from >= readingTs),
-        'metres',
+        'meters',
       );
-    const counted = isNewReading ? 0 : metresSinceReading - sinceReading(olds);
+    const counted = isNewReading ? 0 : metersSinceReading - sinceReading(olds);
     changes.set(replay.track, {
-      metresSinceReading: Math.max(0, counted + sinceReading(news)),
+      metersSinceReading: Math.max(0, counted + sinceReading(news)),
       engineMs: engineMs + sum(added, 'engineMs') - sum(gone, 'engineMs'),
       driverIds: [...added, ...gone].flatMap((row) => row.driverId ?? []),
     });
@@ -92,7 +92,7 @@ export async function saveTotals(database: Database, replays: readonly Replay[])
     {
       from_ts: ['int8', (row) => row.from],
       day: ['date', (row) => row.day],
-      metres: ['int', (row) => row.metres],
+      meters: ['int', (row) => row.meters],
       driving_ms: ['int', (row) => row.drivingMs],
       engine_ms: ['int', (row) => row.engineMs],
       max_speed_kmh: ['float8', (row) => row.maxSpeedKmh],
@@ -100,7 +100,7 @@ export async function saveTotals(database: Database, replays: readonly Replay[])
       driver_id: ['uuid', (row) => row.driverId],
     },
     `insert into daily_totals select * from given
-     on conflict (org_id, track, from_ts) do update set day = excluded.day, metres = excluded.metres,
+     on conflict (org_id, track, from_ts) do update set day = excluded.day, meters = excluded.meters,
        driving_ms = excluded.driving_ms, engine_ms = excluded.engine_ms, trips = excluded.trips,
        max_speed_kmh = excluded.max_speed_kmh, driver_id = excluded.driver_id`,
   );

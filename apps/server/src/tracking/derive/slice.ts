@@ -51,7 +51,7 @@ function saveProgress(
         'int8',
         (task) => (changes.has(task.track) ? task.readingTs : task.countedFromTs),
       ],
-      metres_since_reading: ['int8', (task) => figures(task).metresSinceReading],
+      meters_since_reading: ['int8', (task) => figures(task).metersSinceReading],
       engine_ms: ['int8', (task) => figures(task).engineMs],
       pack_due_ts: [
         'int8',
@@ -60,11 +60,11 @@ function saveProgress(
       loose_batches: ['int', (task) => task.newBatches],
       logbook: ['json', (task) => jsonBytes(task.head)],
     },
-    `insert into track_progress as progress (org_id, track, seq, reading_ts, metres_since_reading,
+    `insert into track_progress as progress (org_id, track, seq, reading_ts, meters_since_reading,
        engine_ms, pack_due_ts, loose_batches, logbook)
      select * from given
      on conflict (org_id, track) do update set seq = excluded.seq, reading_ts = excluded.reading_ts,
-       metres_since_reading = excluded.metres_since_reading, engine_ms = excluded.engine_ms,
+       meters_since_reading = excluded.meters_since_reading, engine_ms = excluded.engine_ms,
        pack_due_ts = least(progress.pack_due_ts, excluded.pack_due_ts),
        loose_batches = progress.loose_batches + excluded.loose_batches, logbook = excluded.logbook`,
   );
@@ -132,7 +132,7 @@ export async function deriveSlice(
   const usage = chosen.flatMap(({ orgId, track, vehicleId }) => {
     const change = changes.get(track);
     if (!change) return [];
-    const kmSinceReading = change.metresSinceReading / 1000;
+    const kmSinceReading = change.metersSinceReading / 1000;
     return { orgId, vehicleId, kmSinceReading, engineHours: change.engineMs / HOUR };
   });
   if (usage.length > 0) await fleet.vehicles.setUsage(usage);

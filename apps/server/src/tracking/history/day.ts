@@ -2,7 +2,7 @@
 import { dayBounds, MINUTE, roundTo, toIso } from '@fleet/core/common';
 import {
   type DayHistory,
-  metresBetween,
+  metersBetween,
   type RoutePoint,
   type TimelineEntry,
   type Trip,
@@ -21,7 +21,7 @@ export interface VehicleDay {
   timeZone: string;
 }
 
-const SCREEN_TOLERANCE = { metres: 4, kmh: 4 };
+const SCREEN_TOLERANCE = { meters: 4, kmh: 4 };
 const SCREEN_POINTS = 5000;
 
 export const forScreen = (route: readonly RoutePoint[]) =>
@@ -34,7 +34,7 @@ async function describeDay({ clock }: Platform, { db, vehicle, day, timeZone }: 
   const driverOf = await driverNamer(db, [vehicle.vehicleId], { from, to: span.to });
   const figures = (segment: Omit<TrackSegment, 'orgId' | 'track' | 'path' | 'lasts'>) => ({
     ...driverOf(vehicle.vehicleId, segment.from),
-    distanceKm: segment.metres / 1000,
+    distanceKm: segment.meters / 1000,
     idleMin: roundTo(segment.idleMs / MINUTE, 1),
     maxSpeedKmh: segment.maxSpeedKmh,
   });
@@ -66,7 +66,7 @@ const gapsWithin = (trips: readonly TrackSegment[], route: readonly RoutePoint[]
   route.flatMap((end, index) => {
     const start = end.afterGap && route[index - 1];
     if (!start || !trips.some(({ from, to }) => from <= start.ts && end.ts <= to)) return [];
-    return { ...segmentAt('gap', start, end.ts, metresBetween(start, end)), lasts: false };
+    return { ...segmentAt('gap', start, end.ts, metersBetween(start, end)), lasts: false };
   });
 
 export async function historyOfDay(platform: Platform, asked: VehicleDay): Promise<DayHistory> {

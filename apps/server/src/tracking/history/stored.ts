@@ -15,7 +15,7 @@ const LEAD_IN_MS = 10 * MINUTE;
 
 export type TrackSegment = Omit<OpenSegment, keyof Box> & TrackId & { path: Buffer | null };
 /** A segment without its figures. */
-export type Stretch = Omit<TrackSegment, 'metres' | 'idleMs' | 'maxSpeedKmh'>;
+export type Stretch = Omit<TrackSegment, 'meters' | 'idleMs' | 'maxSpeedKmh'>;
 
 /** A 404 unless the vehicle is this organization's. Archived ones keep their history. */
 export async function trackOf(db: Db, vehicleId: string) {
@@ -60,7 +60,7 @@ export async function readSegments(db: Db, { orgId, track }: TrackId, span: Span
     .executeTakeFirst();
   if (!progress) return [];
   const closed = await selectSegments(db)
-    .select(['metres', 'idleMs', 'maxSpeedKmh'])
+    .select(['meters', 'idleMs', 'maxSpeedKmh'])
     .where('track', '=', track)
     .where('closedTs', '>=', span.from)
     // What closed since the logbook was read is still among its open segments.

@@ -15,7 +15,7 @@ const RECENT_DAYS = 30;
 /** Keeps each query short: the embedded database answers nobody else meanwhile. */
 const VEHICLE_DAYS_AT_ONCE = 300_000;
 
-const km = sql<number>`sum(metres) / 1000.0`.as('km');
+const km = sql<number>`sum(meters) / 1000.0`.as('km');
 const engineHours = sql<number>`sum(engine_ms)::float8 / ${HOUR}`.as('engineHours');
 
 const within = (db: Db, { fromDay, toDay }: DayRange) =>
@@ -27,17 +27,17 @@ const sumsIn = (db: Db, range: DayRange, vehicleKeys?: readonly number[]) =>
     .with('pairs', () =>
       within(db, range)
         .$if(vehicleKeys !== undefined, (all) => all.where(isAnyOf('track', vehicleKeys ?? [])))
-        .select(['track', 'driverId', sql`sum(metres)`.as('metres'), sql`sum(engine_ms)`.as('ms')])
+        .select(['track', 'driverId', sql`sum(meters)`.as('meters'), sql`sum(engine_ms)`.as('ms')])
         .groupBy(['track', 'driverId']),
     )
     .selectNoFrom([
-      sql<[key: number, metres: number, engineMs: number][] | null>`(
+      sql<[key: number, meters: number, engineMs: number][] | null>`(
         select json_agg(sums) from (
-          select array[track, sum(metres::float8), sum(ms::float8)] as sums from pairs group by track
+          select array[track, sum(meters::float8), sum(ms::float8)] as sums from pairs group by track
         ) vehicles)`.as('vehicles'),
       sql<Record<string, number> | null>`(
-        select json_object_agg(driver_id, metres) from (
-          select driver_id, sum(metres::float8) as metres from pairs
+        select json_object_agg(driver_id, meters) from (
+          select driver_id, sum(meters::float8) as meters from pairs
           where driver_id is not null group by driver_id
         ) drivers)`.as('drivers'),
     ])
@@ -47,21 +47,21 @@ const sumsIn = (db: Db, range: DayRange, vehicleKeys?: readonly number[]) =>
 async function fleetUse(db: Db, { fromDay, toDay }: DayRange, vehicleKeys?: readonly number[]) {
   const days = daysBetween(fromDay, toDay) + 1;
   const stride = Math.min(days, Math.ceil(VEHICLE_DAYS_AT_ONCE / (await fleetSize(db))));
-  const vehicles = new Map<number, { metres: number; engineMs: number }>();
-  const driverMetres = new Map<string, number>();
+  const vehicles = new Map<number, { meters: number; engineMs: number }>();
+  const driverMeters = new Map<string, number>();
   for (let first = 0; first < days; first += stride) {
     const last = Math.min(days, first + stride) - 1;
     const slice = { fromDay: shiftDay(fromDay, first), toDay: shiftDay(fromDay, last) };
     const sums = await sumsIn(db, slice, vehicleKeys);
-    for (const [key, metres, engineMs] of sums.vehicles ?? []) {
-      const before = vehicles.get(key) ?? { metres: 0, engineMs: 0 };
-      vehicles.set(key, { metres: before.metres + metres, engineMs: before.engineMs + engineMs });
+    for (const [key, meters, engineMs] of sums.vehicles ?? []) {
+      const before = vehicles.get(key) ?? { meters: 0, engineMs: 0 };
+      vehicles.set(key, { meters: before.meters + meters, engineMs: before.engineMs + engineMs });
     }
-    for (const [id, metres] of Object.entries(sums.drivers ?? {})) {
-      driverMetres.set(id, (driverMetres.get(id) ?? 0) + metres);
+    for (const [id, meters] of Object.entries(sums.drivers ?? {})) {
+      driverMeters.set(id, (driverMeters.get(id) ?? 0) + meters);
     }
   }
-  return { vehicles, driverMetres };
+  return { vehicles, driverMeters };
 }
 
 export const createTotals = ({ database }: Platform) => ({
@@ -113,9 +113,9 @@ export type Totals = ReturnType<typeof createTotals>;
 
 export const drivingDays = (db: Db, track: number, range: DayRange) =>
   within(db, range)
-    .select(['day', sql<number>`sum(metres) / 1000.0`.as('distanceKm')])
+    .select(['day', sql<number>`sum(meters) / 1000.0`.as('distanceKm')])
     .where('track', '=', track)
-    .where('metres', '>', 0)
+    .where('meters', '>', 0)
     .groupBy('day')
     .orderBy('day')
     .execute();
@@ -125,11 +125,11 @@ export async function dayTotals(db: Db, track: number, day: string): Promise<Day
     .selectAll()
     .where('track', '=', track)
     .execute();
-  const sum = (field: 'metres' | 'drivingMs' | 'engineMs' | 'trips') =>
+  const sum = (field: 'meters' | 'drivingMs' | 'engineMs' | 'trips') =>
     rows.reduce((total, row) => total + row[field], 0);
   const minutes = (ms: number) => roundTo(ms / MINUTE, 1);
   return {
-    distanceKm: sum('metres') / 1000,
+    distanceKm: sum('meters') / 1000,
     drivingMin: minutes(sum('drivingMs')),
     idleMin: minutes(sum('engineMs') - sum('drivingMs')),
     engineMin: minutes(sum('engineMs')),

@@ -23,7 +23,7 @@ interface Waiting extends Parcel {
 const LIVE = { reports: 20, ageMs: 2 * MINUTE };
 const COMMIT_LIMITS = {
   live: { reports: 5000, turns: 1000 },
-  backlog: { reports: 10_000, turns: 250 },
+  backlog: { reports: 10_000, turns: 500 },
 };
 /** Reports waiting, above which senders are held back. */
 const BUSY_ABOVE = { device: 10_000, org: 200_000, all: 400_000 };

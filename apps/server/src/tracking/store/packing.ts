@@ -122,7 +122,8 @@ export function packReports(reports: readonly StoredReport[]): Buffer {
   let at = 0;
   function put(value: number | null, steps: number) {
     // A missing value repeats the one before, which costs next to nothing.
-    cells[at] = value !== null ? Math.round(value * steps) : at < COLUMNS ? 0 : cells[at - COLUMNS]!;
+    cells[at] =
+      value !== null ? Math.round(value * steps) : at < COLUMNS ? 0 : cells[at - COLUMNS]!;
     at++;
   }
   for (const report of reports) {

@@ -4,7 +4,7 @@ import type { PositionReport } from '@fleet/core/devices';
 import { believedRoute, hasFix, type PathPoint, type Segment, thinRoute } from '@fleet/core/trips';
 import { packTightly, type StoredReport, unpackReports } from './packing';
 
-const TOLERANCE = { metres: 8, kmh: Infinity };
+const TOLERANCE = { meters: 8, kmh: Infinity };
 const DECIMALS = 5;
 
 /** A path is packed as reports, with the ignition bit standing for a gap. */

@@ -7,7 +7,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import { size } from '@/constants';
 import { mapColors, mapMs, mapSize, sketchLooks } from '@/constants/map';
 import { isOverSketch } from '@/lib/hooks/baseMap';
-import { metresPerPixel } from '../camera';
+import { metersPerPixel } from '../camera';
 import { fromLeaflet } from './pins';
 import { continuousPath } from './shapes';
 import { textElement } from './styles';
@@ -110,7 +110,7 @@ export function showBackdrop(map: L.Map, sketch?: Sketch) {
     const thisTurn = ++turn;
     const zoom = map.getZoom();
     const atlas = atlases.find(({ upToZoom }) => zoom <= upToZoom);
-    const scale = metresPerPixel(map.getCenter().lat, zoom);
+    const scale = metersPerPixel(map.getCenter().lat, zoom);
     const layers: L.Layer[] =
       atlas || isOverSketch(sketch, fromLeaflet(map.getCenter())) ? [] : [grid];
     if (atlas) {

@@ -25,8 +25,8 @@ export function moveCamera(map: L.Map, move: CameraMove, insets: MapInsets = {})
     });
   }
   const zoom = Math.max(map.getZoom(), move.zoom ?? 0);
-  const target = map.project(toLeaflet(map, move.centre), zoom);
-  const centre = map.unproject(target.add([-left / 2, (bottom - top) / 2]), zoom);
+  const target = map.project(toLeaflet(map, move.center), zoom);
+  const center = map.unproject(target.add([-left / 2, (bottom - top) / 2]), zoom);
   const pace = move.glides ? { duration: mapMs.glide / SECOND, easeLinearity: 1 } : { duration };
-  map.setView(centre, zoom, { animate, ...pace });
+  map.setView(center, zoom, { animate, ...pace });
 }
