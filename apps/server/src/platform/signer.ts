@@ -1,12 +1,12 @@
 // Random tokens, and signed ones for links that work without signing in.
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Clock } from './clock';
 import type { Db } from './database/database';
 
 export const randomToken = () => randomBytes(24).toString('hex');
 
 /** Tokens are stored hashed, so a copy of the database signs nobody in. */
-export const hashToken = (token: string) => createHash('sha256').update(token).digest();
+export const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
 export const sameSecret = (a: string, b: string) => timingSafeEqual(hashToken(a), hashToken(b));
 

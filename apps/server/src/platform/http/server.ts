@@ -4,13 +4,13 @@ import type { Server as TlsServer } from 'node:tls';
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { SECOND } from '@fleet/core/common';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { Certificate } from '../certificate';
 import type { Config } from '../config';
@@ -73,7 +73,8 @@ export async function createHttpServer(config: Config, log: Logger, certificate?
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   acceptJson(app);
 
-  await app.register(helmet, {
+  // Not through its Fastify plugin, which reads these options anew for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: "'none'", frameAncestors: "'none'", sandbox: ['allow-downloads'] },
@@ -83,6 +84,9 @@ export async function createHttpServer(config: Config, log: Logger, certificate?
       includeSubDomains: false,
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: nothing rides on cookies, so a page can do only what its own token can.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
