@@ -13,6 +13,7 @@ import { serveViews } from './views/routes';
 import { keepRounds } from './watch/rounds';
 import { noteUnfitTrips } from './watch/trips';
 
+export { LICENSE_ID } from './rules/requirements';
 export { complianceMigrations } from './schema';
 export { ROUND_JOB } from './watch/rounds';
 

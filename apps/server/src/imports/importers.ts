@@ -1,6 +1,6 @@
 // For each kind of file: how its rows are planned, and how a slice of them is saved.
 import type { ImportKind } from '@fleet/core/imports';
-import type { Compliance } from '@fleet/server/compliance';
+import { LICENSE_ID, type Compliance } from '@fleet/server/compliance';
 import type { Fleet } from '@fleet/server/fleet';
 import type { Member } from '@fleet/server/platform';
 import type { Change } from './plans/change';
@@ -48,13 +48,20 @@ export function createImporters({ fleet, compliance }: { fleet: Fleet; complianc
   const driversOf = ({ db }: Member) =>
     fleet.drivers
       .select(db)
-      .select((driver) =>
+      .select((driver) => [
         driver
           .selectFrom('pastConsents')
           .select(({ fn }) => fn.max('withdrawnOn').as('day'))
           .whereRef('pastConsents.driverId', '=', 'drivers.id')
           .as('withdrawnOn'),
-      )
+        driver
+          .selectFrom('complianceItems')
+          .select(({ fn }) => fn.max('dueDate').as('day'))
+          .whereRef('complianceItems.subjectId', '=', 'drivers.id')
+          .where('requirementId', '=', LICENSE_ID)
+          .where('completedOn', 'is not', null)
+          .as('renewedExpiry'),
+      ])
       .where('drivers.archivedAt', 'is', null)
       .execute();
 

@@ -1,6 +1,6 @@
 // Importing through the real server.
 import { randomUUID } from 'node:crypto';
-import { complianceRoutes, consentRoutes } from '@fleet/core/compliance';
+import { complianceRoutes, consentRoutes, requirementRoutes } from '@fleet/core/compliance';
 import { driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import { importKinds, importRoutes } from '@fleet/core/imports';
 import { startTestServer, type OrgOptions } from '@fleet/server/testing';
@@ -19,6 +19,7 @@ async function scene(options?: OrgOptions) {
     admin,
     send: sendImport.bind(null, admin),
     vehicles: async () => (await admin.call(vehicleRoutes.list, all)).items,
+    items: async () => (await admin.call(complianceRoutes.list, all)).items,
     drivers: async () => (await admin.call(driverRoutes.list, all)).items,
   };
 }
@@ -75,6 +76,40 @@ describe('vehicles', () => {
     expect((await vehicles())[0]!.odometerKm).toBe(4000);
   });
 
+  it("reads an office's own list, and makes no vehicles of its notes", async () => {
+    const { org, send, vehicles } = await scene();
+    await org.addVehicle({ plate: 'A0', type: 'car', group: 'North' });
+    const { errors } = await send(
+      'vehicles',
+      [
+        'Lic. Plate #,Type of Vehicle,Depot Name,Current Status',
+        'Heavy goods',
+        'A1,Dump Truck 6x4,NORTH,In Service',
+        'A2,Van trailer,South,Out of Service',
+        'A3,Car-derived van,south,Written off',
+        'NO TAG,Mower,,',
+        '2027-03-01,Sedan,,',
+        'Total vehicles: 5',
+        'Page 1 of 1',
+      ].join('\n'),
+    );
+    expect(errors).toEqual([
+      { row: 2, message: expect.stringContaining('"Heavy goods" looks like a note') },
+      { row: 6, message: 'The plate is blank.' },
+      { row: 7, message: expect.stringContaining('is a date') },
+      { row: 9, message: expect.stringContaining('looks like a note') },
+    ]);
+    expect(await vehicles()).toMatchObject([
+      { plate: 'A0' },
+      { plate: 'A1', type: 'truck', group: 'North', status: 'active' },
+      { plate: 'A2', type: 'other', group: 'South', status: 'in_service' },
+      { plate: 'A3', type: 'van', group: 'South', status: 'retired' },
+    ]);
+    expect((await send('vehicles', 'plate,status\nA1,In service\nA2,Sold')).errors).toEqual([
+      { row: 2, message: expect.stringContaining('ambiguous') },
+    ]);
+  });
+
   it('refuses a file without a plate column, until the caller names one', async () => {
     const { admin, send } = await scene();
     const unknown = 'Our list\n\nKind of thing,Mark\nvan,AB-1\n';
@@ -109,6 +144,31 @@ describe('drivers', () => {
     expect(await drivers()).toMatchObject([{ consentAt: null }]);
     await send('drivers', list('2025-04-01'));
     expect(await drivers()).toMatchObject([{ consentAt: '2025-04-01' }]);
+  });
+
+  it('never lets an old list undo a license renewal', async () => {
+    const { admin, send, drivers } = await scene();
+    const list = (day: string) => `name,license no,expiry\nAna,L1,${day}`;
+    await send('drivers', list('2024-01-15'));
+    await admin.call(complianceRoutes.complete, {
+      params: (await admin.call(complianceRoutes.list)).items[0],
+      body: { nextDueDate: '2099-01-15' },
+    });
+    expect(await send('drivers', list('2024-01-15'))).toMatchObject({ unchanged: 1, errors: [] });
+    expect(await drivers()).toMatchObject([{ licenseExpiry: '2099-01-15' }]);
+    await send('drivers', list('2098-01-15'));
+    expect(await drivers()).toMatchObject([{ licenseExpiry: '2098-01-15' }]);
+  });
+
+  it.each([
+    ['Name,Surname', 'Lina,Li'],
+    ['Name,First name', 'Li,Lina'],
+    ['Full name,First,Last', 'Lina Li,Lina,Li'],
+    ['Employee,First name,Last name', '1042,Lina,Li'],
+  ])('gets the whole name from %s', async (headers, cells) => {
+    const { send, drivers } = await scene();
+    await send('drivers', `${headers},DL #,DL Exp. Date\n${cells},L1,2099-01-01`);
+    expect(await drivers()).toMatchObject([{ name: 'Lina Li' }]);
   });
 
   it('asks about ambiguous dates, and reads them as answered', async () => {
@@ -154,6 +214,45 @@ describe('drivers', () => {
 });
 
 describe('due dates', () => {
+  it('takes a list with a column for each requirement, one column at a time', async () => {
+    const { org, admin, send, items } = await scene();
+    await org.addVehicle({ plate: 'AB-1', type: 'van' });
+    await admin.call(requirementRoutes.adopt, { body: { set: 'gb' } });
+    const file = 'Reg,MOT expiry date,Next service due\nAB-1,2098-03-25,2099-04-26';
+    await expect(send('compliance', file)).rejects.toThrow(/no due date column/);
+    await expect(send('compliance', 'Reg,dueDate\nAB-1,2098-03-25')).rejects.toThrow(/no title/);
+    await send('compliance', file, { columns: 'vehicle:0,dueDate:1' });
+    await send('compliance', file, { columns: 'vehicle:0,dueDate:2' });
+    expect(await items()).toMatchObject([
+      { title: 'MOT', dueDate: '2098-03-25', requirementId: expect.any(String) },
+      { title: 'Service', dueDate: '2099-04-26', kind: 'service' },
+    ]);
+  });
+
+  it('takes neither a permit for the driving license, nor finished work for overdue', async () => {
+    const { org, send, items } = await scene();
+    await org.addDriver({ name: 'Ana', licenseExpiry: '2099-01-01' });
+    const file = 'Name,Type,Expires,Status\nAna,Permit,2098-01-01,Valid\nAna,Test,2020-01-01,Done';
+    expect((await send('compliance', file)).errors).toEqual([
+      { row: 3, message: expect.stringContaining('already done') },
+    ]);
+    expect(await items()).toMatchObject([
+      { title: 'Permit', kind: 'license', dueDate: '2098-01-01' },
+      { title: 'Driving license', dueDate: '2099-01-01' },
+    ]);
+  });
+
+  it('reads back an exported worklist with its gaps filled in', async () => {
+    const { org, admin, send, items } = await scene();
+    await org.addVehicle({ name: '=1+1', type: 'truck' });
+    await admin.call(requirementRoutes.adopt, { body: { set: 'us' } });
+    const exported = await (await admin.send('GET', '/api/compliance/worklist/export')).text();
+    await send('compliance', exported.replace('Missing,', 'Missing,2099-01-01'));
+    expect(await items()).toMatchObject([
+      { subjectLabel: '=1+1', title: 'Periodic inspection', dueDate: '2099-01-01' },
+    ]);
+  });
+
   it('finds each subject, moves dates on a later import, and explains the rest', async () => {
     const { org, admin, send } = await scene();
     const vehicle = await org.addVehicle({ plate: 'AB-1' });

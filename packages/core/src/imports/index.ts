@@ -38,10 +38,11 @@ export const importFields = {
     driver: 'Driver',
     licenseNo: 'License number',
     subject: 'Subject',
-    subjectId: 'Subject id',
+    subjectId: 'Vehicle or driver',
     title: 'Title',
     kind: 'Kind',
     dueDate: 'Due date',
+    state: 'Status',
   },
 } as const;
 export type ImportField<Kind extends ImportKind> = keyof (typeof importFields)[Kind] & string;

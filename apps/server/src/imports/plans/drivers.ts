@@ -1,7 +1,8 @@
 // Works out what a driver list would add and change. The license number identifies a driver.
 import { driverForm, plateKey, type DriverForm } from '@fleet/core/fleet';
+import type { ImportField } from '@fleet/core/imports';
 import { quoted } from '../reading/problems';
-import { passForm, readRows, repeatGuard, required, type Source } from '../reading/rows';
+import { passForm, readRows, repeatGuard, required, type Row, type Source } from '../reading/rows';
 import { readCode } from '../reading/values';
 import { differences, type Change } from './change';
 import { lookup, vehicleLookup, type KnownDriver, type KnownVehicle } from './lookup';
@@ -11,6 +12,14 @@ const layout = {
   needs: [['name', 'lastName'], ['licenseNo'], ['licenseExpiry']],
   dates: ['licenseExpiry', 'consentAt'],
 } as const;
+
+/** Beside "Surname" or "First name" alone, a "Name" column may hold just the other half. */
+function nameIn(row: Row<ImportField<'drivers'>>) {
+  const [name, first, last] = [row.get('name'), row.get('firstName'), row.get('lastName')];
+  const words = (text = '') => ` ${text.toLowerCase()} `.replace(/[\s,]+/g, ' ');
+  if (name && words(name).includes(words(last ?? first))) return name;
+  return [first, first && last ? undefined : name, last].filter(Boolean).join(' ') || undefined;
+}
 
 export function planDrivers(
   source: Source,
@@ -25,9 +34,8 @@ export function planDrivers(
     const licenseNo = required(row.get('licenseNo', readCode), 'license number');
     const current = byLicense.find(licenseNo);
     const vehicle = row.get('vehicle', fleet.read);
-    const joinedName = [row.get('firstName'), row.get('lastName')].join(' ').trim() || undefined;
     const form = passForm('drivers', driverForm, {
-      name: required(row.get('name') ?? joinedName ?? current?.name, 'name'),
+      name: required(nameIn(row) ?? current?.name, 'name'),
       licenseNo: current?.licenseNo ?? licenseNo,
       licenseExpiry: required(
         row.date('licenseExpiry') ?? current?.licenseExpiry,
@@ -41,6 +49,9 @@ export function planDrivers(
     if (!current) return { row: row.number, change: form };
     // An old list must not bring back a consent that has since been withdrawn.
     if ((form.consentAt ?? '') < (current.withdrawnOn ?? '')) delete form.consentAt;
+    // Nor an expiry that has since been renewed.
+    if (form.licenseExpiry <= (current.renewedExpiry ?? ''))
+      form.licenseExpiry = current.licenseExpiry;
     return { row: row.number, change: { ...differences(form, current), id: current.id } };
   });
 }

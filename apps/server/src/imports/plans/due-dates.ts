@@ -1,20 +1,19 @@
 // Works out whose due dates a list gives, and for what.
 import { itemChanges, titleKey } from '@fleet/core/compliance';
 import type { ImportField } from '@fleet/core/imports';
+import { topicOf, wordKey } from '../reading/headers';
 import { quoted, RowProblem } from '../reading/problems';
-import { passForm, readRows, repeatGuard, required, type Row, type Source } from '../reading/rows';
+import {
+  headerOf,
+  passForm,
+  readRows,
+  repeatGuard,
+  required,
+  type Row,
+  type Source,
+} from '../reading/rows';
 import { choiceReader } from '../reading/values';
 import { lookup, vehicleLookup, type KnownDriver, type KnownVehicle } from './lookup';
-
-const layout = {
-  kind: 'compliance',
-  needs: [
-    ['vehicle', 'driver', 'licenseNo', 'subjectId', 'subject'],
-    ['title', 'kind'],
-    ['dueDate'],
-  ],
-  dates: ['dueDate'],
-} as const;
 
 const kinds = choiceReader('kind', {
   license: 'document, permit, renewal',
@@ -41,10 +40,11 @@ export function planDueDates(
       driver: row.get('licenseNo') ?? row.get('driver'),
     };
     const type = row.get('subject', subjectTypes.find);
-    if (type) return lookups[type].read(required(row.get('subjectId') ?? named[type], type));
+    if (type) return lookups[type].read(required(named[type] ?? row.get('subjectId'), type));
 
     // A "Subject" column holds either the word vehicle or driver, or the subject itself.
-    const either = row.get('subjectId') ?? row.get('subject');
+    const either =
+      named.vehicle || named.driver ? undefined : (row.get('subjectId') ?? row.get('subject'));
     const [subject, other] = (['vehicle', 'driver'] as const).flatMap((kind) => {
       const name = named[kind];
       return (name ? lookups[kind].read(name) : either && lookups[kind].find(either)) || [];
@@ -58,15 +58,27 @@ export function planDueDates(
     );
   }
 
-  return readRows(layout, source, (row) => {
+  // A list with a column of dates for each requirement says in the header what is due.
+  const hasTitles = (source.columns.title ?? source.columns.kind) !== undefined;
+  const topic = hasTitles ? '' : topicOf(headerOf(source, 'dueDate'));
+  const needs: ImportField<'compliance'>[][] = [
+    ['vehicle', 'driver', 'licenseNo', 'subjectId', 'subject'],
+    ['dueDate'],
+  ];
+  if (!topic) needs.push(['title', 'kind']);
+
+  return readRows({ kind: 'compliance', needs, dates: ['dueDate'] }, source, (row) => {
+    if (/^(done|completed?|closed)$/i.test(row.get('state') ?? '')) {
+      throw new RowProblem('It is already done. Only what is still due is imported.');
+    }
     const subjectId = subjectOf(row).id;
     const titled = row.get('title');
-    // Without a title, a "Type" such as "Insurance" is the title.
-    const kind = row.get('kind', titled ? kinds.read : kinds.find) ?? null;
-    const title = titled ?? (kind ? undefined : required(row.get('kind'), 'title'));
+    // Without a title, a "Type" such as "Insurance" or "Permit" is the title.
+    const what = titled ?? required(topic || row.get('kind'), 'title');
+    const kind = (titled ? row.get('kind', kinds.read) : kinds.find(what)) ?? null;
+    const title = titled ?? (wordKey(what) === kind ? undefined : what);
     const dueDate = required(row.date('dueDate'), 'due date');
     passForm('compliance', itemChanges, { title });
-    const what = title ?? String(kind);
     refuseRepeat(`${subjectId} ${titleKey(what)}`, row.number, quoted(what));
     return { row: row.number, subjectId, kind, title: title ?? null, dueDate };
   });

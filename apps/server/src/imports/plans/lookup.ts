@@ -12,6 +12,8 @@ export type KnownDriver = Pick<
 > & {
   /** When they last withdrew a consent. */
   withdrawnOn: string | null;
+  /** The expiry of the last license that was replaced by a renewal. */
+  renewedExpiry: string | null;
 };
 
 /** Tries `keys` in turn. Names compare as plates do: without case, spaces or hyphens. */

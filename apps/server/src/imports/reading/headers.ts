@@ -12,72 +12,88 @@ export const wordKey = (text: string) =>
     .replace('licence', 'license')
     .replace(/expiration|expires|expiry/, 'exp');
 
-const plate =
-  'plate, plate no, license plate, license plate no, number plate, registration plate, ' +
-  'registration, registration no, registration mark, vehicle plate, vehicle registration, ' +
-  'vehicle reg, reg, reg no, rego, vrm, vrn, kennzeichen, immatriculation, matricula, kenteken, targa';
-const unit =
-  'vehicle name, unit, unit no, unit id, fleet no, vehicle no, truck no, asset name, asset no, ' +
-  'asset id, equip id, equipment id, equipment no';
-const licenseNo =
-  'license no, driver license no, drivers license no, driving license no, cdl no, dl no';
-const driverName = 'driver name, full name, driver, employee name, employee';
+// Patterns for a whole header as `wordKey` spells it. Their spaces are only for reading.
+const plate = [
+  '(vehicle|veh)? (license|lic|registration|reg|no|tag)? plate (tag)? (no)?',
+  '(vehicle|veh|car|van|truck)? (registration|reg|regn|rego) (no|mark)?',
+  'vrm|vrn|(kfz|amtliches)? kennzeichen|immatriculation|matricula|placa|kenteken|targa',
+];
+const unit = [
+  '(vehicle|unit|asset) name',
+  'unit (no|id)?',
+  '(fleet|vehicle|veh|van|truck|bus) no',
+  '(fleet|asset|equipment|equip) (no|id)',
+];
+const license = '((driver|drivers|driving)? (license|lic)|c?dl (license)?)';
+const expiry = '(date of)? (exp|expire|valid (until|till|to|thru|through)) (date|dt|on)?';
+const person = '(driver|drivers|employee|staff|operator)';
+const driverName = [`${person} (full)? name|full name`, 'driver|employee'];
 
 /** Each list runs from the surest name to the least sure. */
-const knownHeaders: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } = {
+const knownHeaders: { [Kind in ImportKind]: Record<ImportField<Kind>, string[]> } = {
   vehicles: {
-    plate: `${plate}, license no, license, tag no`,
-    name: `name, ${unit}, nickname`,
-    type: 'type, vehicle type, asset type, body type',
-    group: 'group, group name, vehicle group, depot, department, dept, division, team, branch',
-    status: 'status, vehicle status',
-    odometer:
-      'odometer km, odometer mi, odometer miles, odometer, odometer reading, current odometer, ' +
-      'mileage km, mileage mi, mileage, kilometers, kilometres, km, miles',
+    plate: [...plate, '(vehicle|veh)? (license|lic) (tag)? (no)?', 'tag (no)?'],
+    name: ['name', ...unit, 'nickname|call sign'],
+    type: ['(vehicle|veh) type|type of vehicle', '(asset|unit|equipment|body)? type|body style'],
+    group: ['(vehicle)? group (name)?', '(depot|department|dept) (name)?', 'division|team|branch'],
+    status: ['(vehicle|asset|unit|current)? status'],
+    odometer: [
+      '(current|last|latest)? (odometer|odo|mileage) (reading)? (km|mi|miles)?',
+      'kilometers|kilometres|km|miles',
+    ],
   },
   drivers: {
-    name: `name, ${driverName}`,
-    firstName: 'first name, given name, forename',
-    lastName: 'last name, surname, family name',
-    licenseNo: `${licenseNo}, driver license, drivers license, driving license, license, cdl`,
-    licenseExpiry:
-      'license expiry, license expiry date, license expires on, driver license expiry, ' +
-      'driver license expiry date, drivers license expiry, driving license expiry, cdl expiry, ' +
-      'cdl expiry date, dl expiry, license valid until, expiry, expiry date, expires on, valid until',
-    consentAt: 'consent at, consent date, consent, consent on, consent signed, monitoring consent',
-    vehicle: `current vehicle id, current vehicle, assigned vehicle, vehicle, ${plate}, ${unit}`,
+    name: ['name', ...driverName],
+    firstName: [`${person}? (first|given|fore) names?`, 'first'],
+    lastName: [`${person}? (last|sur|family) name`, 'last'],
+    licenseNo: [`${license} (no|id)`, license],
+    licenseExpiry: [`${license} ${expiry}`, expiry],
+    consentAt: ['(monitoring|date of)? consent (signed|given)? (at|on|date)?'],
+    vehicle: ['(current|assigned) (vehicle|truck|unit) (id)?', 'vehicle', ...plate, ...unit],
   },
   compliance: {
-    vehicle: `${plate}, vehicle, vehicle id, ${unit}`,
-    driver: `${driverName}, driver id`,
-    licenseNo,
-    subject: 'subject, subject type',
-    subjectId: 'subject id, subject name',
-    title: 'title, requirement, item, document, renewal type, service task, task, description',
-    kind: 'kind, type, category',
-    dueDate: 'due date, due, due on, next due, next due date, expiry, expiry date, valid until',
+    vehicle: [...plate, 'vehicle (id)?', ...unit],
+    driver: [...driverName, 'driver id'],
+    licenseNo: [`${license} no`],
+    subject: ['subject (type)?'],
+    subjectId: ['subject (id|name)', 'name'],
+    title: [
+      'title',
+      '(requirement|item|document) (name|type)?|renewal type|(service)? task',
+      'description',
+    ],
+    kind: ['kind', 'type|category'],
+    dueDate: ['(next|date)? due (date|on|by)?', expiry, 'renewal date|deadline'],
+    state: ['status', 'state'],
   },
 };
 
-const knownKeys = (kind: ImportKind) =>
-  Object.entries<string>(knownHeaders[kind]).map(
-    ([field, names]) => [field, names.split(', ').map(wordKey)] as const,
-  );
-
 /** Returns a function, since every row near the top of a sheet is tried as its header. */
 export function headerMatcher(kind: ImportKind) {
-  const known = knownKeys(kind);
+  const known = Object.entries<string[]>(knownHeaders[kind]).map(
+    ([field, names]) =>
+      [field, names.map((name) => new RegExp(`^(${name.replaceAll(' ', '')})$`))] as const,
+  );
   return (cells: readonly string[]): ColumnMap => {
     const keys = cells.map(wordKey);
     // "Due date (YYYY-MM-DD)" is a due date, while "Odometer (mi)" is known as a whole.
-    const bare = cells.map((cell) => wordKey(cell.replace(/\([^()]*\)/g, '')));
+    const bare = cells.map((cell) => wordKey(withoutRemarks(cell)));
     const columns: ColumnMap = {};
     for (const [field, names] of known) {
       const index = [keys, bare]
-        .flatMap((spellings) => names.map((name) => spellings.indexOf(name)))
+        .flatMap((spellings) => names.map((name) => spellings.findIndex((key) => name.test(key))))
         .find((found) => found >= 0);
       if (index !== undefined) columns[field] = index;
     }
     return columns;
   };
 }
+
+const withoutRemarks = (header: string) => header.replace(/\([^()]*\)/g, '');
+
+/** What a column of dates is for: "MOT" for "Next MOT due", and nothing for "Due date". */
+export const topicOf = (header: string) =>
+  withoutRemarks(header)
+    .split(/[ _]/)
+    .filter((word) => !/^(next|(due|exp)?(date)?|on|valid|until)$/.test(wordKey(word)))
+    .join(' ');

@@ -5,10 +5,12 @@ import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { provenOrder, readDate } from './dates';
+import { headerMatcher } from './headers';
 import { FileProblem, RowProblem } from './problems';
 import { cellsSpanned } from './sheet-size';
 import { readTable } from './table';
 import { readDistance } from './values';
+import { readType } from './vehicle-words';
 
 const clean = 'plate,name,group\nAB 123,Zoë,"North, East"\nCD 456,007,South\n';
 const semicolons = 'plate;name;group\nAB 123;Zoë;North, East\nCD 456;007;South\n';
@@ -146,6 +148,35 @@ describe('XLSX', () => {
     const cut = (await workbook()).subarray(0, 900);
     await expect(readTable(cut, 'drivers')).rejects.toThrow(/cannot be read/);
   });
+});
+
+it.each([
+  ['vehicles', 'plate', 'Vehicle Registration Number; REG_NO; Lic #; Tag; Plate/Tag; licensePlate'],
+  ['vehicles', 'name', 'Unit #; Fleet No.; EQUIP_ID; Bus Number'],
+  ['vehicles', 'odometer', 'odometerKm; Current Mileage; Odo (mi)'],
+  [
+    'vehicles',
+    undefined,
+    'Registration Date; Plate State; Fuel Type; Asset Tag; Tags; Driver Name',
+  ],
+  ['drivers', 'licenseNo', "Driver's Licence #; CDL Number; DL; Lic No; licenseNo"],
+  ['drivers', 'licenseExpiry', 'CDL Exp. Date; Lic Exp; Date of Expiry; Valid To; licenseExpiry'],
+  ['drivers', undefined, 'Medical Expiry; License State; License Class; Driver No; Date of Birth'],
+  ['compliance', 'dueDate', 'dueDate; Date Due; Next Due; Expiration Date; Renewal Date'],
+] as const)('takes these headers of %s for %s: %s', (kind, field, headers) => {
+  for (const header of headers.split('; ')) {
+    expect(headerMatcher(kind)([header]), header).toEqual(field ? { [field]: 0 } : {});
+  }
+});
+
+it.each([
+  ['car', 'Cars; Midsize sedan (hybrid); SUV 4x4; Station wagon'],
+  ['van', 'Mini-van; Tipper van; Shuttle van; 3.5t Luton'],
+  ['truck', 'Pick-up 4WD; Tractor-trailer; 18t rigid; Sweeper truck; Camión'],
+  ['bus', 'Buses; 17-seat minibus; Transit bus'],
+  ['other', 'Semi-trailer; Reefer trailer; Forklift truck; Sweeper; Utility vehicle'],
+])('reads as a %s: %s', (type, texts) => {
+  for (const text of texts.split('; ')) expect(readType(text), text).toBe(type);
 });
 
 describe('dates', () => {

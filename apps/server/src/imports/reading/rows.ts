@@ -10,7 +10,7 @@ import {
 } from '@fleet/core/imports';
 import { AmbiguousDate, provenOrder, readDate } from './dates';
 import { FileProblem, RowProblem } from './problems';
-import type { Table } from './table';
+import { filled, type Table } from './table';
 import { isBlank } from './values';
 
 export interface Source {
@@ -21,6 +21,8 @@ export interface Source {
 
 export interface Row<Field> {
   number: number;
+  /** One cell alone is filled in a table of several columns, as in a heading or a footnote. */
+  isLoneCell: boolean;
   /** Undefined when the cell is blank or the file has no such column. */
   get<Value = string>(field: Field, read?: (text: string) => Value): Value | undefined;
   date(field: Field): string | undefined;
@@ -51,6 +53,12 @@ function checkColumns<Kind extends ImportKind>({ kind, needs }: Layout<Kind>, so
   }
 }
 
+export const headerOf = ({ table, columns }: Source, field: string) =>
+  table.headers[columns[field] ?? -1] ?? '';
+
+export const columnOf = ({ table, columns }: Source, field: string) =>
+  table.rows.map(({ cells }) => cells[columns[field] ?? -1] ?? '');
+
 /** `readRow` returns what a row stands for, or throws a RowProblem. */
 export function readRows<Kind extends ImportKind, Item>(
   layout: Layout<Kind>,
@@ -59,23 +67,23 @@ export function readRows<Kind extends ImportKind, Item>(
 ): Findings & { items: Item[] } {
   checkColumns(layout, source);
   const { table, columns } = source;
-  const cellOf = (cells: string[], field: string) => cells[columns[field] ?? -1] ?? '';
   const order =
-    source.dateOrder ??
-    provenOrder(table.rows.flatMap(({ cells }) => layout.dates.map((at) => cellOf(cells, at))));
+    source.dateOrder ?? provenOrder(layout.dates.flatMap((field) => columnOf(source, field)));
 
   const items: Item[] = [];
   const findings: Findings = { errors: [], ambiguousDate: null };
   for (const { number, cells } of table.rows) {
     const get = <Value>(field: string, read?: (text: string) => Value) => {
-      const text = cellOf(cells, field);
+      const text = cells[columns[field] ?? -1] ?? '';
       return isBlank(text) ? undefined : ((read ? read(text) : text) as Value);
     };
     try {
       if (cells.slice(table.headers.length).some(Boolean)) {
         throw new RowProblem('The row has more cells than the header. Quote values with commas.');
       }
-      items.push(readRow({ number, get, date: (at) => get(at, (text) => readDate(text, order)) }));
+      const isLoneCell = table.headers.length > 1 && filled(cells) === 1;
+      const date = (field: string) => get(field, (text) => readDate(text, order));
+      items.push(readRow({ number, isLoneCell, get, date }));
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
       if (error instanceof AmbiguousDate) findings.ambiguousDate ??= error.text;

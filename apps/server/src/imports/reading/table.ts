@@ -32,10 +32,12 @@ const tidy = (cell: string) =>
     .replace(/^'(?=[=+\-@])/, '')
     .replace(/^="(.*)"$/, '$1');
 
-const filled = (cells: readonly string[]) => cells.filter(Boolean).length;
+export const filled = (cells: readonly string[]) => cells.filter(Boolean).length;
 
 const isTotalOrComment = (cells: readonly string[]) =>
-  /^(grand |sub)?totals?:?$|^# \p{L}/iu.test(cells.find(Boolean) ?? '');
+  /^(grand |sub)?totals?( vehicles| drivers| units)?:?( \d+)?$|^# \p{L}/iu.test(
+    cells.find(Boolean) ?? '',
+  );
 
 const tooManyRows = () =>
   new FileProblem(`Import at most ${MAX_IMPORT_ROWS.toLocaleString('en')} rows at a time.`);

@@ -5,7 +5,9 @@ import { quoted, RowProblem } from './problems';
 
 /** What people type, and spreadsheets leave, in a cell that has no value. */
 export const isBlank = (text: string) =>
-  /^([^\p{L}\p{N}]*|#?n\/a|none|null|unknown|tb[acd]|#(ref|value|div\/0)!|#name\?)$/iu.test(text);
+  /^([^\p{L}\p{N}]*|#?n\/a|none|null|unknown|unassigned|tb[acd]|#(ref|value|div\/0)!|#name\?)$/iu.test(
+    text,
+  );
 
 /** A plate or license number. Spreadsheets round long ones, and the lost digits never return. */
 export function readCode(text: string): string {
