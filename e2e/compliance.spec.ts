@@ -1,5 +1,5 @@
 // The Compliance tab's views and forms, on a small fleet with something in every status.
-import { complianceRoutes, requirementRoutes } from '@fleet/core/compliance';
+import { checkLink, complianceRoutes, requirementRoutes } from '@fleet/core/compliance';
 import type { TestServer } from '@fleet/server/testing';
 import { newClerk } from '../apps/server/src/compliance/testing/clerk';
 import {
@@ -207,4 +207,23 @@ test('a long grid scrolls under its heading, and a record made offline is kept f
   await button(page, 'Save record').click();
   await expect(shown(page, /^Completed /)).toBeVisible();
   await expect(shown(page, 'Checked in the yard')).toBeVisible();
+});
+
+test('an imported date says that it has no usage limit, and an edit sets only that', async ({
+  page,
+  server,
+}) => {
+  const clerk = await newClerk(server);
+  const rule = await clerk.require({ title: 'Brake check', everyKm: 10_000 });
+  const truck = await clerk.addVehicle({ odometerKm: 80_000 });
+  const item = await clerk.addItem(truck.id, clerk.day(90), { requirementId: rule.id });
+  await signIn(page, clerk.admin, checkLink(item));
+  await expect(shown(page, 'None yet; set one with Edit')).toBeVisible();
+  await photograph(page, 'no-limit');
+  await button(page, 'Edit').click();
+  await field(page, 'Or at odometer').fill('85000');
+  await clerk.call(complianceRoutes.update, { params: item, body: { dueDate: clerk.day(5) } });
+  await button(page, 'Save').click();
+  await expect(shown(page, '85,000 km (5,000 km to go)')).toBeVisible();
+  expect(await clerk.items(truck.id)).toMatchObject([{ dueKm: 85_000, dueDate: clerk.day(5) }]);
 });

@@ -20,10 +20,11 @@ export interface DailyUse {
   hoursPerDay: number;
 }
 
-export const nextLimits = (
-  rule: Pick<Recurrence, 'everyKm' | 'everyHours'>,
-  at: Meters,
-): UsageLimits => ({
+type UsageRule = Pick<Recurrence, 'everyKm' | 'everyHours'>;
+
+export const recursByUse = (rule: UsageRule) => (rule.everyKm ?? rule.everyHours) !== null;
+
+export const nextLimits = (rule: UsageRule, at: Meters): UsageLimits => ({
   dueKm: rule.everyKm === null ? null : at.odometerKm + rule.everyKm,
   dueHours: rule.everyHours === null ? null : at.engineHours + rule.everyHours,
 });

@@ -4,6 +4,7 @@ import {
   complianceRoutes,
   itemChanges,
   itemKindLabels,
+  recursByUse,
   type ComplianceItem,
   type ItemChanges,
   type SubjectType,
@@ -19,8 +20,9 @@ import {
   TextField,
 } from '@/components/ui';
 import { useApiMutation } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
+import { editedOf, useZodForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
+import { useRequirements } from '@/lib/hooks/compliance';
 import { optionsOf } from '../wording';
 
 export const kindOptions = optionsOf(itemKindLabels);
@@ -28,19 +30,29 @@ export const kindOptions = optionsOf(itemKindLabels);
 interface Props {
   subject: SubjectType;
   /** A requirement sets the title, the kind and whether a lapse grounds the subject. */
-  ruled: boolean;
+  requirementId?: string | null;
 }
 
-export function ItemFields({ subject, ruled }: Props) {
+/** A service can fall due by use, and so can any kind whose requirement says so. */
+export function useHasLimits({ subject, requirementId }: Props, kind: ItemChanges['kind']) {
+  const rule = useRequirements().data?.items.find(({ id }) => id === requirementId);
+  return (
+    subject === 'vehicle' && ((rule?.kind ?? kind) === 'service' || (!!rule && recursByUse(rule)))
+  );
+}
+
+export function ItemFields({ subject, requirementId }: Props) {
   const form = useFormContext<ItemChanges>();
   const { unit } = useFormat();
   const kind = useWatch({ control: form.control, name: 'kind' });
+  const ruled = Boolean(requirementId);
+  const hasLimits = useHasLimits({ subject, requirementId }, kind);
   return (
     <>
       {!ruled && <TextField form={form} name="title" label="Title" />}
       {!ruled && <SegmentedField form={form} name="kind" label="Kind" options={kindOptions} />}
       <DateField form={form} name="dueDate" label="Due date" />
-      {subject === 'vehicle' && kind === 'service' && (
+      {hasLimits && (
         <>
           <NumberField form={form} name="dueKm" label="Or at odometer" unit={unit} empty={null} />
           <NumberField
@@ -64,22 +76,21 @@ export function ItemFields({ subject, ruled }: Props) {
 export function EditItemSheet({ item, onClose }: { item: ComplianceItem; onClose: () => void }) {
   const format = useFormat();
   const update = useApiMutation(complianceRoutes.update);
-  const { title, kind, dueDate, dueHours, ownerId, blocksDriving } = item;
-  const shownKm = item.dueKm && roundTo(format.fromKm(item.dueKm), 0);
+  const { title, kind, dueDate, ownerId, blocksDriving } = item;
   const form = useZodForm(itemChanges, {
-    ...{ title, kind, dueDate, dueHours, ownerId, blocksDriving },
-    dueKm: shownKm,
+    ...{ title, kind, dueDate, ownerId, blocksDriving },
+    dueKm: item.dueKm && roundTo(format.fromKm(item.dueKm), 0),
+    dueHours: item.dueHours && roundTo(item.dueHours, 0),
   });
-  // An untouched limit keeps its exact value through a trip into miles and back.
-  const save = ({ dueKm, ...changes }: ItemChanges) =>
-    update.mutateAsync({
-      params: { id: item.id },
-      body: { ...changes, dueKm: dueKm === shownKm ? undefined : dueKm && format.toKm(dueKm) },
-    });
+  function save(values: ItemChanges) {
+    const { dueKm, ...changes } = editedOf(form, values);
+    const body = { ...changes, dueKm: dueKm && format.toKm(dueKm) };
+    return update.mutateAsync({ params: { id: item.id }, body });
+  }
   return (
     <FormSheet {...{ form, onClose }} title="Edit item" onSubmit={save}>
       <FormProvider {...form}>
-        <ItemFields subject={item.subject} ruled={item.requirementId !== null} />
+        <ItemFields subject={item.subject} requirementId={item.requirementId} />
       </FormProvider>
     </FormSheet>
   );

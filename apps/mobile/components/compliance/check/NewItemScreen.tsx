@@ -10,7 +10,7 @@ import { useZodForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useSubjectFile } from '@/lib/hooks/compliance';
 import { SubjectPicker } from '../SubjectPicker';
-import { ItemFields } from './ItemFields';
+import { ItemFields, useHasLimits } from './ItemFields';
 
 const newItemForm = itemForm.omit({ subject: true });
 
@@ -23,11 +23,11 @@ export function NewItemScreen() {
     kind: itemKindSchema.safeParse(params.kind).data ?? 'inspection',
     title: '',
   });
-  const [subjectId, chosen] = useWatch({
+  const [subjectId, chosen, kind] = useWatch({
     control: form.control,
-    name: ['subjectId', 'requirementId'],
+    name: ['subjectId', 'requirementId', 'kind'],
   });
-  const isInspection = useWatch({ control: form.control, name: 'kind' }) === 'inspection';
+  const isInspection = kind === 'inspection';
   useEffect(() => {
     // Until the user decides, the switch shows the server's default for the kind.
     if (!form.getFieldState('blocksDriving').isDirty) {
@@ -40,11 +40,11 @@ export function NewItemScreen() {
     status === 'missing' && requirementId ? [{ value: requirementId, label: title }] : [],
   );
   const requirementId = gaps.find(({ value }) => value === chosen)?.value;
+  const hasLimits = useHasLimits({ subject, requirementId }, kind);
 
   async function save({ dueKm, dueHours, ...values }: z.output<typeof newItemForm>) {
     const limits = { dueKm: dueKm && format.toKm(dueKm), dueHours };
-    const isMetered = subject === 'vehicle' && values.kind === 'service';
-    const body = { ...values, ...(isMetered && limits), subject, requirementId };
+    const body = { ...values, ...(hasLimits && limits), subject, requirementId };
     router.replace(checkLink(await create.mutateAsync({ body })));
   }
 
@@ -63,7 +63,7 @@ export function NewItemScreen() {
         />
       )}
       <FormProvider {...form}>
-        <ItemFields subject={subject} ruled={Boolean(requirementId)} />
+        <ItemFields {...{ subject, requirementId }} />
       </FormProvider>
     </FormScreen>
   );

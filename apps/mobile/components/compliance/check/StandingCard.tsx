@@ -1,6 +1,7 @@
 // The facts of one check: its status, limits, owner and the rule behind it.
 import {
   describeRecurrence,
+  recursByUse,
   type CheckLine,
   type ComplianceItem,
   type Exemption,
@@ -63,6 +64,7 @@ interface Props {
 
 export function StandingCard({ check, item, rule, exemption, children }: Props) {
   const format = useFormat();
+  const hasLimit = item && (item.dueKm ?? item.dueHours) !== null;
   return (
     <Card>
       {check ? (
@@ -84,7 +86,10 @@ export function StandingCard({ check, item, rule, exemption, children }: Props) 
       {exemption && <Fact label="Reason">{exemption.reason}</Fact>}
       {item?.failedOn && <Fact label="Failed on">{formatDay(item.failedOn)}</Fact>}
       {item && <Fact label="Due date">{formatDay(item.dueDate)}</Fact>}
-      {item && (item.dueKm ?? item.dueHours) !== null && <UsageFacts item={item} />}
+      {hasLimit && <UsageFacts item={item} />}
+      {item && !hasLimit && rule && recursByUse(rule) && (
+        <Fact label="Usage limit">None yet; set one with Edit</Fact>
+      )}
       {item && <Fact label="Owner">{item.ownerName ?? 'No owner'}</Fact>}
       {rule && <Fact label="Recurs">{describeRecurrence(rule, format.unit)}</Fact>}
       {rule?.needsDocument && <Fact label="Evidence">Document required</Fact>}

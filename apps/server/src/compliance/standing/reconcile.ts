@@ -1,7 +1,7 @@
 // Brings subjects' items and checks in step with the requirements. Safe to repeat at any time.
 import { isDeepStrictEqual } from 'node:util';
 import { lookupBy, slicesOf } from '@fleet/core/common';
-import type { Requirement } from '@fleet/core/compliance';
+import { recursByUse, type Requirement } from '@fleet/core/compliance';
 import { excluded, isAnyOf, type Db, type Tables } from '@fleet/server/platform';
 import { loadRequirements } from '../rules/requirements';
 import { takeTurn, type Scope } from '../scope';
@@ -37,7 +37,7 @@ export async function loadDossiers(
     .where(isAnyOf('subjectId', ids))
     .where('endedOn', 'is', null)
     .execute();
-  const meteredRules = idsOf(rules.filter((rule) => rule.everyKm ?? rule.everyHours));
+  const meteredRules = idsOf(rules.filter(recursByUse));
   const metered = items.filter(
     (item) =>
       (item.dueKm ?? item.dueHours) !== null || (item.basis && meteredRules.includes(item.key)),
