@@ -1,9 +1,17 @@
 // Compliance on a phone: the license item, and an inspection photographed with the camera.
+import { meRoutes } from '@fleet/core/accounts';
 import { dayOf, shiftDay } from '@fleet/core/common';
-import { complianceRecordRoutes, requirementRoutes } from '@fleet/core/compliance';
-import { screen } from '@testing-library/react-native';
+import {
+  complianceRecordRoutes,
+  complianceViewRoutes,
+  MAX_BULK,
+  requirementRoutes,
+} from '@fleet/core/compliance';
+import { render, screen } from '@testing-library/react-native';
+import { MemberContext, type Member } from '@/lib/session';
 import { answerNextAlert, fill, newOrg, openApp, press } from '@/testing';
 import { disk } from '@/testing/files';
+import { BulkBar } from './overview/BulkBar';
 
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: {},
@@ -63,4 +71,21 @@ test('removing a requirement asks once, even with unsaved edits', async () => {
   await screen.findByText('Driving license');
   expect(screen.queryByLabelText('Title')).toBeNull();
   expect((await rules()).map(({ id }) => id)).not.toContain(rule.id);
+});
+
+test('ticking more lines than a bulk action takes says so', async () => {
+  const org = await newOrg();
+  await org.addDriver();
+  const { items } = await org.admin.call(complianceViewRoutes.worklist, { query: {} });
+  const member = (await org.admin.call(meRoutes.read)) as Member;
+  const barFor = (length: number) => (
+    <MemberContext value={member}>
+      <BulkBar checks={Array.from({ length }, () => items[0]!)} clear={jest.fn()} />
+    </MemberContext>
+  );
+  render(barFor(MAX_BULK));
+  expect(await screen.findByRole('button', { name: 'Set due date' })).toBeEnabled();
+  screen.rerender(barFor(MAX_BULK + 1));
+  expect(screen.getByText('201 selected; at most 200 at a time')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Set due date' })).toBeDisabled();
 });

@@ -1,5 +1,5 @@
 // The actions for the ticked lines, below the worklist.
-import type { BulkResult } from '@fleet/core/compliance';
+import { MAX_BULK, type BulkResult } from '@fleet/core/compliance';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, cardSurface, IconButton, Row, Text, useScreenInsets } from '@/components/ui';
@@ -9,12 +9,12 @@ import { useCan } from '@/lib/session';
 import { bulkLabels, BulkSheet, SkippedSheet, type BulkAction } from './BulkSheet';
 import type { Selection } from './useSelection';
 
-export function BulkBar({ selection }: { selection: Selection }) {
+export function BulkBar({ checks, clear }: Pick<Selection, 'checks' | 'clear'>) {
   const [opened, setOpened] = useState<{ action: BulkAction; checks: Selection['checks'] }>();
   const [result, setResult] = useState<BulkResult>();
   const { bottom } = useScreenInsets();
   const isDesk = useIsDesk();
-  const { checks, clear } = selection;
+  const isTooMany = checks.length > MAX_BULK;
   const mayExempt = useCan('manageRules');
   const actions = (Object.keys(bulkLabels) as BulkAction[]).filter(
     (action) => mayExempt || action !== 'exempt',
@@ -31,7 +31,7 @@ export function BulkBar({ selection }: { selection: Selection }) {
           <Row gap="xxs">
             <IconButton icon="close" color="muted" label="Clear selection" onPress={clear} />
             <Text variant="strong" role="status">
-              {checks.length} selected
+              {checks.length} selected{isTooMany && `; at most ${MAX_BULK} at a time`}
             </Text>
           </Row>
           <Row wrap gap="xxs" style={[styles.actions, !isDesk && styles.wide]}>
@@ -40,6 +40,7 @@ export function BulkBar({ selection }: { selection: Selection }) {
                 key={action}
                 kind={action === 'complete' ? 'primary' : 'plain'}
                 label={bulkLabels[action]}
+                disabled={isTooMany}
                 style={styles.action}
                 onPress={() => setOpened({ action, checks })}
               />

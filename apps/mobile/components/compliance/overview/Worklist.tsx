@@ -190,7 +190,7 @@ export function Worklist({ header }: { header: ReactNode }) {
           />
         )}
       />
-      <BulkBar selection={selection} />
+      <BulkBar {...selection} />
       {completing && <CompleteSheet check={completing} onClose={() => setCompleting(undefined)} />}
     </>
   );
