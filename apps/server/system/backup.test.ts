@@ -1,4 +1,5 @@
 // An embedded database is backed up while it serves. With the services, it restores into PostgreSQL.
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -23,6 +24,7 @@ const source = await createTestStorage('');
 afterAll(source.remove);
 const inSource = (name) => join(source.env.FLEET_DATA_DIR, name);
 const fleet = (storage, ...args) => spawnFleet(args, storage.env).ended;
+const refusal = (cause) => ({ code: 1, output: expect.stringContaining(cause) });
 
 async function restored(file) {
   const target = await createTestStorage();
@@ -105,7 +107,6 @@ test('a file that is replaced during a backup comes back as the rows knew it', a
 }, 180_000);
 
 test('nothing is overwritten, and a damaged backup is refused', async () => {
-  const refusal = (cause) => ({ code: 1, output: expect.stringContaining(cause) });
   const whole = readFileSync(inSource('still.tar'));
   const flipped = Buffer.from(whole);
   flipped[whole.indexOf('mdat') + 20] ^= 1;
@@ -116,7 +117,20 @@ test('nothing is overwritten, and a damaged backup is refused', async () => {
     );
   }
   expect(await fleet(source, 'backup', inSource('other'))).toEqual(refusal('is not a backup'));
+  expect(await fleet(source, 'backup', inSource('files'))).toEqual(refusal('is a folder'));
+  execFileSync('mkfifo', [inSource('pipe')]);
+  expect(await fleet(source, 'backup', inSource('pipe'))).toEqual(refusal('is not a backup'));
   expect(await fleet(source, 'restore', inSource('still.tar'))).toEqual(
     refusal('never overwrites'),
   );
 });
+
+test('settings that name no data make no backup, and leave the database empty', async () => {
+  const unused = await createTestStorage();
+  onTestFinished(unused.remove);
+  const file = inSource('still.tar');
+  expect(await fleet(unused, 'backup', file)).toEqual(refusal('There is no data'));
+  expect(await fleet(unused, 'restore', file)).toMatchObject({ code: 0 });
+  const elsewhere = { env: { ...unused.env, FLEET_DATA_DIR: inSource('elsewhere') } };
+  expect(await fleet(elsewhere, 'backup', file)).toEqual(refusal('Set FLEET_DATA_DIR'));
+}, 180_000);

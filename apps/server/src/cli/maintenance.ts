@@ -6,7 +6,16 @@ import { get, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { writeBackup } from '@fleet/server/operations';
-import { isFolderInUse, OperatorError, readConfig, withSocketPath } from '@fleet/server/platform';
+import {
+  createLifecycle,
+  createLog,
+  isFolderInUse,
+  openStorage,
+  OperatorError,
+  readConfig,
+  withSocketPath,
+  type Config,
+} from '@fleet/server/platform';
 import { z } from 'zod';
 import { assemble, type Features } from './assemble';
 import { withProgress } from './progress';
@@ -61,17 +70,33 @@ async function askRunningServer(
   throw new OperatorError('The server stopped before it had finished.');
 }
 
+/** With other settings than the server's, a backup would look fine and lack the rows or the files. */
+async function requireData(config: Config): Promise<void> {
+  const { dataDir, databaseUrl, s3 } = config;
+  const hasFolder = databaseUrl ? s3 || existsSync(dataDir) : existsSync(join(dataDir, 'database'));
+  if (!hasFolder) {
+    throw new OperatorError(
+      `There is no data in ${dataDir}. Set FLEET_DATA_DIR to the server's folder.`,
+    );
+  }
+  if (!databaseUrl) return;
+  const log = createLog(config.logLevel);
+  const lifecycle = createLifecycle(log);
+  const { rowCount } = await openStorage(config, lifecycle, log)
+    .then(({ database }) => database.query(`select where to_regclass('migrations') is not null`))
+    .finally(lifecycle.stop);
+  if (!rowCount) {
+    throw new OperatorError(
+      'There is no data in the database. Set FLEET_DATABASE_URL as the server has it, or unset it for the embedded one.',
+    );
+  }
+}
+
 export async function runMaintenance(task: keyof typeof tasks, argument: string): Promise<void> {
   const config = readConfig(process.env);
-  if (!config.databaseUrl) {
-    if (!existsSync(join(config.dataDir, 'database'))) {
-      throw new OperatorError(
-        `There is no data in ${config.dataDir}. Set FLEET_DATA_DIR to the server's folder.`,
-      );
-    }
-    if (await isFolderInUse(config.dataDir))
-      return askRunningServer(config.dataDir, { task, argument });
-  }
+  await requireData(config);
+  if (!config.databaseUrl && (await isFolderInUse(config.dataDir)))
+    return askRunningServer(config.dataDir, { task, argument });
   const features = await assemble(config, { serve: false });
   await tasks[task](features, argument, console.log).finally(features.platform.lifecycle.stop);
 }

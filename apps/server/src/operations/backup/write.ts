@@ -1,7 +1,7 @@
 // Writes a consistent backup of the database and the files while the server runs.
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { open, rename, rm, writeFile } from 'node:fs/promises';
+import { open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
@@ -114,8 +114,13 @@ async function fill(archive: tar.Pack, platform: Platform, onProgress: OnProgres
 
 /** An earlier backup may be replaced; a mistyped name must not cost another file. */
 async function refuseToReplaceOtherFile(path: string): Promise<void> {
-  const start = await text(createReadStream(path, { end: MANIFEST.length - 1 })).catch(() => '');
-  if (start && start !== MANIFEST)
+  const existing = await stat(path).catch(() => undefined);
+  if (!existing) return;
+  if (existing.isDirectory()) throw new OperatorError(`${path} is a folder. Name a file in it.`);
+  const start =
+    existing.isFile() &&
+    (await text(createReadStream(path, { end: MANIFEST.length - 1 })).catch(() => undefined));
+  if (start !== '' && start !== MANIFEST)
     throw new OperatorError(`${path} exists and is not a backup. Choose another name.`);
 }
 
