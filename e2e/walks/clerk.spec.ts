@@ -114,6 +114,7 @@ for (const size of ['phone', 'desk'] as const) {
       await openTab(page, 'Compliance');
       await button(page, 'Audit pack').click();
       await page.getByRole('radio', { name: 'Chosen files' }).click();
+      await expect(page.getByRole('radio', { name: 'A group' })).toHaveCount(0);
       for (const name of [...others, 'Дарья Орлова']) await choose(page, 'Vehicle or driver', name);
       await expectAccessible(page);
       await photograph(page, 'audit-pack');

@@ -87,7 +87,12 @@ export function AuditPackScreen() {
       <Card>
         <Column gap="lg">
           <FieldFrame label="Covers" hint="Archived vehicles and drivers are included">
-            <Segmented label="Covers" options={scopes} value={scope} onChange={setScope} />
+            <Segmented
+              label="Covers"
+              options={scopes.filter(({ value }) => value !== 'group' || groups.length > 0)}
+              value={scope}
+              onChange={setScope}
+            />
           </FieldFrame>
           {scope === 'subject' && (
             <FieldFrame label="Vehicle or driver">

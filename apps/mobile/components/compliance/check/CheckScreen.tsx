@@ -113,5 +113,5 @@ export function CheckScreen() {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: complianceSize.button },
+  action: { flexGrow: 1, flexBasis: '40%', minWidth: complianceSize.button },
 });

@@ -74,10 +74,9 @@ export function PresetsScreen() {
           <RequirementRow
             key={rule.title}
             rule={rule}
+            trailing={isAdopted(rule) && <Badge {...checkLooks.done} label="Adopted" />}
             action={
-              isAdopted(rule) ? (
-                <Badge {...checkLooks.done} label="Adopted" />
-              ) : (
+              !isAdopted(rule) && (
                 <Tick
                   label={rule.title}
                   checked={titles.includes(rule.title)}

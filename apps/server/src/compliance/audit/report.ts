@@ -10,6 +10,9 @@ import type { FullEntry } from '../records/history';
 import type { AuditFile } from './as-of';
 import type { Sheet } from './sheet';
 
+/** To an auditor, "Open" reads as a finding. */
+const statusLabels = { ...checkStatusLabels, open: 'Current' };
+
 export const isCompliant = ({ checks }: AuditFile) =>
   checks.every(({ status }) => !breaches.includes(status));
 
@@ -54,7 +57,7 @@ export function writeFile(sheet: Sheet, file: AuditFile, unit: DistanceUnit): vo
       { Requirement: 0.38, Status: 0.14, Due: 0.15, Remark: 0.33 },
       checks.map((check) => [
         { text: flat(check.title) },
-        { text: checkStatusLabels[check.status], alarm: breaches.includes(check.status) },
+        { text: statusLabels[check.status], alarm: breaches.includes(check.status) },
         { text: check.dueOn ?? '' },
         { text: remarkOn(check, file), alarm: check.unfit },
       ]),

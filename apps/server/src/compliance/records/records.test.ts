@@ -142,7 +142,7 @@ describe('the audit pack', () => {
     expect(await on('2027-03-09')).toContain('Was not yet on record');
     expect(await on('2027-03-12')).toContain('Driving license Due soon 2027-03-12 Medical Missing');
     expect(await on('2027-03-15')).toContain(
-      'Driving license Overdue 2027-03-12 Unfit to drive Medical Open 2028-03-01',
+      'Driving license Overdue 2027-03-12 Unfit to drive Medical Current 2028-03-01',
     );
     expect(await on('2027-03-14')).not.toContain('Completed');
     const latest = await report({});
