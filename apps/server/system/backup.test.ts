@@ -106,6 +106,29 @@ test('a file that is replaced during a backup comes back as the rows knew it', a
   expect(await buffer((await copy.api().send('GET', url)).body)).toEqual(older);
 }, 180_000);
 
+test('a backup that starts during another to the same file spoils neither', async () => {
+  const { platform, close } = await startTestServer();
+  onTestFinished(close);
+  const file = inSource('nightly.tar');
+  let second;
+  const readSnapshot = async (read) => {
+    await platform.readSnapshot(read);
+    await new Promise((isWaiting) => {
+      const holdFiles = (work) => {
+        isWaiting(true);
+        return first.then(() => platform.holdFiles(work));
+      };
+      second = writeBackup({ ...platform, holdFiles }, file, () => {});
+    });
+  };
+  const first = writeBackup({ ...platform, readSnapshot }, file, () => {}).then(() =>
+    restored(file),
+  );
+  await first;
+  await second;
+  await restored(file);
+}, 180_000);
+
 test('nothing is overwritten, and a damaged backup is refused', async () => {
   const whole = readFileSync(inSource('still.tar'));
   const flipped = Buffer.from(whole);

@@ -64,7 +64,14 @@ async function* chunksOf(snapshot: Database, table: string): AsyncGenerator<stri
   await snapshot.query('close dump');
 }
 
-async function fill(archive: tar.Pack, platform: Platform, onProgress: OnProgress): Promise<void> {
+type ForEachFile = Parameters<Parameters<Platform['holdFiles']>[0]>[0];
+
+async function fill(
+  archive: tar.Pack,
+  platform: Platform,
+  forEachFile: ForEachFile,
+  onProgress: OnProgress,
+): Promise<void> {
   const hash = createHash('sha256');
   const progress = { rows: 0, files: 0, bytes: 0 };
 
@@ -86,27 +93,25 @@ async function fill(archive: tar.Pack, platform: Platform, onProgress: OnProgres
   }
   const addBytes = (name: string, bytes: Buffer) => add(name, bytes.length, [bytes]);
 
-  await platform.holdFiles(async (forEachFile) => {
-    await platform.readSnapshot(async (snapshot) => {
-      await addBytes(
-        MANIFEST,
-        Buffer.from(JSON.stringify(await describe(snapshot, platform.clock.iso()))),
-      );
-      for (const { name } of (await snapshot.query<{ name: string }>(LIST_TABLES)).rows) {
-        if (name === 'migrations') continue;
-        for await (const rows of chunksOf(snapshot, name)) {
-          progress.rows += rows.length;
-          await addBytes(
-            `${ROWS}${name}/${progress.rows}.json.gz`,
-            await promisify(gzip)(JSON.stringify(rows), { level: 3 }),
-          );
-        }
+  await platform.readSnapshot(async (snapshot) => {
+    await addBytes(
+      MANIFEST,
+      Buffer.from(JSON.stringify(await describe(snapshot, platform.clock.iso()))),
+    );
+    for (const { name } of (await snapshot.query<{ name: string }>(LIST_TABLES)).rows) {
+      if (name === 'migrations') continue;
+      for await (const rows of chunksOf(snapshot, name)) {
+        progress.rows += rows.length;
+        await addBytes(
+          `${ROWS}${name}/${progress.rows}.json.gz`,
+          await promisify(gzip)(JSON.stringify(rows), { level: 3 }),
+        );
       }
-    });
-    await forEachFile(({ key, size, content }) => {
-      progress.files += 1;
-      return add(FILES + key, size, content);
-    });
+    }
+  });
+  await forEachFile(({ key, size, content }) => {
+    progress.files += 1;
+    return add(FILES + key, size, content);
   });
   archive.entry({ name: CHECKSUM }, hash.digest('hex'));
   archive.finalize();
@@ -125,12 +130,7 @@ async function refuseToReplaceOtherFile(path: string): Promise<void> {
 }
 
 /** The file appears under its name only once it is whole and on disk. */
-export async function writeBackup(
-  platform: Platform,
-  path: string,
-  onProgress: OnProgress,
-): Promise<void> {
-  await refuseToReplaceOtherFile(path);
+async function writeArchive(path: string, addEntries: (archive: tar.Pack) => Promise<void>) {
   const draft = `${path}.partial`;
   await writeFile(draft, '', { mode: 0o600 }).catch((error: unknown) => {
     const cause = errorCode(error) === 'ENOENT' ? 'its folder does not exist' : errorCode(error);
@@ -140,7 +140,7 @@ export async function writeBackup(
   try {
     await Promise.all([
       pipeline(archive, createWriteStream(draft)),
-      fill(archive, platform, onProgress).catch((error: Error) => {
+      addEntries(archive).catch((error: Error) => {
         archive.destroy(error);
         throw error;
       }),
@@ -151,4 +151,16 @@ export async function writeBackup(
   } finally {
     await rm(draft, { force: true });
   }
+}
+
+/** Backups take turns from first byte to last, since two to one name would share its draft. */
+export async function writeBackup(
+  platform: Platform,
+  path: string,
+  onProgress: OnProgress,
+): Promise<void> {
+  await refuseToReplaceOtherFile(path);
+  await platform.holdFiles((forEachFile) =>
+    writeArchive(path, (archive) => fill(archive, platform, forEachFile, onProgress)),
+  );
 }
