@@ -82,6 +82,8 @@ test('compliance shows every state, and only a few notices are unread', async ()
     expect(await list(`/compliance?state=${state}`), state).not.toEqual([]);
   }
   expect(await list('/compliance/worklist?status=missing')).not.toEqual([]);
+  const limited = (await list('/compliance?kind=service')).filter(({ dueKm }) => dueKm);
+  expect(limited).toMatchObject(Array(2).fill({ forecastOn: expect.any(String) }));
   expect((await get('/notices')).unread).toBeLessThan(8);
 });
 
