@@ -44,7 +44,7 @@ const factsOf = (entry: HistoryEntry, format: Formats) =>
   [
     entry.dueDate &&
       `${entry.action === 'completed' ? 'Next due' : 'Due'} ${formatDay(entry.dueDate)}`,
-    entry.previousDueDate && `was ${formatDay(entry.previousDueDate)}`,
+    entry.dueDate && entry.previousDueDate && `was ${formatDay(entry.previousDueDate)}`,
     entry.odometerKm !== null && format.distance(entry.odometerKm),
     entry.cost !== null && `Cost ${formatNumber(entry.cost, 2)}`,
   ]

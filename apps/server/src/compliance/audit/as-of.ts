@@ -18,6 +18,9 @@ function itemOn(day: string, item: Item, history: FullEntry[]): Item[] {
   if (by(day, item.removedOn)) return [];
   const entries = history.filter(({ itemId, undone }) => itemId === item.id && !undone);
   const laterMove = entries.find((entry) => entry.action === 'rescheduled' && entry.day > day);
+  const laterLimit = entries.find(
+    (entry) => entry.action === 'edited' && entry.day > day && by(day, entry.previousDueDate),
+  );
   const failure = entries.findLast((entry) => entry.action === 'failed' && entry.day <= day);
   return [
     {
@@ -25,7 +28,7 @@ function itemOn(day: string, item: Item, history: FullEntry[]): Item[] {
       dueDate: laterMove?.previousDueDate ?? item.dueDate,
       completedOn: by(day, item.completedOn),
       failedOn: failure?.day ?? null,
-      limitPassedOn: by(day, item.limitPassedOn),
+      limitPassedOn: laterLimit?.previousDueDate ?? by(day, item.limitPassedOn),
       forecastOn: null,
     },
   ];
@@ -96,7 +99,16 @@ export async function filesAsOf(
     const checks = checkSubject(inForce, file).map((check) => {
       const status = statusOn(day, check);
       const reason = exemptions.find(({ requirementId }) => requirementId === check.key)?.reason;
-      return { ...check, status, reason, unfit: makesUnfit(status, check.blocksDriving) };
+      const isPastLimit = file.items.some(
+        (item) => item.id === check.itemId && !item.completedOn && item.limitPassedOn,
+      );
+      return {
+        ...check,
+        status,
+        reason,
+        isPastLimit,
+        unfit: makesUnfit(status, check.blocksDriving),
+      };
     });
     return {
       who,

@@ -17,7 +17,12 @@ export const isCompliant = ({ checks }: AuditFile) =>
   checks.every(({ status }) => !breaches.includes(status));
 
 function remarkOn(check: AuditFile['checks'][number], { consents }: AuditFile): string {
-  if (check.key !== CONSENT_KEY) return flat(check.reason ?? (check.unfit ? 'Unfit to drive' : ''));
+  if (check.reason) return flat(check.reason);
+  if (check.key !== CONSENT_KEY) {
+    return [check.isPastLimit && 'Past its usage limit', check.unfit && 'Unfit to drive']
+      .filter(Boolean)
+      .join('\n');
+  }
   return consents
     .map(
       ({ givenOn, withdrawnOn }) =>

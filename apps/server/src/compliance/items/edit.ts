@@ -1,4 +1,5 @@
 // Opening, editing and removing items.
+import { fromKm } from '@fleet/core/common';
 import {
   itemKindLabels,
   type ItemChanges,
@@ -30,6 +31,20 @@ const fieldNames = {
   blocksDriving: 'effect on fitness',
   ownerId: 'owner',
 } as const;
+
+type Field = keyof typeof fieldNames;
+
+const isLimit = (field: Field) => field === 'dueKm' || field === 'dueHours';
+
+function describeChange({ org }: Scope, field: Field, before: Item, after: Item): string {
+  if (!isLimit(field)) return fieldNames[field];
+  const [from, to] = [before[field], after[field]].map((limit) => {
+    if (limit === null) return 'none';
+    const [figure, unit] = field === 'dueKm' ? [fromKm(limit, org.unit), org.unit] : [limit, 'h'];
+    return `${Math.round(figure).toLocaleString('en')} ${unit}`;
+  });
+  return `${fieldNames[field]} from ${from} to ${to}`;
+}
 
 export function requireOpen(item: Item): void {
   if (item.completedOn) throw conflict('This item is already done');
@@ -88,19 +103,24 @@ export async function editItem(scope: Scope, before: Item, changes: ItemChanges)
   await checkChanges(scope, before.subject, changes);
   const { dueDate = before.dueDate, ...rest } = changes;
   const item = { ...movedTo(before, dueDate), ...rest };
-  const differing = (Object.keys(fieldNames) as (keyof typeof fieldNames)[]).filter(
+  const differing = (Object.keys(fieldNames) as Field[]).filter(
     (field) => item[field] !== before[field],
   );
   const ruled = differing.find((field) => ['title', 'kind', 'blocksDriving'].includes(field));
   if (ruled && before.requirementId) throw invalid({ [ruled]: 'Its requirement sets this' });
   item.dateIsPinned ||= dueDate !== before.dueDate;
-  item.limitsArePinned ||= differing.includes('dueKm') || differing.includes('dueHours');
+  item.limitsArePinned ||= differing.some(isLimit);
 
-  const note = `Changed the ${differing.map((field) => fieldNames[field]).join(', ')}`;
+  const described = differing.map((field) => describeChange(scope, field, before, item));
+  const edit = entryFor(item, 'edited', {
+    note: `Changed the ${described.join(', ')}`,
+    // An audit of the days before must still find the old limit passed.
+    previousDueDate: differing.some(isLimit) ? before.limitPassedOn : null,
+  });
   await putItems(scope, [item]);
   await appendHistory(scope, [
     ...datingEntries(before, item),
-    ...(differing.length > 0 ? [entryFor(item, 'edited', { note })] : []),
+    ...(differing.length > 0 ? [edit] : []),
   ]);
   if (dueDate !== before.dueDate) await syncLicenses(scope, [item]);
 }

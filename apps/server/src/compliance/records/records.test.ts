@@ -8,7 +8,7 @@ import {
   consentRoutes,
   MAX_DOCUMENT_MB,
 } from '@fleet/core/compliance';
-import { driverRoutes } from '@fleet/core/fleet';
+import { driverRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import { startTestServer } from '@fleet/server/testing';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
@@ -150,6 +150,20 @@ describe('the audit pack', () => {
     expect(latest).toContain('Left the fleet on 2027-03-25');
     expect(latest).toContain('Driving license Due soon 2027-03-27');
     expect((await get(records.auditPack, { query: { asOf: '2027-03-31' } })).status).toBe(422);
+  });
+
+  test('keeps the days past a usage limit after the limit is raised', async () => {
+    const van = await clerk.addVehicle({ odometerKm: 5000 });
+    const item = await clerk.addItem(van.id, '2028-01-01', { kind: 'service', dueKm: 6000 });
+    server.clock.set('2027-03-12T12:00:00Z');
+    await clerk.call(vehicleRoutes.update, { params: van, body: { odometerKm: 6500 } });
+    server.clock.set('2027-03-15T12:00:00Z');
+    await clerk.call(complianceRoutes.update, { params: item, body: { dueKm: 9000 } });
+
+    const on = (asOf) => report({ subjectId: van.id, asOf });
+    expect(await on('2027-03-11')).toContain('Service Current 2028-01-01');
+    expect(await on('2027-03-14')).toContain('Service Overdue 2027-03-12 Past its usage limit');
+    expect(await on('2027-03-15')).toMatch(/Service Current 2028-01-01.*from 6,000 km to 9,000 km/);
   });
 
   test("a group's ZIP holds its vehicles, their drivers and each standing document", async () => {
