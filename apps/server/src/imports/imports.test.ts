@@ -171,6 +171,27 @@ describe('drivers', () => {
     expect(await drivers()).toMatchObject([{ name: 'Lina Li' }]);
   });
 
+  it.each(['Expiry,License no,Expiry', 'Expiry (medical),License no,Expiry (license)'])(
+    'asks which column is the expiry among %s',
+    async (headers) => {
+      const { send, drivers } = await scene();
+      const file = `Name,${headers}\nAna,2098-01-01,L1,2099-01-01`;
+      await expect(send('drivers', file)).rejects.toThrow(/More than one .* license expiry/);
+      await send('drivers', file, { columns: 'name:0,licenseNo:2,licenseExpiry:3' });
+      expect(await drivers()).toMatchObject([{ licenseExpiry: '2099-01-01' }]);
+    },
+  );
+
+  it('adds nobody twice after a spreadsheet has dropped leading zeros', async () => {
+    const { send } = await scene();
+    const list = (licenseNo: string) => `name,license no,expiry\nAna,${licenseNo},2099-01-01`;
+    await send('drivers', list('0048812'));
+    expect(await send('drivers', list('48812'))).toMatchObject({
+      created: 0,
+      errors: [{ row: 2, message: expect.stringContaining('leading zeros') }],
+    });
+  });
+
   it('asks about ambiguous dates, and reads them as answered', async () => {
     const { org, send, drivers } = await scene();
     const vehicle = await org.addVehicle({ name: 'Van 7' });
@@ -252,6 +273,44 @@ describe('due dates', () => {
       { subjectLabel: '=1+1', title: 'Periodic inspection', dueDate: '2099-01-01' },
     ]);
   });
+
+  it('makes no due date of the day on which an exported item fell due by use', async () => {
+    const { org, admin, send, items } = await scene();
+    const { id: subjectId } = await org.addVehicle({ odometerKm: 6500 });
+    await admin.call(complianceRoutes.create, {
+      body: { subject: 'vehicle', subjectId, kind: 'service', dueDate: '2099-01-01', dueKm: 6000 },
+    });
+    const exported = await (await admin.send('GET', '/api/compliance/worklist/export')).text();
+    expect(exported).toContain(`Overdue,2099-01-01,No,,${(await items())[0]!.limitPassedOn}`);
+    expect(await send('compliance', exported)).toMatchObject({ updated: 0, unchanged: 1 });
+  });
+
+  it('never lets an old list bring back a date that a later record has met', async () => {
+    const { org, admin, send } = await scene();
+    const { id: subjectId } = await org.addVehicle({ plate: 'AB-1' });
+    const { id: requirementId } = await admin.call(requirementRoutes.create, {
+      body: { title: 'Permit', subject: 'vehicle', kind: 'license', renewal: 'printed' },
+    });
+    await admin.call(complianceRoutes.record, {
+      body: { subjectId, requirementId, completedOn: '2024-02-01', nextDueDate: '2099-01-01' },
+    });
+    const list = (day: string) => send('compliance', `Reg,Title,Due\nAB-1,Permit,${day}`);
+    expect(await list('2024-01-15')).toMatchObject({ updated: 0, unchanged: 1 });
+    expect(await list('2098-01-01')).toMatchObject({ updated: 1 });
+  });
+
+  it.each(['José O’Neil', "JOSE O'NEIL", '"O\'Neil, José"'])(
+    'finds the driver %s, and a title with a curly apostrophe',
+    async (name) => {
+      const { org, send, drivers } = await scene();
+      await org.addDriver({ name: "José O'Neil" });
+      await send(
+        'compliance',
+        `Driver,Title,Kind,Due\n${name},Driver’s license,license,2098-01-01`,
+      );
+      expect(await drivers()).toMatchObject([{ licenseExpiry: '2098-01-01' }]);
+    },
+  );
 
   it('finds each subject, moves dates on a later import, and explains the rest', async () => {
     const { org, admin, send } = await scene();

@@ -145,4 +145,5 @@ export const presetSets: Record<PresetSetId, { name: string; rules: RequirementR
 };
 
 /** Titles compare without case or extra spaces, so a spreadsheet's spelling finds its rule. */
-export const titleKey = (title: string) => title.trim().replace(/\s+/g, ' ').toLowerCase();
+export const titleKey = (title: string) =>
+  title.trim().replace(/\s+/g, ' ').replaceAll('’', "'").replace(/[–—]/g, '-').toLowerCase();

@@ -1,4 +1,5 @@
 // Setting many due dates at once, for imports: each row moves an open item or opens one.
+import { lookupBy } from '@fleet/core/common';
 import {
   appliesTo,
   itemKindLabels,
@@ -28,8 +29,10 @@ export type DueDateOutcome = 'created' | 'updated' | 'unchanged' | { error: stri
 
 const LICENSE_TITLE = /^(driving |driver'?s? )?licen[cs]e( expiry)?$/;
 
-const occasionOf = (item: Pick<Item, 'subjectId' | 'title' | 'dueDate'>) =>
-  item.subjectId + item.dueDate + titleKey(item.title);
+/** The record was made for this very date, or on or after it. */
+const isMetBy = (item: Item, done: Pick<Item, 'key' | 'title' | 'dueDate' | 'completedOn'>) =>
+  (done.dueDate === item.dueDate || item.dueDate <= (done.completedOn ?? '')) &&
+  (done.key === item.key || titleKey(done.title) === titleKey(item.title));
 
 function isNamedBy({ title, kind }: DueDateRow, rule: Requirement) {
   const key = titleKey(title ?? kind ?? '');
@@ -82,11 +85,11 @@ export const importDueDates = (scope: Scope, rows: readonly DueDateRow[], dryRun
     );
     const finished = await scope.db
       .selectFrom('complianceItems')
-      .select(['subjectId', 'title', 'dueDate'])
+      .select(['subjectId', 'key', 'title', 'dueDate', 'completedOn'])
       .where(isAnyOf('subjectId', ids))
       .where('completedOn', 'is not', null)
       .execute();
-    const doneBefore = new Set(finished.map(occasionOf));
+    const finishedOf = lookupBy(finished, ({ subjectId }) => subjectId);
     const seen = new Set<string>();
     const changes: { before?: Item; item: Item }[] = [];
 
@@ -97,8 +100,9 @@ export const importDueDates = (scope: Scope, rows: readonly DueDateRow[], dryRun
       const name = item.subjectId + titleKey(item.title);
       if (seen.has(name)) return { error: `An earlier row already gives ${item.title} a date.` };
       seen.add(name);
+      if (before?.dueDate === item.dueDate) return 'unchanged';
       // An old list must not bring back a date that has since been met.
-      if (before?.dueDate === item.dueDate || doneBefore.has(occasionOf(item))) return 'unchanged';
+      if (finishedOf(item.subjectId).some((done) => isMetBy(item, done))) return 'unchanged';
       changes.push(plan);
       return before ? 'updated' : 'created';
     });

@@ -8,18 +8,44 @@ import {
   type CheckLine,
   type GridFilter,
 } from '@fleet/core/compliance';
-import { allRows, paginate, type SheetRow } from '@fleet/server/platform';
+import { allRows, isAnyOf, paginate, type SheetRow } from '@fleet/server/platform';
 import { selectHistory } from '../records/history';
 import type { Scope } from '../scope';
 import { loadSubjects } from '../standing/subjects';
 import { ownerNames } from './checks';
 import { gridColumns, wholeGrid, wholeWorklist } from './lists';
 
+/** The due dates of the items that use brings forward, by item. */
+async function ownDueDates({ db }: Scope, checks: Pick<CheckLine, 'itemId' | 'byUse'>[]) {
+  const ids = checks.flatMap(({ itemId, byUse }) => (byUse && itemId) || []);
+  const items = await db
+    .selectFrom('complianceItems')
+    .select(['id', 'dueDate'])
+    .where(isAnyOf('id', ids))
+    .execute();
+  return new Map<string | null, string>(items.map(({ id, dueDate }) => [id, dueDate]));
+}
+
+/** A forecast has its own column, or importing the sheet would make it the due date. */
 export async function worklistSheet(scope: Scope, filter: CheckFilter): Promise<SheetRow[]> {
   const nameOf = await ownerNames(scope);
   const runs = await wholeWorklist(scope, filter);
+  const dueDates = await ownDueDates(
+    scope,
+    runs.flatMap(({ checks }) => checks),
+  );
   return [
-    ['Subject', 'Name', 'Title', 'Kind', 'Status', 'Due date', 'Unfit to drive', 'Owner'],
+    [
+      'Subject',
+      'Name',
+      'Title',
+      'Kind',
+      'Status',
+      'Due date',
+      'Unfit to drive',
+      'Owner',
+      'Due by use',
+    ],
     ...runs.flatMap(({ status, checks }) =>
       checks.map((check) => [
         check.subject,
@@ -27,9 +53,10 @@ export async function worklistSheet(scope: Scope, filter: CheckFilter): Promise<
         check.title,
         itemKindLabels[check.kind],
         checkStatusLabels[status],
-        check.dueOn,
+        dueDates.get(check.itemId) ?? check.dueOn,
         makesUnfit(status, check.blocksDriving) ? 'Yes' : 'No',
         nameOf(check.ownerId),
+        check.byUse ? check.dueOn : null,
       ]),
     ),
   ];

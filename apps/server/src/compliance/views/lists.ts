@@ -58,7 +58,7 @@ export async function worklistPage(scope: Scope, query: CheckFilter & PageQuery)
 export async function wholeWorklist(scope: Scope, filter: CheckFilter) {
   const selected = selectRanked(scope, filter)
     .select(['subjectId', 'key', 'subject', 'subjectLabel', 'subjectSort', 'title', 'kind'])
-    .select(['rank', 'dueOn', 'blocksDriving', 'ownerId']);
+    .select(['rank', 'dueOn', 'blocksDriving', 'ownerId', 'itemId', 'byUse']);
   const checks = await allRows(2000, (page) =>
     paginate(selected, page, { subjectId: 'subjectId', key: 'key' }),
   );

@@ -16,21 +16,45 @@ export type KnownDriver = Pick<
   renewedExpiry: string | null;
 };
 
-/** Tries `keys` in turn. Names compare as plates do: without case, spaces or hyphens. */
+/** "O’Neil, José" is "Jose O'Neil". */
+const nameKey = (text: string) =>
+  plateKey(text.replace(/^([^,]+),([^,]+)$/, '$2 $1'))
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+
+/** A spreadsheet saves 0048812 as 48812. Empty for anything but a whole number. */
+const numberKey = (text: string) => (/^\d+$/.test(text) ? text.replace(/^0+/, '') : '');
+
+/** Tries `keys` in turn, first as plates compare: without case, spaces or hyphens. */
 export function lookup<Item>(what: string, items: readonly Item[], keys: (keyof Item)[]) {
-  const indexes = keys.map((key) => {
-    const index = new Map<string, Item | 'several'>();
-    for (const item of items) {
-      const name = plateKey(String(item[key] ?? ''));
-      index.set(name, index.has(name) ? 'several' : item);
-    }
-    return index;
-  });
+  function searchBy(spell: (text: string) => string, among = keys) {
+    const indexes = among.map((key) => {
+      const index = new Map<string, Item | 'several'>();
+      for (const item of items) {
+        const name = spell(String(item[key] ?? ''));
+        if (name) index.set(name, index.has(name) ? 'several' : item);
+      }
+      return index;
+    });
+    return (text: string) => {
+      const name = spell(text);
+      return indexes.find((index) => index.has(name))?.get(name);
+    };
+  }
+  const exactly = searchBy(plateKey);
+  const byName = searchBy(
+    nameKey,
+    keys.filter((key) => key === 'name'),
+  );
+  const byNumber = searchBy(numberKey);
+
   const find = (text: string): Item | undefined => {
-    const name = plateKey(text);
-    const found = indexes.find((index) => index.has(name))?.get(name);
+    const found = exactly(text) ?? byName(text);
     if (found === 'several') throw new RowProblem(`More than one ${what} matches ${quoted(text)}.`);
-    return found;
+    if (found || !byNumber(text)) return found;
+    throw new RowProblem(
+      `${quoted(text)} matches a ${what} but for leading zeros. Format the column as text.`,
+    );
   };
   const read = (text: string): Item => {
     const found = find(text);

@@ -68,24 +68,35 @@ const knownHeaders: { [Kind in ImportKind]: Record<ImportField<Kind>, string[]> 
   },
 };
 
+/** Every column that has the surest of the names found. */
+function columnsNamed(keys: readonly string[], names: readonly RegExp[]) {
+  const [surest] = names.flatMap((name) => keys.find((key) => name.test(key)) ?? []);
+  return surest ? keys.flatMap((key, index) => (key === surest ? index : [])) : undefined;
+}
+
+export interface HeaderMatch {
+  columns: ColumnMap;
+  /** Fields left without a column because several have its name, as "Expiry" twice. */
+  contested: string[];
+}
+
 /** Returns a function, since every row near the top of a sheet is tried as its header. */
 export function headerMatcher(kind: ImportKind) {
   const known = Object.entries<string[]>(knownHeaders[kind]).map(
     ([field, names]) =>
       [field, names.map((name) => new RegExp(`^(${name.replaceAll(' ', '')})$`))] as const,
   );
-  return (cells: readonly string[]): ColumnMap => {
+  return (cells: readonly string[]): HeaderMatch => {
     const keys = cells.map(wordKey);
     // "Due date (YYYY-MM-DD)" is a due date, while "Odometer (mi)" is known as a whole.
     const bare = cells.map((cell) => wordKey(withoutRemarks(cell)));
-    const columns: ColumnMap = {};
+    const match: HeaderMatch = { columns: {}, contested: [] };
     for (const [field, names] of known) {
-      const index = [keys, bare]
-        .flatMap((spellings) => names.map((name) => spellings.findIndex((key) => name.test(key))))
-        .find((found) => found >= 0);
-      if (index !== undefined) columns[field] = index;
+      const [index, twin] = columnsNamed(keys, names) ?? columnsNamed(bare, names) ?? [];
+      if (twin !== undefined) match.contested.push(field);
+      else if (index !== undefined) match.columns[field] = index;
     }
-    return columns;
+    return match;
   };
 }
 

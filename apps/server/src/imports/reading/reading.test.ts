@@ -9,7 +9,7 @@ import { headerMatcher } from './headers';
 import { FileProblem, RowProblem } from './problems';
 import { cellsSpanned } from './sheet-size';
 import { readTable } from './table';
-import { readDistance } from './values';
+import { readDistance, unitNamedIn } from './values';
 import { readType } from './vehicle-words';
 
 const clean = 'plate,name,group\nAB 123,Zoë,"North, East"\nCD 456,007,South\n';
@@ -165,7 +165,7 @@ it.each([
   ['compliance', 'dueDate', 'dueDate; Date Due; Next Due; Expiration Date; Renewal Date'],
 ] as const)('takes these headers of %s for %s: %s', (kind, field, headers) => {
   for (const header of headers.split('; ')) {
-    expect(headerMatcher(kind)([header]), header).toEqual(field ? { [field]: 0 } : {});
+    expect(headerMatcher(kind)([header]).columns, header).toEqual(field ? { [field]: 0 } : {});
   }
 });
 
@@ -229,6 +229,14 @@ describe('distances', () => {
     'reads %s',
     (text) => expect(readDistance(text, 'km')).toBe(84213.5),
   );
+
+  it.each([
+    ['mi', 'Miles (approx); Miles driven; odometerMi; ODO_MI'],
+    ['km', 'KM reading; Kms; odometerKm; Kilometres (Jan)'],
+    [undefined, 'Mileage; Odometer (min)'],
+  ])('finds the unit %s in %s', (unit, headers) => {
+    for (const header of headers.split('; ')) expect(unitNamedIn(header), header).toBe(unit);
+  });
 
   it('converts miles, and refuses what it cannot be sure of', () => {
     expect(readDistance('1,000', 'mi')).toBeCloseTo(1609.344);

@@ -47,10 +47,14 @@ function checkColumns<Kind extends ImportKind>({ kind, needs }: Layout<Kind>, so
     }
   }
   const missing = needs.find((set) => set.every((field) => source.columns[field] === undefined));
-  if (missing) {
-    const name = labelOf(kind, missing[0]).toLowerCase();
-    throw new FileProblem(`The file has no ${name} column. Add one, or say which column holds it.`);
-  }
+  if (!missing) return;
+  const contested = missing.find((field) => source.table.contested.includes(field));
+  const name = labelOf(kind, contested ?? missing[0]).toLowerCase();
+  throw new FileProblem(
+    contested
+      ? `More than one column could be the ${name}. Say which one holds it.`
+      : `The file has no ${name} column. Add one, or say which column holds it.`,
+  );
 }
 
 export const headerOf = ({ table, columns }: Source, field: string) =>

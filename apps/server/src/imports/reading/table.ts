@@ -1,7 +1,7 @@
 // Finds the list in a file: its sheet, its header row and its data rows.
-import { MAX_IMPORT_ROWS, type ColumnMap, type ImportKind } from '@fleet/core/imports';
+import { MAX_IMPORT_ROWS, type ImportKind } from '@fleet/core/imports';
 import { readCsv } from './csv';
-import { headerMatcher } from './headers';
+import { headerMatcher, type HeaderMatch } from './headers';
 import { FileProblem } from './problems';
 import { readXlsx } from './xlsx';
 
@@ -11,9 +11,8 @@ export interface TableRow {
   cells: string[];
 }
 
-export interface Table {
+export interface Table extends HeaderMatch {
   headers: string[];
-  columns: ColumnMap;
   rows: TableRow[];
 }
 
@@ -60,16 +59,17 @@ export async function readTable(bytes: Buffer, kind: ImportKind): Promise<Table>
     const widest = Math.max(...top.map(filled));
     return top.map((cells, index) => {
       const headers = cells.map(tidy);
-      const columns = match(headers);
+      const found = match(headers);
+      const known = Object.keys(found.columns).length + found.contested.length;
       // With no known name, the header is the first row that is about as full as the rest.
-      const rank = 2 * Object.keys(columns).length + Number(filled(headers) > widest / 2);
-      return { sheet, index, headers, columns, rank };
+      const rank = 2 * known + Number(filled(headers) > widest / 2);
+      return { sheet, index, headers, found, rank };
     });
   });
   const [best] = candidates.sort((a, b) => b.rank - a.rank);
   if (!best?.rank) throw new FileProblem('The file is empty.');
 
-  const { sheet, index, headers, columns } = best;
+  const { sheet, index, headers, found } = best;
   if (headers.length > MAX_COLUMNS) throw new FileProblem(`Use at most ${MAX_COLUMNS} columns.`);
   const headerLine = headers.join();
   const rows = sheet
@@ -79,5 +79,5 @@ export async function readTable(bytes: Buffer, kind: ImportKind): Promise<Table>
       ({ cells }) => filled(cells) && !isTotalOrComment(cells) && cells.join() !== headerLine,
     );
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  return { headers, columns, rows };
+  return { headers, ...found, rows };
 }

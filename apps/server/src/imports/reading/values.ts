@@ -35,8 +35,9 @@ export function choiceReader<Value extends string>(what: string, names: Record<V
 }
 
 export function unitNamedIn(text: string): DistanceUnit | undefined {
-  if (/(km|kilomet(er|re)s)$/.test(wordKey(text))) return 'km';
-  return /(mi|miles)$/.test(wordKey(text)) ? 'mi' : undefined;
+  const words = text.normalize('NFKC').replace(/\P{L}+/gu, ' ');
+  if (/(kms?|kilomet(er|re)s)\b/i.test(words)) return 'km';
+  return /(mi|miles)\b/i.test(words) ? 'mi' : undefined;
 }
 
 /** Kilometers, from a reading in `unit` or with a unit of its own. */
