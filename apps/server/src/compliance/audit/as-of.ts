@@ -14,7 +14,6 @@ const by = (day: string, happenedOn: string | null) =>
 
 /** Records count from the day they took effect; edits from the day they were made. */
 function itemOn(day: string, item: Item, history: FullEntry[]): Item[] {
-  if (item.openedOn > day && !by(day, item.completedOn)) return [];
   if (by(day, item.removedOn)) return [];
   const entries = history.filter(({ itemId, undone }) => itemId === item.id && !undone);
   const laterMove = entries.find((entry) => entry.action === 'rescheduled' && entry.day > day);
@@ -22,6 +21,7 @@ function itemOn(day: string, item: Item, history: FullEntry[]): Item[] {
     (entry) => entry.action === 'edited' && entry.day > day && by(day, entry.previousDueDate),
   );
   const failure = entries.findLast((entry) => entry.action === 'failed' && entry.day <= day);
+  if (item.openedOn > day && !failure && !by(day, item.completedOn)) return [];
   return [
     {
       ...item,

@@ -165,6 +165,15 @@ describe('completing', () => {
     expect((await clerk.items(id)).at(-1).dueDate).toBe('2028-03-10');
   });
 
+  test('undoing a first record keeps a due date that was set since', async () => {
+    const rule = await clerk.require();
+    const { id } = await clerk.addVehicle();
+    const item = await clerk.record(id, rule.id, { passed: false });
+    await clerk.call(items.update, { params: item, body: { dueDate: clerk.day(90) } });
+    await clerk.undo(item.id);
+    expect(await clerk.items(id)).toMatchObject([{ dueDate: clerk.day(90), failedOn: null }]);
+  });
+
   test('undo walks back record by record, and the history only grows', async () => {
     const rule = await clerk.require();
     const { id } = await clerk.addVehicle({ odometerKm: 1000 });

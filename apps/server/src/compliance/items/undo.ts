@@ -28,19 +28,30 @@ async function voidSuccessor({ db }: Scope, item: Item): Promise<Item[]> {
 /** False when the item is gone, because it only carried that record. */
 export async function undoRecord(scope: Scope, item: Item): Promise<boolean> {
   const { db, fleet, org } = scope;
-  const records = await selectHistory(db)
+  const entries = await selectHistory(db)
     .where('subjectId', '=', item.subjectId)
     .where('itemId', '=', item.id)
-    .where('action', 'in', ['completed', 'failed'])
+    .where('action', 'in', ['completed', 'failed', 'rescheduled'])
     .orderBy('id', 'desc')
     .execute();
-  const [last, earlier] = records.filter(({ undone }) => !undone);
+  const [last, earlier] = entries.filter(
+    ({ action, undone }) => action !== 'rescheduled' && !undone,
+  );
   if (!last) throw conflict('This item has no record to undo');
 
   const successors = item.completedOn ? await voidSuccessor(scope, item) : [];
-  const restored = { ...item, completedOn: null, nextItemId: null, failedOn: earlier?.day ?? null };
-  const isGone = item.fillsGap && !earlier;
-  await putItems(scope, [isGone ? voided(restored) : restored, ...successors]);
+  let restored: Item = {
+    ...item,
+    completedOn: null,
+    nextItemId: null,
+    failedOn: earlier?.day ?? null,
+  };
+  if (item.fillsGap && !earlier) {
+    // The gap returns, until the day on which someone gave the item a due date.
+    const datedOn = entries.findLast(({ action }) => action === 'rescheduled')?.day;
+    restored = datedOn ? { ...restored, openedOn: datedOn, fillsGap: false } : voided(restored);
+  }
+  await putItems(scope, [restored, ...successors]);
   await appendHistory(scope, [
     entryFor(item, 'undone', { undoes: last.id, note: `Took back the record of ${last.day}` }),
   ]);
@@ -59,5 +70,5 @@ export async function undoRecord(scope: Scope, item: Item): Promise<boolean> {
       await fleet.vehicles.save(org.id, [{ id: vehicle.id, odometerKm }]);
     }
   }
-  return !isGone;
+  return !restored.removedOn;
 }

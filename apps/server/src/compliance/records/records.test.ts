@@ -152,6 +152,15 @@ describe('the audit pack', () => {
     expect((await get(records.auditPack, { query: { asOf: '2027-03-31' } })).status).toBe(422);
   });
 
+  test('counts a failure from its day, also before its item was entered', async () => {
+    const van = await clerk.addVehicle();
+    const item = await clerk.addItem(van.id, '2028-01-01');
+    await clerk.complete(item.id, { passed: false, completedOn: '2027-03-05' });
+    const on = (asOf) => report({ subjectId: van.id, asOf });
+    expect(await on('2027-03-04')).toContain('Was not yet on record');
+    expect(await on('2027-03-05')).toContain('Inspection Failed 2028-01-01 Unfit to drive');
+  });
+
   test('keeps the days past a usage limit after the limit is raised', async () => {
     const van = await clerk.addVehicle({ odometerKm: 5000 });
     const item = await clerk.addItem(van.id, '2028-01-01', { kind: 'service', dueKm: 6000 });
