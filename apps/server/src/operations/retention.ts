@@ -45,7 +45,7 @@ export function keepRetention({
       // One organization's trouble must not keep the others' data past its time.
       await purge(org).catch((error: unknown) => failures.push(error));
     }
-    if (failures.length > 0) throw failures[0];
+    if (failures.length > 0 && !lifecycle.stopping.aborted) throw failures[0];
   });
 
   http.route(retentionRoutes.read, async ({ db, org }) => {
