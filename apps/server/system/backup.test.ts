@@ -1,7 +1,7 @@
 // An embedded database is backed up while it serves. With the services, it restores into PostgreSQL.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { baseMapRoutes } from '@fleet/core/basemap';
@@ -156,4 +156,6 @@ test('settings that name no data make no backup, and leave the database empty', 
   expect(await fleet(unused, 'restore', file)).toMatchObject({ code: 0 });
   const elsewhere = { env: { ...unused.env, FLEET_DATA_DIR: inSource('elsewhere') } };
   expect(await fleet(elsewhere, 'backup', file)).toEqual(refusal('Set FLEET_DATA_DIR'));
+  rmSync(join(unused.env.FLEET_DATA_DIR, 'files'), { recursive: true });
+  expect(await fleet(unused, 'backup', file)).toEqual(refusal('there are no files'));
 }, 180_000);

@@ -22,6 +22,8 @@ import {
 
 const CHUNK_CHARACTERS = 4_000_000;
 const FETCH_ROWS = 1000;
+const ROW_WITH_FILE = `select from clips where storage_key is not null
+  union all select from compliance_documents where discard_at is null limit 1`;
 
 async function describe(snapshot: Database, createdAt: string): Promise<Manifest> {
   const migrations = await snapshot.query<{ name: string }>('select name from migrations');
@@ -93,7 +95,9 @@ async function fill(
   }
   const addBytes = (name: string, bytes: Buffer) => add(name, bytes.length, [bytes]);
 
+  let needsFiles = false;
   await platform.readSnapshot(async (snapshot) => {
+    needsFiles = Boolean((await snapshot.query(ROW_WITH_FILE)).rowCount);
     await addBytes(
       MANIFEST,
       Buffer.from(JSON.stringify(await describe(snapshot, platform.clock.iso()))),
@@ -113,6 +117,11 @@ async function fill(
     progress.files += 1;
     return add(FILES + key, size, content);
   });
+  if (needsFiles && progress.files === 0) {
+    throw new OperatorError(
+      'The database names clips or documents, but there are no files. Set FLEET_DATA_DIR and the FLEET_S3_ settings as the server has them.',
+    );
+  }
   archive.entry({ name: CHECKSUM }, hash.digest('hex'));
   archive.finalize();
 }
