@@ -1,13 +1,12 @@
-// Reads the fixed-width and Exp-Golomb fields of a parameter set.
-import { BitstreamError } from './nal-units';
+// Reads the fixed-width and Exp-Golomb fields of a parameter set or a slice's header.
+import { BitstreamError, unescaped } from './nal-units';
 
 export class BitReader {
   private readonly bytes: Uint8Array;
   private position = 0;
 
   constructor(unit: Buffer) {
-    // Encoders put a 3 after two zeros so that the payload never looks like a start code.
-    this.bytes = unit.filter((byte, at) => byte !== 3 || unit[at - 1] !== 0 || unit[at - 2] !== 0);
+    this.bytes = unescaped(unit);
   }
 
   flag(): boolean {
@@ -33,8 +32,23 @@ export class BitReader {
     return 2 ** zeros - 1 + this.bits(zeros);
   }
 
+  /** Passes over Exp-Golomb fields, signed or not. */
+  skipCodes(count: number): void {
+    for (let left = count; left > 0; left--) this.unsigned();
+  }
+
   signed(): number {
     const value = this.unsigned();
     return value % 2 === 1 ? (value + 1) / 2 : -value / 2;
+  }
+}
+
+/** Null in place of what a malformed bitstream cannot give. */
+export function unlessMalformed<Result>(read: () => Result): Result | null {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof BitstreamError) return null;
+    throw error;
   }
 }

@@ -7,6 +7,7 @@ import {
   BitstreamError,
   decoderConfig,
   detectCodec,
+  DisplayOrder,
   joinAnnexB,
   KeyFrameGate,
   MAX_FRAME_BYTES,
@@ -35,6 +36,7 @@ test('H.265 parameter sets give their size, codec string and the header that ffm
     '01016000000090000000000078f000fcfdf8f80000',
   );
   expect(decoderConfig('hevc', parameterSets.hevc.slice(1))).toBeNull();
+  expect(statedFrameRate('hevc', joinAnnexB(parameterSets.hevc))).toBe(30);
 });
 
 test('NAL units are found after either start code, without padding', () => {
@@ -86,6 +88,20 @@ test.each(codecs)(
   },
 );
 
+test.each([
+  ['a recovery point', '06 0601c4 80', true],
+  [
+    'a recovery point after other messages',
+    `06 05ff01${'aa'.repeat(256)} 0103000003 01 0601c4 80`,
+    true,
+  ],
+  ['a recovery that takes several frames', '06 06021510 80', undefined],
+  ['a message of another kind', '06 05020601 80', undefined],
+])('whether an H.264 frame with %s is a key frame', (_, sei, key) => {
+  const data = joinAnnexB([...parameterSets.avc, hex(sei), hex('418884')]);
+  expect(new KeyFrameGate().accept({ codec: 'avc', data })?.key).toBe(key);
+});
+
 test(
   'fuzz: mangled frames never throw, and never give an impossible picture size',
   { timeout: fuzzTimeoutMs },
@@ -95,6 +111,7 @@ test(
       fc.property(mangled(samples), (data) =>
         codecs.every((codec) => {
           statedFrameRate(codec, data);
+          new DisplayOrder(codec).add(data);
           const size = splitAccessUnits(codec, data).reduce((sum, unit) => sum + unit.length, 0);
           const { codedWidth = 1, codedHeight = 1 } =
             new KeyFrameGate().accept({ codec, data })?.config ?? {};

@@ -1,10 +1,11 @@
 // Turns a device's frames into MP4 samples, letting through only those that a player can decode.
+import { unlessMalformed } from './bit-reader';
 import { decoderConfig, MAX_PARAMETER_SET_BYTES, type DecoderConfig } from './decoder-config';
 import {
-  BitstreamError,
   isParameterSet,
   isSlice,
   joinLengthPrefixed,
+  marksKeyFrame,
   nalKind,
   splitNalUnits,
   type NalKind,
@@ -40,7 +41,7 @@ export class KeyFrameGate {
     const parameterSets = units.filter(({ kind }) => isParameterSet(kind));
     if (parameterSets.length > 0) this.remember(codec, parameterSets);
 
-    const key = units.some(({ kind }) => kind === 'keySlice');
+    const key = units.some(({ bytes }) => marksKeyFrame(codec, bytes));
     if (key && this.config) this.open = true;
     if (!this.open || !this.config || !units.some(({ kind }) => isSlice(kind))) return null;
     const picture = units.filter(({ kind }) => !isParameterSet(kind) && kind !== 'delimiter');
@@ -60,18 +61,11 @@ export class KeyFrameGate {
         .map((unit) => Buffer.from(unit.bytes));
       this.parameterSets.set(kind, copies);
     }
-    const config = this.readConfig(codec);
+    const config = unlessMalformed(() =>
+      decoderConfig(codec, [...this.parameterSets.values()].flat()),
+    );
     if (config && this.config?.description.equals(config.description)) return;
     this.config = config;
     this.open = false;
-  }
-
-  private readConfig(codec: VideoCodec): DecoderConfig | null {
-    try {
-      return decoderConfig(codec, [...this.parameterSets.values()].flat());
-    } catch (error) {
-      if (error instanceof BitstreamError) return null;
-      throw error;
-    }
   }
 }

@@ -85,5 +85,36 @@ export function splitLengthPrefixed(sample: Buffer): Buffer[] {
   return units;
 }
 
+/** Encoders put a 3 after two zeros so that the payload never looks like a start code. */
+export const unescaped = (unit: Uint8Array) =>
+  unit.filter((byte, at) => byte !== 3 || unit[at - 1] !== 0 || unit[at - 2] !== 0);
+
+const RECOVERY_POINT = 6;
+
+/** Whether an H.264 SEI unit says that its own picture decodes with none before it (D.1.8). */
+function marksRecovery(sei: Uint8Array): boolean {
+  let at = 1;
+  const readNumber = () => {
+    let sum = 0;
+    for (; sei[at] === 0xff; at++) sum += 0xff;
+    return sum + (sei[at++] ?? 0);
+  };
+  while (at < sei.length) {
+    const [type, size] = [readNumber(), readNumber()];
+    // A first bit of 1 is a wait of no frames.
+    if (type === RECOVERY_POINT) return (sei[at] ?? 0) >= 0x80;
+    at += size;
+  }
+  return false;
+}
+
+/** Some H.264 encoders send one IDR frame, and from then on I frames with a recovery point. */
+export function marksKeyFrame(codec: VideoCodec, unit: Buffer): boolean {
+  const kind = nalKind(codec, unit);
+  return (
+    kind === 'keySlice' || (codec === 'avc' && kind === 'sei' && marksRecovery(unescaped(unit)))
+  );
+}
+
 export const isKeyFrame = ({ codec, data }: Pick<VideoFrame, 'codec' | 'data'>) =>
-  splitNalUnits(data).some((unit) => nalKind(codec, unit) === 'keySlice');
+  splitNalUnits(data).some((unit) => marksKeyFrame(codec, unit));

@@ -1,6 +1,5 @@
 // Reads picture size and format from a sequence parameter set (H.264 7.3.2.1.1, H.265 7.3.2.2).
-import { BitReader } from './bit-reader';
-import { BitstreamError, nalKind, splitNalUnits, type VideoCodec } from './nal-units';
+import type { BitReader } from './bit-reader';
 
 export interface SequenceParameters {
   width: number;
@@ -11,6 +10,8 @@ export interface SequenceParameters {
   chromaBitsOver8: number;
   /** Profile, constraints and level, in the bytes that a decoder configuration repeats. */
   profileAndLevel: Buffer;
+  /** The width of the picture order count in a slice's header; 0 if slices carry none. */
+  orderBits: number;
 }
 
 export const avcProfilesWithChroma = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244];
@@ -36,17 +37,20 @@ function skipScalingLists(reader: BitReader, count: number): void {
   }
 }
 
-function skipPictureOrder(reader: BitReader): void {
+function readAvcOrderBits(reader: BitReader): number {
   const type = reader.unsigned();
-  if (type === 0) reader.unsigned();
-  if (type !== 1) return;
-  reader.skip(1);
-  reader.signed();
-  reader.signed();
-  for (let left = reader.unsigned(); left > 0; left--) reader.signed();
+  if (type === 0) return reader.unsigned() + 4;
+  if (type === 1) {
+    reader.skip(1);
+    reader.skipCodes(2);
+    reader.skipCodes(reader.unsigned());
+  }
+  return 0;
 }
 
-export function readAvcParameters(reader: BitReader): SequenceParameters {
+export function readAvcParameters(
+  reader: BitReader,
+): SequenceParameters & { frameNumberBits: number; isInterlaced: boolean } {
   reader.skip(8);
   const profileAndLevel = readBytes(reader, 3);
   const format = { chromaFormat: 1, lumaBitsOver8: 0, chromaBitsOver8: 0 };
@@ -59,8 +63,8 @@ export function readAvcParameters(reader: BitReader): SequenceParameters {
     reader.skip(1);
     if (reader.flag()) skipScalingLists(reader, format.chromaFormat === 3 ? 12 : 8);
   }
-  reader.unsigned(); // frame number width
-  skipPictureOrder(reader);
+  const frameNumberBits = reader.unsigned() + 4;
+  const orderBits = readAvcOrderBits(reader);
   reader.unsigned(); // reference frames
   reader.skip(1);
   const width = (reader.unsigned() + 1) * 16;
@@ -73,43 +77,13 @@ export function readAvcParameters(reader: BitReader): SequenceParameters {
     profileAndLevel,
     width: width - crop.x,
     height: (fieldHeight - crop.y) * fields,
+    orderBits,
+    frameNumberBits,
+    isInterlaced: fields === 2,
   };
 }
 
-/** Reads on from where `readAvcParameters` stopped, through the usability information (E.1.1). */
-function readAvcFrameRate(reader: BitReader): number | null {
-  if (!reader.flag()) return null;
-  if (reader.flag() && reader.bits(8) === 255) reader.skip(32); // pixel shape
-  if (reader.flag()) reader.skip(1); // overscan
-  if (reader.flag()) {
-    reader.skip(4); // signal type
-    if (reader.flag()) reader.skip(24);
-  }
-  if (reader.flag()) {
-    reader.unsigned(); // chroma siting
-    reader.unsigned();
-  }
-  if (!reader.flag()) return null;
-  const ticksPerField = reader.bits(32);
-  const ticksPerSecond = reader.bits(32);
-  return ticksPerField > 0 && ticksPerSecond > 0 ? ticksPerSecond / (2 * ticksPerField) : null;
-}
-
-/** What an H.264 stream says of its own speed. Often wrong: prefer any timestamps to it. */
-export function statedFrameRate(codec: VideoCodec, annexB: Buffer): number | null {
-  const sps = splitNalUnits(annexB).find((unit) => nalKind(codec, unit) === 'sps');
-  if (codec !== 'avc' || !sps) return null;
-  const reader = new BitReader(sps);
-  try {
-    readAvcParameters(reader);
-    return readAvcFrameRate(reader);
-  } catch (error) {
-    if (error instanceof BitstreamError) return null;
-    throw error;
-  }
-}
-
-export function readHevcParameters(reader: BitReader): SequenceParameters {
+export function readHevcParameters(reader: BitReader): SequenceParameters & { subLayers: number } {
   reader.skip(20);
   const subLayers = reader.bits(3);
   reader.skip(1);
@@ -132,5 +106,7 @@ export function readHevcParameters(reader: BitReader): SequenceParameters {
     height: height - crop.y,
     lumaBitsOver8: reader.unsigned(),
     chromaBitsOver8: reader.unsigned(),
+    orderBits: reader.unsigned() + 4,
+    subLayers,
   };
 }

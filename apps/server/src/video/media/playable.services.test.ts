@@ -27,13 +27,18 @@ test.each([
   ['a QuickTime container', 'a.mov', '-c:v libx264 -an -movflags faststart', 'h264', false],
   ['H.265 tagged hev1', 'a.mp4', `${h265} -an -movflags faststart`, 'hevc', false],
   ['bare H.264 that states its rate', 'a.h264', '-c:v libx264 -bf 0', 'h264', false],
+  ['bare H.264 with B frames', 'a.h264', '-c:v libx264 -g 60 -b_strategy 0', 'h264', false],
+  ['bare interlaced H.264', 'a.h264', '-c:v libx264 -flags +ildct -b_strategy 0', 'h264', false],
+  ['bare H.264 in open groups', 'a.h264', '-x264-params open-gop=1:b-adapt=0', 'h264', false],
+  ['bare H.265 with B frames', 'a.hevc', h265, 'hevc', false],
+  ['bare H.265 whose order count wraps', 'a.hevc', `${h265}:log2-max-poc-lsb=4`, 'hevc', false],
 ])('a file with %s', async (_, name, options, codec, hasAudio) => {
   const { folder, path } = encode(name, options);
   const playable = await makePlayable(path, folder, 20);
   expect(playable).toMatchObject({ width: 160, height: 120, hasAudio });
   expect(playable.durationS).toBeCloseTo(3, 1);
   const judged = judgeVideo(playable.path);
-  expect(judged).toMatchObject({ codecs: [codec], frames: 60, errors: '' });
+  expect(judged).toMatchObject({ codecs: [codec], frames: 60, misplaced: 0, errors: '' });
   expect(judged.tag).toBe(codec === 'hevc' ? 'hvc1' : 'avc1');
   expect(judged.durationS).toBeCloseTo(3, 1);
   expect((await topLevelBoxes(playable.path)).slice(0, 2)).toEqual(['ftyp', 'moov']);
@@ -55,8 +60,8 @@ test.each(['', ' -movflags faststart', ' -an -movflags faststart'])(
   },
 );
 
-test('bare H.265 is spread over the span that was asked for', async () => {
-  const { folder, path } = encode('a.hevc', `${h265}:bframes=0`);
+test('a bare stream that states no rate is spread over the span that was asked for', async () => {
+  const { folder, path } = encode('a.hevc', `${h265}:vui-timing-info=0`);
   const { path: playPath } = await makePlayable(path, folder, 6);
   expect(judgeVideo(playPath)).toMatchObject({ frames: 60, durationS: 6, errors: '' });
 });

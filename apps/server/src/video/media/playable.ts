@@ -3,14 +3,11 @@ import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { roundTo } from '@fleet/core/common';
 import { detectCodec } from '@fleet/protocols/h26x';
-import { EncodedPacketSink, FilePathSource, Input, Logging, LogLevel, MP4, QTFF } from 'mediabunny';
+import { EncodedPacketSink, FilePathSource, Input, MP4, QTFF } from 'mediabunny';
 import { wrapBareStream } from './bare-stream';
 import { topLevelBoxes } from './boxes';
 import { openMp4 } from './mp4-writer';
 import { cutShort, NotVideoError } from './not-video';
-
-// It would print its complaints about damaged files among the server's structured logs.
-Logging.level = LogLevel.Silent;
 
 export interface Playable {
   /** The received file itself, where that is silent and starts fast already. */
