@@ -82,9 +82,14 @@ export function createRetention({ platform, accounts, video }: SafetyDeps, score
       await scores.lock(orgId, [driverId]);
       const unlinked = await db
         .updateTable('safetyEvents')
-        .set({ driverId: null, driverWithheld: true })
+        .set({ driverId: null })
         .where('driverId', '=', driverId)
         .returning('id')
+        .execute();
+      await db
+        .updateTable('safetyEvents')
+        .set({ withheldFrom: null })
+        .where('withheldFrom', '=', driverId)
         .execute();
       const ids = unlinked.map(({ id }) => id);
       const held = await video.holds.heldEvents(orgId, ids);

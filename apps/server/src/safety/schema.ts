@@ -14,8 +14,10 @@ declare module '@fleet/server/platform' {
       id: Generated<string>;
       vehicleId: string;
       driverId: string | null;
-      /** Its driver had no consent when it arrived, so a consent entered later does not link it. */
-      driverWithheld: boolean;
+      /** The driver who had no consent when it became theirs. No later consent links it to them. */
+      withheldFrom: string | null;
+      /** Unread; only seeds still write it. */
+      driverWithheld: boolean | null;
       ts: string;
       type: EventType;
       severity: Severity;
@@ -73,7 +75,8 @@ export const safetyMigrations = {
       id uuid not null default gen_random_uuid(),
       vehicle_id uuid not null,
       driver_id uuid,
-      driver_withheld boolean not null,
+      withheld_from uuid,
+      driver_withheld boolean,
       ts timestamptz not null,
       type text not null,
       severity text not null,
@@ -98,6 +101,8 @@ export const safetyMigrations = {
       include (severity, state);
     create index safety_events_period on safety_events (org_id, ts)
       include (vehicle_id, driver_id, type, severity, state);
+    create index safety_events_withheld on safety_events (org_id, withheld_from)
+      where withheld_from is not null;
     create index safety_events_episode on safety_events (org_id, vehicle_id, episode_to)
       where episode_to is not null;
 

@@ -16,7 +16,7 @@ const withAssignedDriver = (db: Db) =>
         .onRef('assignments.from', '<=', 'event.ts')
         .on(sql<boolean>`coalesce(assignments."to", 'infinity') > event.ts`),
     )
-    .select(['event.id', 'ts', 'type', 'event.driverId', 'driverWithheld'])
+    .select(['event.id', 'ts', 'type', 'event.driverId', 'withheldFrom'])
     .select('assignments.driverId as assignedId');
 type Candidate = InferResult<ReturnType<typeof withAssignedDriver>>[number];
 
@@ -39,7 +39,7 @@ export function followCorrections(deps: SafetyDeps, scores: Scores): void {
 
     const moves = new Map<
       string,
-      { driverId: string | null; driverWithheld: boolean; ids: string[] }
+      { driverId: string | null; withheldFrom: string | null; ids: string[] }
     >();
     const affected = new Set<string>();
     for (const event of candidates) {
@@ -47,17 +47,14 @@ export function followCorrections(deps: SafetyDeps, scores: Scores): void {
       const lacksConsent =
         assignedId !== null &&
         monitoringTypes.includes(event.type) &&
-        !(await mayLink(assignedId, event.ts));
+        (assignedId === event.withheldFrom || !(await mayLink(assignedId, event.ts)));
       const driverId = lacksConsent ? null : assignedId;
-      const driverWithheld = lacksConsent && afresh;
-      if (driverId === event.driverId && driverWithheld === event.driverWithheld) continue;
-      const move = moves.get(`${driverId} ${driverWithheld}`) ?? {
-        driverId,
-        driverWithheld,
-        ids: [],
-      };
+      const withheldFrom = lacksConsent && afresh ? assignedId : event.withheldFrom;
+      if (driverId === event.driverId && withheldFrom === event.withheldFrom) continue;
+      const key = `${driverId} ${withheldFrom}`;
+      const move = moves.get(key) ?? { driverId, withheldFrom, ids: [] };
       move.ids.push(event.id);
-      moves.set(`${driverId} ${driverWithheld}`, move);
+      moves.set(key, move);
       for (const id of [driverId, event.driverId]) if (id) affected.add(id);
     }
     if (moves.size === 0) return;
@@ -91,7 +88,7 @@ export function followCorrections(deps: SafetyDeps, scores: Scores): void {
       .innerJoin('drivers', 'drivers.id', 'assignments.driverId')
       .where(isAnyOf('assignments.driverId', ids))
       .where('type', 'in', monitoringTypes)
-      .where('driverWithheld', '=', false)
+      .whereRef('withheldFrom', 'is distinct from', 'assignments.driverId')
       // Linked events well inside the consent stay as they are, whatever the time zone.
       .where(sql<boolean>`(event.driver_id is null or consent_at is null or ts < consent_at + 2)`)
       .execute();

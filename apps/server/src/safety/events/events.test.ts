@@ -155,11 +155,19 @@ describe('consent and corrections', () => {
     expect((await report({ ts: toIso(midnight) })).driverId).toBe(driver.id);
   });
 
-  it('never links an event through a consent entered later', async () => {
-    const { admin, driver, report, driverOf } = await scene({ consentAt: null });
-    const event = await report();
+  it('never links an event through a consent entered later, whatever becomes of the assignment', async () => {
+    const { org, admin, driver, assignment, report, driverOf } = await scene({ consentAt: null });
+    const event = await report({ ts: ago(HOUR) });
     await admin.call(driverRoutes.update, { params: driver, body: { consentAt: '2020-01-01' } });
     expect(await driverOf(event)).toBeNull();
+
+    const other = await org.addDriver({ consentAt: '2020-01-01' });
+    const linked = [];
+    for (const body of [{ to: ago(0) }, { driverId: other.id }, { driverId: driver.id }]) {
+      await admin.call(assignmentRoutes.update, { params: assignment, body });
+      linked.push(await driverOf(event));
+    }
+    expect(linked).toEqual([null, other.id, null]);
   });
 
   it('unlinks cab events when a consent is struck, and mends that if it was a slip', async () => {

@@ -39,11 +39,11 @@ export function createRaise(deps: SafetyDeps, scores: Scores) {
 
   async function driverOf(org: Organization, { vehicleId, ts, type }: NewEvent) {
     const assigned = await fleet.assignments.driverAt(org.id, vehicleId, ts);
-    const driverWithheld =
+    const isWithheld =
       assigned !== null &&
       monitoringTypes.includes(type) &&
       !(await fleet.drivers.hasConsent(org.id, assigned, dayOf(ts, org.timeZone)));
-    return { driverId: driverWithheld ? null : assigned, driverWithheld };
+    return isWithheld ? { driverId: null, withheldFrom: assigned } : { driverId: assigned };
   }
 
   /** Call it in a transaction that holds the vehicle's lock. */
@@ -53,12 +53,12 @@ export function createRaise(deps: SafetyDeps, scores: Scores) {
     const org = await accounts.org(orgId);
     const rule = await ruleFor(db, type);
     const severity = severityOf(type, rule);
-    const { driverId, driverWithheld } = await driverOf(org, event);
+    const { driverId, withheldFrom } = await driverOf(org, event);
 
     const { id: eventId } = await db
       .insertInto('safetyEvents')
       .values({
-        ...{ id: event.id, vehicleId, driverId, driverWithheld, ts: toIso(ts), type, severity },
+        ...{ id: event.id, vehicleId, driverId, withheldFrom, ts: toIso(ts), type, severity },
         ...{ lat, lon, speedKmh, sensorData, deviceId: source?.device.id, alarmKey: source?.key },
         ...(episode && { episodeFrom: toIso(episode.from), episodeTo: toIso(episode.to) }),
       })
