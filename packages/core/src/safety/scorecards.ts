@@ -17,7 +17,7 @@ const driverScoreSchema = z.object({
 export type DriverScore = z.infer<typeof driverScoreSchema>;
 
 const scorecardSchema = driverScoreSchema.extend({
-  /** The 30-day score as it stands at the end of each day, oldest first. */
+  /** The 30-day score as it stands at the end of each day since their first record, oldest first. */
   history: z.array(z.object({ day: z.string(), score: z.number() })),
   counts: z.array(z.object({ type: eventTypeSchema, events: z.number() })),
   insight: z

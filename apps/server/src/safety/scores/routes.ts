@@ -81,13 +81,18 @@ export function serveScores({ platform, fleet, tracking }: SafetyDeps): void {
       day,
       amount: km,
     }));
-    return Array.from({ length: HISTORY_DAYS + 1 }, (_, index) => {
+    // Days before a driver's first record would read as perfect ones, and their start as a fall.
+    const [firstDay = today] = [...weights, ...distances.filter(({ amount }) => amount > 0)]
+      .map(({ day }) => day)
+      .sort();
+    const days = Array.from({ length: HISTORY_DAYS + 1 }, (_, index) => {
       const day = shiftDay(today, index - HISTORY_DAYS);
       const before = shiftDay(day, -SCORE_DAYS);
       const total = (rows: typeof weights) =>
         sum(rows.filter((row) => row.day > before && row.day <= day).map((row) => row.amount));
       return { day, score: safetyScore(total(weights), total(distances)) };
     });
+    return days.filter(({ day }) => day >= firstDay);
   }
 
   async function recordOf({ db }: Member, scope: Scope, km: number) {

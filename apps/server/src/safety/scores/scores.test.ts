@@ -81,7 +81,8 @@ describe('the score', () => {
     const scoreAgo = new Map(
       (await card()).history.reverse().map(({ score }, days) => [days, score]),
     );
-    expect([41, 40, 11, 10, 0].map((days) => scoreAgo.get(days))).toEqual([100, 98, 98, 100, 92]);
+    expect(scoreAgo.size).toBe(41);
+    expect([40, 11, 10, 0].map((days) => scoreAgo.get(days))).toEqual([98, 98, 100, 92]);
 
     const first = await admin.call(scoreRoutes.list, { query: { order: 'highest', limit: 2 } });
     const rest = await admin.call(scoreRoutes.list, {
