@@ -9,7 +9,7 @@ test('names become labels and units, and nothing a device sent is hidden', () =>
     braking: false,
     g: 0.52,
     laneSide: 'left',
-    raw: { axes: [1, 2] },
+    raw: { axes: [1, 2], peakG: 0.6 },
   };
   expect(sensorReadings({ speedKmh: 100, sensorData }, 'mi').map(Object.values)).toEqual([
     ['Speed', '62 mph'],
@@ -18,6 +18,7 @@ test('names become labels and units, and nothing a device sent is hidden', () =>
     ['Braking', 'No'],
     ['G', '0.52'],
     ['Lane side', 'left'],
-    ['Raw', '{"axes":[1,2]}'],
+    ['Raw axes', '1, 2'],
+    ['Raw peak', '0.6 g'],
   ]);
 });
