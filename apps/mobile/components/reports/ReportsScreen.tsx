@@ -1,6 +1,7 @@
 // Utilization, downtime, distance, events and the driver ranking, for a period and a group.
 import { DEFAULT_REPORT_DAYS, reportRoutes, type Report } from '@fleet/core/reports';
 import { useState } from 'react';
+import { formatRate } from '@/components/drivers/wording';
 import { Column, Grid, ListRow, QueryState, Screen, StatStrip, Text } from '@/components/ui';
 import { size } from '@/constants';
 import { saveFile } from '@/lib/files';
@@ -17,7 +18,7 @@ function Figures({ report }: { report: Report }) {
   const format = useFormat();
   const { from, to, group } = report;
   const rate = (per100Km: number | null) =>
-    per100Km === null ? '–' : formatNumber(per100Km * format.toKm(1), 2);
+    per100Km === null ? '–' : formatRate(per100Km, format);
   const events = (row: Pick<Report, 'events' | 'eventsPer100Km'>) =>
     countOf(row.events, 'event') +
     (row.events && row.eventsPer100Km

@@ -8,10 +8,10 @@ import {
   SOURCE_BYTES,
   type MediaPacket,
 } from '@fleet/protocols/jt1078';
-import { serialsOf } from '@fleet/protocols/jt808';
 import type { KnownDevice } from '@fleet/server/fleet';
 import type { UplinkSink } from '@fleet/server/streaming';
 import type { GatewayFeatures } from '../features';
+import { deviceOfPhone } from '../footage/sender';
 import type { DeviceConnection, Session } from '../tcp';
 
 /** How often the packets of a channel that was not asked for lead to another look. */
@@ -60,11 +60,9 @@ export class LiveSession implements Session {
   /** Tries each reading of the first header, and keeps the one that matches a request. */
   private async identify(bytes: Buffer) {
     for (const { sim, channel, simWidth } of possibleSources(bytes)) {
-      for (const serial of serialsOf(sim)) {
-        const device = await this.features.fleet.devices.bySerial(serial);
-        if (device?.protocol === 'jt808' && (await this.open(device, channel))) {
-          return { device, reader: new MediaPacketReader(simWidth) };
-        }
+      const device = await deviceOfPhone(this.features.fleet, sim);
+      if (device && (await this.open(device, channel))) {
+        return { device, reader: new MediaPacketReader(simWidth) };
       }
     }
     return null;

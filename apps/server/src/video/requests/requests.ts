@@ -122,7 +122,7 @@ export function createRequests({ platform, accounts, fleet, blocks, catalog, dis
     again,
     deviceAt,
 
-    /** In the event's transaction. A repeat gives the clips that are still wanted. */
+    /** Call it once, in the transaction that stores the event. */
     async forEvent(event: NewEvent): Promise<{ id: string; camera: Camera }[]> {
       const { orgId, vehicleId, eventId, eventType, driverId, ts, attachmentRef } = event;
       const device = event.device ?? (await deviceAt(orgId, vehicleId, ts));
@@ -143,17 +143,11 @@ export function createRequests({ platform, accounts, fleet, blocks, catalog, dis
         ...(event.deviceIsTold && { askAt: clock.iso(FIRST_REMINDER_MS) }),
         ...(ticket && { ticket, turn: 'attachments', askAt: clock.iso(ANSWER_WITHIN_MS) }),
       });
-      if (attachmentRef && ticket && created.length > 0) {
+      if (attachmentRef && ticket) {
         const command = { type: 'attachments.upload', attachmentRef, ticket } as const;
         await fleet.commands.send(device, command, ASK_FOR_MS);
       }
-      if (created.length === cameras.length) return created;
-      return ((await catalog.ofEvents(orgId, [eventId])).get(eventId) ?? [])
-        .filter(
-          ({ kind, status, camera }) =>
-            kind === 'event' && status !== 'ready' && cameras.includes(camera),
-        )
-        .map(({ id, camera }) => ({ id, camera }));
+      return created;
     },
 
     /** Asking twice makes no second set of clips, and asks again for those that were lost. */
