@@ -114,6 +114,24 @@ test('an incident is extended, held and exported, and the view log tells', async
   await expect(shown(page, "You don't have permission")).toBeVisible();
 });
 
+test('a note being written outlasts the arrival of the footage', async ({
+  page,
+  server,
+  org,
+  open,
+}) => {
+  const { eventId } = await stageIncident(server, org);
+  let letThrough = () => {};
+  const isLetThrough = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route(/\/evidence$/, (route) => isLetThrough.then(() => route.continue()));
+  await open(`/incidents/${eventId}`);
+  await button(page, 'Add note').click();
+  await field(page, 'Note').fill('Phoned the driver');
+  letThrough();
+  await expect(page.locator('video')).toHaveCount(3);
+  await expect(field(page, 'Note')).toHaveValue('Phoned the driver');
+});
+
 test('requested footage waits for the vehicle, plays, and is found in the library', async ({
   page,
   server,

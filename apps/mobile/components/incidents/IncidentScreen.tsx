@@ -30,26 +30,32 @@ function SensorCard({ event }: { event: SafetyEvent }) {
   );
 }
 
-function Incident({ event, evidence }: { event: SafetyEvent; evidence: Evidence }) {
+const NoVideo = ({ cameras }: Pick<Evidence, 'cameras'>) => (
+  <EmptyState
+    icon="videocam-off-outline"
+    color="neutral"
+    title="No video of this event"
+    text={cameras.length === 0 ? 'The vehicle had no camera at the time.' : undefined}
+  />
+);
+
+/** The review works without the footage, and stays mounted when that arrives, so no note is lost. */
+function Incident({ event, query }: { event: SafetyEvent; query: ReturnType<typeof useEvidence> }) {
   const { lat, lon, severity } = event;
   const label = eventTypeLabels[event.type];
   const markAt = Date.parse(event.ts);
   const pin = lat === null || lon === null ? undefined : { lat, lon, label, severity };
-  const { clips, track, block } = evidence;
+  const evidence = query.data;
+  const { clips = [], track, block } = evidence ?? {};
   return (
     <ReplayLayout
       {...{ clips, track, markAt, pin }}
       span={spanAbout(markAt, TRACE_MARGIN)}
       featured={monitoringTypes.includes(event.type) ? 'dms' : 'road'}
       empty={
-        <EmptyState
-          icon="videocam-off-outline"
-          color="neutral"
-          title="No video of this event"
-          text={
-            evidence.cameras.length === 0 ? 'The vehicle had no camera at the time.' : undefined
-          }
-        />
+        <QueryState query={query} skeleton={<ReplaySkeleton />}>
+          {({ cameras }) => <NoVideo cameras={cameras} />}
+        </QueryState>
       }
       notice={block && <Banner icon={blockedLook.icon} text={blockExplanations[block]} />}
       actions={<IncidentActions event={event} />}
@@ -61,7 +67,7 @@ function Incident({ event, evidence }: { event: SafetyEvent; evidence: Evidence 
           </Card>
         </>
       }
-      below={<EvidenceCard {...{ event, evidence }} />}
+      below={evidence && <EvidenceCard {...{ event, evidence }} />}
     />
   );
 }
@@ -81,15 +87,7 @@ export function IncidentScreen() {
       dataFrom={eventQuery.dataUpdatedAt}
     >
       <QueryState query={eventQuery} skeleton={<ReplaySkeleton />}>
-        {(event) => (
-          <>
-            <QueryState query={evidenceQuery} skeleton={<ReplaySkeleton />}>
-              {(evidence) => <Incident key={id} {...{ event, evidence }} />}
-            </QueryState>
-            {/* Acknowledging and notes work offline, so they must not depend on the footage. */}
-            {evidenceQuery.isError && !evidenceQuery.data && <IncidentActions event={event} />}
-          </>
-        )}
+        {(event) => <Incident key={id} event={event} query={evidenceQuery} />}
       </QueryState>
     </Screen>
   );

@@ -15,7 +15,8 @@ import { TrackMap, type EventPin } from './TrackMap';
 
 interface Props {
   clips: readonly LinkedClip[];
-  track: readonly RoutePoint[];
+  /** Undefined until it has loaded. */
+  track: readonly RoutePoint[] | undefined;
   /** The least that the timeline covers. */
   span: Span;
   featured: Camera;
@@ -39,10 +40,10 @@ export function ReplayLayout(props: Props) {
   const replay = useReplay(bounds, footage, markAt ?? span.from);
   const isWide = useRoom() >= size.wideDesk;
   // The chart and the map are slow to draw, and must not hold up the video's first request.
-  const isSettled = useDeferredValue(true, false);
+  const isSettled = useDeferredValue(Boolean(track), false);
   const side = (
     <>
-      {isSettled && <TrackMap {...{ replay, track, bounds, markAt, pin }} />}
+      {isSettled && track && <TrackMap {...{ replay, track, bounds, markAt, pin }} />}
       {isWide && props.actions}
       {props.aside}
     </>
@@ -51,10 +52,10 @@ export function ReplayLayout(props: Props) {
   return (
     <Row gap="gap" align="flex-start">
       <Column grow>
-        <PlayerCard {...{ replay, clips, track, bounds, markAt, featured, empty }} />
+        <PlayerCard {...{ replay, clips, bounds, markAt, featured, empty }} track={track ?? []} />
         {props.notice}
         {!isWide && props.actions}
-        {isSettled && <SpeedCard {...{ replay, track, bounds, markAt }} />}
+        {isSettled && track && <SpeedCard {...{ replay, track, bounds, markAt }} />}
         {!isWide && side}
         {props.below}
       </Column>
