@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@fleet/core/common';
 import { evidenceRoutes } from '@fleet/core/evidence';
 import { assignmentRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import { clipRoutes, type ClipFilter } from '@fleet/core/video';
+import { isKeyFrame } from '@fleet/protocols/h26x';
 import { startTestServer, type TestServer } from '@fleet/server/testing';
 import { footageFrames } from '@fleet/simulator/footage';
 import fc from 'fast-check';
@@ -54,6 +55,15 @@ test('an event asks each camera for 20 s, and an upload plays with Range', async
 
   expect((await van.put(ids.road, await shortMp4('cabin'))).status).toBe(200);
   expect(sha256(await bytesOf(await fetch(ready.url!)))).toBe(sha256(mp4));
+});
+
+test('a file that starts between key frames is dated by its first picture', async () => {
+  const van = await setUp();
+  const { ids, ts } = await van.raise();
+  const frames = [...footageFrames('road', { durationS: 6 })].slice(3);
+  const skippedMs = frames.find(isKeyFrame)!.timeMs - frames[0]!.timeMs;
+  await van.put(ids.road, Buffer.concat(frames.map(({ data }) => data)), { startTs: toIso(ts) });
+  expect(Date.parse((await van.clip(ids.road)).startTs) - ts).toBeCloseTo(skippedMs, -1);
 });
 
 test('what is not a whole video is refused, and the clip stays pending', async () => {

@@ -33,7 +33,7 @@ function frameRateOf({ codec, head, askedDurationS }: BareStream, frames: number
   return Math.min(Math.max(frames / askedDurationS, SLOWEST_FPS), FASTEST_FPS);
 }
 
-export async function wrapBareStream(stream: BareStream, mp4Path: string): Promise<void> {
+export async function wrapBareStream(stream: BareStream, mp4Path: string) {
   const { path, codec } = stream;
   const order = new DisplayOrder(codec);
   for await (const data of accessUnits(path, codec)) order.add(data);
@@ -46,6 +46,7 @@ export async function wrapBareStream(stream: BareStream, mp4Path: string): Promi
       await recorder.add({ codec, data, timeMs: (places[index++] ?? 0) * frameMs });
     }
     await recorder.finish();
+    return { skippedMs: recorder.skippedMs };
   } finally {
     await recorder.abandon();
   }

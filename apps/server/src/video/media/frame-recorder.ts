@@ -41,7 +41,7 @@ export class FrameRecorder {
       const writer = await openMp4(this.path, frame.codec, config);
       this.#track = { writer, codec: frame.codec, config };
     }
-    if (frame.codec !== this.#track.codec) return;
+    if (frame.codec !== this.#track.codec || (!key && this.#precedesStart(frame.timeMs))) return;
     // The file describes only the first picture format, so a later one must travel in its frames.
     const data =
       config === this.#track.config ? sample.data : joinLengthPrefixed(splitNalUnits(frame.data));
@@ -59,6 +59,12 @@ export class FrameRecorder {
 
   async abandon(): Promise<void> {
     await this.#track?.writer.abandon();
+  }
+
+  /** Such B frames lean on a group that came before the first key frame, and cannot be decoded. */
+  #precedesStart(timeMs: number): boolean {
+    const earlyMs = this.#originMs - timeMs;
+    return this.#latestMs === 0 && earlyMs > 0 && earlyMs < SECOND;
   }
 
   /** B frames step back within their group. Any other step back, or a leap, is a clock reset. */

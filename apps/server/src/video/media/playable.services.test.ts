@@ -60,6 +60,19 @@ test.each(['', ' -movflags faststart', ' -an -movflags faststart'])(
   },
 );
 
+test.each([
+  ['an MP4', 'a.mp4', '-c:v libx264 -an'],
+  ['an MP4 that starts fast', 'a.mp4', '-c:v libx264 -bf 0 -an -movflags faststart'],
+  ['bare H.264', 'a.h264', '-c:v libx264 -bf 0'],
+  ['bare H.265 in open groups', 'a.hevc', `${h265}:b-adapt=0:bframes=3`],
+])('%s cut between key frames plays from the next one', async (_, name, options) => {
+  const { folder, path } = encode(name, `${options} -bsf:v noise=drop=lt(n\\,5)`);
+  const playable = await makePlayable(path, folder, 20);
+  expect(playable.durationS).toBe(2);
+  expect(playable.skippedMs).toBeCloseTo(750);
+  expect(judgeVideo(playable.path)).toMatchObject({ frames: 40, durationS: 2, errors: '' });
+});
+
 test('a bare stream that states no rate is spread over the span that was asked for', async () => {
   const { folder, path } = encode('a.hevc', `${h265}:vui-timing-info=0`);
   const { path: playPath } = await makePlayable(path, folder, 6);

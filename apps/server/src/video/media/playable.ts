@@ -1,9 +1,16 @@
 // Checks a received file frame by frame, and makes the silent, fast-start MP4 that players get.
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
-import { roundTo } from '@fleet/core/common';
+import { roundTo, SECOND } from '@fleet/core/common';
 import { detectCodec } from '@fleet/protocols/h26x';
-import { EncodedPacketSink, FilePathSource, Input, MP4, QTFF } from 'mediabunny';
+import {
+  EncodedPacketSink,
+  FilePathSource,
+  Input,
+  MP4,
+  QTFF,
+  type InputVideoTrack,
+} from 'mediabunny';
 import { wrapBareStream } from './bare-stream';
 import { topLevelBoxes } from './boxes';
 import { openMp4 } from './mp4-writer';
@@ -15,6 +22,8 @@ export interface Playable {
   /** An MP4 of the first frame alone. */
   posterPath: string;
   durationS: number;
+  /** How much of the received file comes before its first key frame, and cannot be shown. */
+  skippedMs: number;
   /** The received file's extension. */
   container: string;
   codec: string;
@@ -43,6 +52,15 @@ export function isWholeFrame(data: Uint8Array, lengthBytes: number): boolean {
   return at > 0 && at <= bytes.length;
 }
 
+/** A file cut from a camera's ring buffer starts between key frames, which stops a browser. */
+async function firstPlayable(track: InputVideoTrack) {
+  const sink = new EncodedPacketSink(track);
+  const first = await sink.getFirstPacket({ verifyKeyPackets: true });
+  if (!first) throw cutShort();
+  const next = first.type === 'key' ? null : await sink.getNextKeyPacket(first);
+  return next && (await track.determinePacketType(next)) === 'key' ? next : first;
+}
+
 async function describeTrack(input: Input) {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new NotVideoError('The file holds no video track');
@@ -53,12 +71,13 @@ async function describeTrack(input: Input) {
   }
   const { packetCount, averagePacketRate } = await track.computePacketStats(MAX_FRAMES + 1);
   if (packetCount === 0) throw cutShort();
-  const durationS = (await track.computeDuration()) - Math.max(0, await track.getFirstTimestamp());
-  if (packetCount > MAX_FRAMES || durationS > MAX_DURATION_S) {
+  const fromS = Math.max(0, await track.getFirstTimestamp());
+  const toS = await track.computeDuration();
+  if (packetCount > MAX_FRAMES || toS - fromS > MAX_DURATION_S) {
     throw new NotVideoError('The video is longer than an hour');
   }
   const lengthBytes = (config.description[codec === 'avc' ? 4 : 21]! & 3) + 1;
-  return { track, codec, config, packetCount, averagePacketRate, durationS, lengthBytes };
+  return { track, codec, config, packetCount, averagePacketRate, fromS, toS, lengthBytes };
 }
 
 async function fromMp4(path: string, folder: string): Promise<Omit<Playable, 'container'>> {
@@ -69,7 +88,8 @@ async function fromMp4(path: string, folder: string): Promise<Omit<Playable, 'co
   const writers = [];
   try {
     const { track, codec, config, packetCount, ...video } = await describeTrack(input);
-    const startS = Math.max(0, await track.getFirstTimestamp());
+    const opener = await firstPlayable(track);
+    const startS = Math.max(0, opener.timestamp);
     const playsAsItIs =
       codec === 'avc' &&
       startS === 0 &&
@@ -89,22 +109,23 @@ async function fromMp4(path: string, folder: string): Promise<Omit<Playable, 'co
     if (copy) writers.push(copy);
 
     let read = 0;
-    let started = false;
     for await (const packet of new EncodedPacketSink(track).packets()) {
       if (!isWholeFrame(packet.data, video.lengthBytes)) throw cutShort();
       read++;
-      if (!started && packet.type !== 'key') continue;
-      if (!started) await poster.add(packet.clone({ timestamp: 0 }));
-      started = true;
+      if (packet.sequenceNumber === opener.sequenceNumber) {
+        await poster.add(packet.clone({ timestamp: 0 }));
+      }
+      if (packet.sequenceNumber < opener.sequenceNumber) continue;
       await copy?.add(packet.clone({ timestamp: packet.timestamp - startS }));
     }
-    if (!started || read < packetCount) throw cutShort();
+    if (read < packetCount) throw cutShort();
     for (const writer of writers) await writer.finish();
     return {
       path: playPath,
       posterPath,
       codec,
-      durationS: roundTo(video.durationS, 3),
+      durationS: roundTo(video.toS - startS, 3),
+      skippedMs: (startS - video.fromS) * SECOND,
       width: await track.getDisplayWidth(),
       height: await track.getDisplayHeight(),
       frameRate: roundTo(video.averagePacketRate, 2),
@@ -138,8 +159,9 @@ export async function makePlayable(
     const codec = /^0000(00)*01/.test(head.toString('hex', 0, 8)) ? detectCodec(head) : null;
     if (!codec) throw notVideo();
     const wrapped = join(folder, 'wrapped.mp4');
-    await wrapBareStream({ path, codec, head, askedDurationS }, wrapped);
-    return { ...(await fromMp4(wrapped, folder)), container: codec === 'avc' ? 'h264' : 'h265' };
+    const { skippedMs } = await wrapBareStream({ path, codec, head, askedDurationS }, wrapped);
+    const container = codec === 'avc' ? 'h264' : 'h265';
+    return { ...(await fromMp4(wrapped, folder)), skippedMs, container };
   } catch (error) {
     // The parsers throw plain errors at malformed input. A failing disk is not the device's fault.
     const isOurs = error instanceof Error && 'syscall' in error;

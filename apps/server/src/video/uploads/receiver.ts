@@ -129,8 +129,12 @@ export function createReceiver(deps: Deps) {
           throw invalid({ sha256: 'The file does not have the SHA-256 that the device stated' });
         }
         const playable = await makePlayable(path, folder, clip.durationS);
-        const lateMs = claims.centered ? ((clip.durationS - playable.durationS) * SECOND) / 2 : 0;
-        const startTs = claims.startTs ?? toIso(Date.parse(clip.startTs) + lateMs);
+        const { durationS, skippedMs } = playable;
+        const shortMs = (clip.durationS - durationS) * SECOND - skippedMs;
+        const fileStartMs = claims.startTs
+          ? Date.parse(claims.startTs)
+          : Date.parse(clip.startTs) + (claims.centered ? shortMs / 2 : 0);
+        const startTs = toIso(Math.round(fileStartMs + skippedMs));
         await commit(clip, { path, sha256 }, playable, { startTs, problem: null });
       }),
 

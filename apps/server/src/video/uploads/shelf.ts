@@ -31,7 +31,7 @@ export function createShelf({ scratchDir, clock }: Platform, vault: Vault) {
       original: Original,
       playable: Playable,
     ) {
-      const { path, posterPath, durationS, ...video } = playable;
+      const { path, posterPath, durationS, skippedMs: _skippedMs, ...video } = playable;
       // Two uploads may finish together. With names of their own, the loser overwrites nothing.
       const stem = `${clip.orgId}/clips/${clip.id.slice(0, 2)}/${clip.id}-${randomBytes(4).toString('hex')}`;
       const storageKey = `${stem}.${video.container}`;
