@@ -9,6 +9,7 @@ import {
   choose,
   expect,
   expectAccessible,
+  field,
   photograph,
   savedBy,
   shown,
@@ -77,6 +78,12 @@ test('ranks drivers, narrows by period and group, and exports', async ({
   await page.getByRole('radio', { name: '7 days' }).click();
   await expect(shown(page, '1. Ana Ruiz')).toBeVisible();
   await page.getByRole('radio', { name: 'Dates' }).click();
+  const [from, to] = [await field(page, 'From').inputValue(), await field(page, 'To').inputValue()];
+  // What the field holds after the first digit of a year.
+  await field(page, 'To').fill('0002-01-01');
+  await expect(page.getByRole('alert')).toHaveText('The last day must not come before the first');
+  await field(page, 'To').fill(to);
+  await expect(field(page, 'From')).toHaveValue(from);
   await choose(page, 'Group', 'North');
   await expect(page.getByText('Refrigerated articulated truck 204')).toBeHidden();
   await photograph(page, 'reports-dates');

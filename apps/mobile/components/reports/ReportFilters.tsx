@@ -1,7 +1,8 @@
 // The report's period and group.
 import { shiftDay } from '@fleet/core/common';
+import { periodErrors } from '@fleet/core/reports';
 import { useState } from 'react';
-import { Column, DateInput, Grid, Segmented, Select, Text } from '@/components/ui';
+import { Column, DateInput, FieldFrame, Grid, Segmented, Select } from '@/components/ui';
 import { size } from '@/constants';
 import { useFormat } from '@/lib/format';
 import { useVehicleGroups } from '@/lib/hooks/vehicles';
@@ -34,18 +35,17 @@ export function ReportFilters({ choice, initialDays, onChange }: Props) {
   const groups = useVehicleGroups().data?.items ?? [];
   const [days, setDays] = useState(initialDays);
 
-  // Moving one end past the other takes the other along.
-  const setFrom = (from: string) =>
-    onChange({ ...choice, from, to: from > choice.to ? from : choice.to });
-  const setTo = (to: string) =>
-    onChange({ ...choice, to, from: to < choice.from ? to : choice.from });
-  const end = (label: string, value: string, set: (day: string) => void) => (
-    <Column gap="xxs">
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      <DateInput mode="day" label={label} value={value} onChange={(day) => day && set(day)} />
-    </Column>
+  // A date passes through others while it is typed, so one end must never move the other.
+  const errors = periodErrors(choice.from, choice.to);
+  const end = (label: string, name: 'from' | 'to') => (
+    <FieldFrame label={label} error={errors?.[name]}>
+      <DateInput
+        label={label}
+        value={choice[name]}
+        invalid={Boolean(errors?.[name])}
+        onChange={(day) => day && onChange({ ...choice, [name]: day })}
+      />
+    </FieldFrame>
   );
 
   return (
@@ -70,8 +70,8 @@ export function ReportFilters({ choice, initialDays, onChange }: Props) {
       </Grid>
       {days === CUSTOM && (
         <Grid minWidth={size.dialog}>
-          {end('From', choice.from, setFrom)}
-          {end('To', choice.to, setTo)}
+          {end('From', 'from')}
+          {end('To', 'to')}
         </Grid>
       )}
     </Column>

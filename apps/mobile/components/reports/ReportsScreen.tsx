@@ -1,5 +1,5 @@
 // Utilization, downtime, distance, events and the driver ranking, for a period and a group.
-import { DEFAULT_REPORT_DAYS, reportRoutes, type Report } from '@fleet/core/reports';
+import { DEFAULT_REPORT_DAYS, periodErrors, reportRoutes, type Report } from '@fleet/core/reports';
 import { useState } from 'react';
 import { formatRate } from '@/components/drivers/wording';
 import { Column, Grid, ListRow, QueryState, Screen, StatStrip, Text } from '@/components/ui';
@@ -104,16 +104,17 @@ const Figure = ({ value, label }: { value: string; label: string }) => (
 export function ReportsScreen() {
   const { today } = useFormat();
   const [choice, setChoice] = useState<ReportChoice>(() => lastDays(DEFAULT_REPORT_DAYS, today()));
-  const report = useReport(choice);
+  const isValid = !periodErrors(choice.from, choice.to);
+  const report = useReport(choice, isValid);
   const shown = report.data ?? choice;
   return (
     <Screen
       title="Reports"
-      subtitle={`${formatDay(shown.from)} – ${formatDay(shown.to)}`}
+      subtitle={isValid ? `${formatDay(shown.from)} – ${formatDay(shown.to)}` : 'Choose a period'}
       backTo="/more"
     >
       <ReportFilters choice={choice} initialDays={DEFAULT_REPORT_DAYS} onChange={setChoice} />
-      <QueryState query={report}>{(data) => <Figures report={data} />}</QueryState>
+      {isValid && <QueryState query={report}>{(data) => <Figures report={data} />}</QueryState>}
     </Screen>
   );
 }

@@ -2,5 +2,5 @@
 import { reportRoutes, type ReportQuery } from '@fleet/core/reports';
 import { useApiQuery } from '../api';
 
-export const useReport = (query: ReportQuery) =>
-  useApiQuery(reportRoutes.read, { query }, { poll: 'slow', keepPrevious: true });
+export const useReport = (query: ReportQuery, enabled: boolean) =>
+  useApiQuery(reportRoutes.read, { query }, { enabled, poll: 'slow', keepPrevious: true });

@@ -3,7 +3,7 @@ import { DAY, dayBounds, daysBetween, HOUR, roundTo, shiftDay, toIso } from '@fl
 import {
   DEFAULT_REPORT_DAYS,
   type DriverRank,
-  MAX_REPORT_DAYS,
+  periodErrors,
   type Report,
   type ReportQuery,
 } from '@fleet/core/reports';
@@ -55,9 +55,9 @@ function total(uses: readonly Use[]): Use {
 function periodOf({ from, to }: ReportQuery, today: string, timeZone: string) {
   const toDay = to ?? today;
   const fromDay = from ?? shiftDay(toDay, 1 - DEFAULT_REPORT_DAYS);
+  const errors = periodErrors(fromDay, toDay);
+  if (errors) throw invalid(errors);
   const days = daysBetween(fromDay, toDay) + 1;
-  if (days < 1) throw invalid({ to: 'The last day must not come before the first' });
-  if (days > MAX_REPORT_DAYS) throw invalid({ from: `Use at most ${MAX_REPORT_DAYS} days` });
   const span = { from: dayBounds(fromDay, timeZone).from, to: dayBounds(toDay, timeZone).to };
   return { fromDay, toDay, days, span, from: toIso(span.from), to: toIso(span.to) };
 }

@@ -1,9 +1,16 @@
 // The fleet report: use, downtime and safety over a period.
 import { z } from 'zod';
-import { daySchema, defineRoute } from '../common';
+import { daysBetween, daySchema, defineRoute } from '../common';
 
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 export const DEFAULT_REPORT_DAYS = 30;
+
+/** What is wrong with a period, by the end to change; null if nothing is. */
+export function periodErrors(from: string, to: string): Record<string, string> | null {
+  const days = daysBetween(from, to) + 1;
+  if (days < 1) return { to: 'The last day must not come before the first' };
+  return days > MAX_REPORT_DAYS ? { from: `Use at most ${MAX_REPORT_DAYS} days` } : null;
+}
 
 const figures = z.object({
   utilizationPct: z.number(),
