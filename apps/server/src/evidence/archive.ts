@@ -32,15 +32,13 @@ function clipEntries(files: FileStore, { clips, originals }: Incident): SummedEn
     const { playKey, storageKey } = clip;
     if (clip.blocked || !playKey || !storageKey) return [];
     const folder = clip.kind === 'extra' ? 'extra-clips' : 'clips';
-    const silent: SummedEntry = [
-      `${folder}/${clipFileName(clip, false)}`,
-      () => files.get(playKey),
+    // The hash from its arrival, so that a file damaged or changed in storage fails the check.
+    const entry = (key: string, isOriginal: boolean): SummedEntry => [
+      `${folder}/${clipFileName(clip, isOriginal)}`,
+      () => files.get(key),
+      key === storageKey ? clip.file?.sha256 : undefined,
     ];
-    const original: SummedEntry = [
-      `${folder}/${clipFileName(clip, true)}`,
-      () => files.get(storageKey),
-    ];
-    return originals ? [silent, original] : [silent];
+    return [entry(playKey, false), ...(originals ? [entry(storageKey, true)] : [])];
   });
 }
 

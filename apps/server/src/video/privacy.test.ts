@@ -12,7 +12,7 @@ import { startTestServer, type ApiClient, type TestServer } from '@fleet/server/
 import { footageFrames } from '@fleet/simulator/footage';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { addCameraVehicle, bytesOf, sha256, shortMp4 } from './testing/dashcam';
+import { addCameraVehicle, bytesOf, sha256, shortMp4, storedKeys } from './testing/dashcam';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -259,4 +259,20 @@ test('an incident downloads as a ZIP that checks out, with originals for admins 
   await van.org.admin.attempt(clipRoutes.download, original);
   const actions = (await van.log()).map(({ action }) => action);
   expect(actions).toEqual(['export', 'export_originals', 'download', 'download_original']);
+});
+
+test('an original that changed in storage is exported with the hash of its arrival', async () => {
+  const van = await setUp();
+  const { eventId, ids } = await van.raise();
+  const received = await shortMp4('cabin');
+  await van.put(ids.cabin, received);
+  for (const key of await storedKeys(server, van.org)) {
+    await server.platform.files.put(key, await shortMp4('road'));
+  }
+  const path = routeUrl(evidenceRoutes.export, {
+    params: { id: eventId },
+    query: { originals: true },
+  });
+  const { SHA256SUMS: sums } = unzipSync(await bytesOf(await van.org.admin.send('GET', path)));
+  expect(strFromU8(sums!)).toMatch(RegExp(`${sha256(received)}  clips/.+_cabin_original.mp4`));
 });
