@@ -65,7 +65,7 @@ function EndWarning({ streams }: { streams: Stream[] }) {
 
 function SavedBanner({ clips: [clip, ...others] }: { clips: Clip[] }) {
   if (!clip) return null;
-  const isOne = others.length === 0;
+  const isOne = others.every(({ batchId }) => batchId === clip.batchId);
   return (
     <Banner
       tone="good"

@@ -1,5 +1,6 @@
 // A clip's way over HTTP: asked for, uploaded, checked, played, found and purged.
 import { DAY, HOUR, MINUTE, toIso } from '@fleet/core/common';
+import { cameras } from '@fleet/core/devices';
 import { evidenceRoutes } from '@fleet/core/evidence';
 import { assignmentRoutes, vehicleRoutes } from '@fleet/core/fleet';
 import { clipRoutes, type ClipFilter } from '@fleet/core/video';
@@ -198,6 +199,25 @@ test('footage of any past time is asked for, and an extra clip only once', async
   expect((await extra()).clipIds).toHaveLength(6);
   const span = { from: toIso(ts - 60_000), to: toIso(ts + 60_000) };
   expect(await van.takeCommands()).toMatchObject([span, span, span]);
+});
+
+test('cameras saved from one live view play together, and a second save stands apart', async () => {
+  const van = await setUp();
+  const source = { orgId: van.org.orgId, deviceId: van.device.id, vehicleId: van.vehicle.id };
+  const saveAll = (startTs: number) =>
+    Promise.all(
+      cameras.map((camera, at) =>
+        server.video.clips.saveFrames(
+          { ...source, camera, startTs: startTs + at * 400 },
+          footageFrames(camera, { durationS: 2 }),
+        ),
+      ),
+    );
+  const then = server.clock.now() - MINUTE;
+  for (const saved of [await saveAll(then), await saveAll(then + 1000)]) {
+    const { clips } = await van.org.admin.call(clipRoutes.replay, { params: saved[0]! });
+    expect(clips.map(({ id }) => id)).toEqual(saved.map(({ id }) => id));
+  }
 });
 
 test('the library filters, pages, and follows a corrected assignment', async () => {

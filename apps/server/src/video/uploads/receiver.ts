@@ -9,6 +9,7 @@ import type { Accounts } from '@fleet/server/accounts';
 import type { Fleet } from '@fleet/server/fleet';
 import { ApiError, invalid, type Platform } from '@fleet/server/platform';
 import type { Catalog } from '../clips/catalog';
+import { liveBatchOf } from '../clips/live-batch';
 import { FrameRecorder } from '../media/frame-recorder';
 import { NotVideoError } from '../media/not-video';
 import { makePlayable, type Playable } from '../media/playable';
@@ -161,6 +162,7 @@ export function createReceiver(deps: Deps) {
         const { columns, keys } = await shelf.put(clip, original, playable);
         await database.transaction(async () => {
           const driverId = await fleet.assignments.driverAt(orgId, vehicleId, startMs);
+          const batchId = await liveBatchOf(deps.platform, { ...clip, ...columns });
           await database
             .forOrg(orgId)
             .insertInto('clips')
@@ -168,7 +170,7 @@ export function createReceiver(deps: Deps) {
               ...clip,
               ...columns,
               kind: 'live',
-              batchId: id,
+              batchId,
               driverId,
               requestedAt: clock.iso(),
             })
