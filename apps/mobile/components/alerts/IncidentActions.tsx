@@ -13,11 +13,10 @@ import { space } from '@/constants';
 import { useApiMutation } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useOnline } from '@/lib/online';
-import { acknowledge, enqueue, useIsAckPending } from '@/lib/queue';
+import { acknowledge, useIsAckPending } from '@/lib/queue';
 import { useMe } from '@/lib/session';
 import { EventHistory } from './EventHistory';
 import { EventStateBadge } from './EventStateBadge';
-import { NoteSheet } from './NoteSheet';
 
 const buttons = {
   ack: { label: 'Acknowledge', icon: 'checkmark', kind: 'primary' },
@@ -42,11 +41,17 @@ function AssignSheet({ id, onClose }: { id: string; onClose: () => void }) {
   );
 }
 
-export function IncidentActions({ event }: { event: SafetyEvent }) {
+export function IncidentActions({
+  event,
+  onAddNote,
+}: {
+  event: SafetyEvent;
+  onAddNote: () => void;
+}) {
   const { id, assigneeName } = event;
   const { role } = useMe();
   const online = useOnline();
-  const [sheet, setSheet] = useState<'assign' | 'note'>();
+  const [isAssigning, setIsAssigning] = useState(false);
   const isAckPending = useIsAckPending(id) && event.state === 'open';
   const actions = allowedActions(isAckPending ? 'acknowledged' : event.state, role);
   const direct = {
@@ -55,11 +60,10 @@ export function IncidentActions({ event }: { event: SafetyEvent }) {
     reopen: useApiMutation(eventRoutes.reopen),
   };
   const isBusy = isAckPending || Object.values(direct).some(({ isPending }) => isPending);
-  const closeSheet = () => setSheet(undefined);
 
   function take(action: EventAction) {
     if (action === 'ack') acknowledge(id);
-    else if (action === 'assign') setSheet('assign');
+    else if (action === 'assign') setIsAssigning(true);
     else direct[action].mutate({ params: { id } });
   }
 
@@ -89,7 +93,7 @@ export function IncidentActions({ event }: { event: SafetyEvent }) {
           kind="secondary"
           icon="chatbox-outline"
           label="Add note"
-          onPress={() => setSheet('note')}
+          onPress={onAddNote}
           style={styles.button}
         />
       </Row>
@@ -101,14 +105,7 @@ export function IncidentActions({ event }: { event: SafetyEvent }) {
         </Text>
       )}
       <EventHistory event={event} />
-      {sheet === 'assign' && <AssignSheet id={id} onClose={closeSheet} />}
-      {sheet === 'note' && (
-        <NoteSheet
-          title="Add note"
-          onSave={(text) => enqueue({ kind: 'note', eventId: id, text })}
-          onClose={closeSheet}
-        />
-      )}
+      {isAssigning && <AssignSheet id={id} onClose={() => setIsAssigning(false)} />}
     </Card>
   );
 }

@@ -3,7 +3,9 @@ import { sensorReadings, TRACE_MARGIN, type Evidence } from '@fleet/core/evidenc
 import { eventTypeLabels, monitoringTypes, type SafetyEvent } from '@fleet/core/safety';
 import { blockExplanations, spanAbout } from '@fleet/core/video';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { IncidentActions } from '@/components/alerts/IncidentActions';
+import { NoteSheet } from '@/components/alerts/NoteSheet';
 import { WhoAndWhere } from '@/components/clips/WhoAndWhere';
 import { ReplayLayout } from '@/components/replay/ReplayLayout';
 import { ReplaySkeleton } from '@/components/replay/ReplaySkeleton';
@@ -13,6 +15,7 @@ import { blockedLook } from '@/constants/clips';
 import { useFormat } from '@/lib/format';
 import { useEvidence } from '@/lib/hooks/clips';
 import { useSafetyEvent } from '@/lib/hooks/events';
+import { enqueue } from '@/lib/queue';
 import { EvidenceCard } from './EvidenceCard';
 
 function SensorCard({ event }: { event: SafetyEvent }) {
@@ -39,7 +42,7 @@ const NoVideo = ({ cameras }: Pick<Evidence, 'cameras'>) => (
   />
 );
 
-/** The review works without the footage, and stays mounted when that arrives, so no note is lost. */
+/** Acknowledging and notes work offline, so they must not depend on the footage. */
 function Incident({ event, query }: { event: SafetyEvent; query: ReturnType<typeof useEvidence> }) {
   const { lat, lon, severity } = event;
   const label = eventTypeLabels[event.type];
@@ -47,28 +50,39 @@ function Incident({ event, query }: { event: SafetyEvent; query: ReturnType<type
   const pin = lat === null || lon === null ? undefined : { lat, lon, label, severity };
   const evidence = query.data;
   const { clips = [], track, block } = evidence ?? {};
+  const [isWriting, setIsWriting] = useState(false);
   return (
-    <ReplayLayout
-      {...{ clips, track, markAt, pin }}
-      span={spanAbout(markAt, TRACE_MARGIN)}
-      featured={monitoringTypes.includes(event.type) ? 'dms' : 'road'}
-      empty={
-        <QueryState query={query} skeleton={<ReplaySkeleton />}>
-          {({ cameras }) => <NoVideo cameras={cameras} />}
-        </QueryState>
-      }
-      notice={block && <Banner icon={blockedLook.icon} text={blockExplanations[block]} />}
-      actions={<IncidentActions event={event} />}
-      aside={
-        <>
-          <SensorCard event={event} />
-          <Card flush>
-            <WhoAndWhere {...event} at={event.ts} />
-          </Card>
-        </>
-      }
-      below={evidence && <EvidenceCard {...{ event, evidence }} />}
-    />
+    <>
+      <ReplayLayout
+        {...{ clips, track, markAt, pin }}
+        span={spanAbout(markAt, TRACE_MARGIN)}
+        featured={monitoringTypes.includes(event.type) ? 'dms' : 'road'}
+        empty={
+          <QueryState query={query} skeleton={<ReplaySkeleton />}>
+            {({ cameras }) => <NoVideo cameras={cameras} />}
+          </QueryState>
+        }
+        notice={block && <Banner icon={blockedLook.icon} text={blockExplanations[block]} />}
+        actions={<IncidentActions event={event} onAddNote={() => setIsWriting(true)} />}
+        aside={
+          <>
+            <SensorCard event={event} />
+            <Card flush>
+              <WhoAndWhere {...event} at={event.ts} />
+            </Card>
+          </>
+        }
+        below={evidence && <EvidenceCard {...{ event, evidence }} />}
+      />
+      {/* Outside the layout, whose cards are mounted anew when a tablet is turned. */}
+      {isWriting && (
+        <NoteSheet
+          title="Add note"
+          onSave={(text) => enqueue({ kind: 'note', eventId: event.id, text })}
+          onClose={() => setIsWriting(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -34,10 +34,11 @@ interface Props {
 
 export function ReplayLayout(props: Props) {
   const { track, span, featured, markAt, pin, empty } = props;
-  const clips = bestPerCamera(props.clips);
+  const restAt = markAt ?? span.from;
+  const clips = bestPerCamera(props.clips, restAt);
   const footage = footageSpan(clips);
   const bounds = spanOfAll(footage ? [span, footage] : [span]);
-  const replay = useReplay(bounds, footage, markAt ?? span.from);
+  const replay = useReplay(bounds, footage, restAt);
   const isWide = useRoom() >= size.wideDesk;
   // The chart and the map are slow to draw, and must not hold up the video's first request.
   const isSettled = useDeferredValue(Boolean(track), false);
