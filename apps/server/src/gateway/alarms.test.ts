@@ -80,6 +80,14 @@ describe('JT/T 808', () => {
     ]);
   });
 
+  test("an alarm from a camera whose clock is not set takes its report's time", async () => {
+    const { wire, ...dashcam } = await addDashcam(server, org, blind);
+    for (const [count, year] of [2000, 2070].entries()) {
+      await wire.say(position, alarmBody(count, { source: dsm, code: 1, ts: Date.UTC(year, 0) }));
+    }
+    expect(await summary(dashcam)).toEqual([0, 1].map((count) => ['fatigue', isoSecond(count)]));
+  });
+
   test('alarms with a blank identification stay apart', async () => {
     const { wire, ...dashcam } = await addDashcam(server, org, blind);
     const fatigue = { source: dsm, code: 1, identification: Buffer.alloc(16) };

@@ -31,6 +31,12 @@ const fixBit = 1 << 10;
 /** Terminal id width by the identification's length, which differs by region. */
 const terminalIdBytes: Record<number, number> = { 16: 7, 32: 7, 38: 30, 39: 30, 40: 30 };
 
+/** The years, as two BCD digits, at which a camera's own clock starts until it is set. */
+const unsetYears = [0x00, 0x70, 0x80];
+
+const readSetTime = (bytes: Buffer, at: number, utcOffsetMin: number) =>
+  unsetYears.includes(bytes.readUInt8(at)) ? null : readTime(bytes, at, utcOffsetMin);
+
 export function decodeSafetyItem(
   source: SafetySource,
   value: Buffer,
@@ -47,7 +53,7 @@ export function decodeSafetyItem(
     speedKmh: value[12]!,
     lat: value.readUInt32BE(15) / 1e6,
     lon: value.readUInt32BE(19) / 1e6,
-    ts: readTime(value, 23, utcOffsetMin),
+    ts: readSetTime(value, 23, utcOffsetMin),
     hasFix: (vehicleState & fixBit) !== 0,
     vehicleState: vehicleState & ~fixBit,
     identification: value.subarray(fixedBytes),
@@ -82,7 +88,7 @@ export function decodeAlarmIdentification(
   const at = terminalIdBytes[bytes.length];
   if (!at) return null;
   return {
-    ts: readTime(bytes, at, utcOffsetMin),
+    ts: readSetTime(bytes, at, utcOffsetMin),
     index: bytes[at + 6]!,
     attachments: bytes[at + 7]!,
   };
