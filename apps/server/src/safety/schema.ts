@@ -16,8 +16,6 @@ declare module '@fleet/server/platform' {
       driverId: string | null;
       /** The driver who had no consent when it became theirs. No later consent links it to them. */
       withheldFrom: string | null;
-      /** Unread; only seeds still write it. */
-      driverWithheld: boolean | null;
       ts: string;
       type: EventType;
       severity: Severity;
@@ -76,7 +74,6 @@ export const safetyMigrations = {
       vehicle_id uuid not null,
       driver_id uuid,
       withheld_from uuid,
-      driver_withheld boolean,
       ts timestamptz not null,
       type text not null,
       severity text not null,
