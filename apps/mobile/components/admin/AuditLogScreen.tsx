@@ -3,6 +3,7 @@ import { orgRoutes } from '@fleet/core/accounts';
 import { ListRow, PagedList, Screen, Text } from '@/components/ui';
 import { usePagedQuery } from '@/lib/api';
 import { useFormat } from '@/lib/format';
+import { roleWords } from '@/lib/roles';
 
 const inWords = (field: string) =>
   field.replace(/Id$/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
@@ -19,17 +20,21 @@ function Entries() {
     <PagedList
       query={entries}
       empty={{ icon: 'receipt-outline', title: 'Nothing has been changed yet' }}
-      renderItem={({ action, userName, fields, at, collection, targetId }) => (
+      renderItem={({ action, userName, fields, at, collection, targetId, targetName, role }) => (
         <ListRow
-          title={headline(action)}
+          title={[headline(action), targetName].filter(Boolean).join(': ')}
           subtitle={`${userName} · ${format.dateTime(at)}`}
           href={
-            targetId && withOwnPage.includes(collection) ? `/${collection}/${targetId}` : undefined
+            targetName && withOwnPage.includes(collection)
+              ? `/${collection}/${targetId}`
+              : undefined
           }
         >
           {fields.length > 0 && (
             <Text variant="caption" color="muted" numberOfLines={1}>
-              Fields: {fields.map(inWords).join(', ')}
+              {role
+                ? `Role: ${roleWords[role].label}`
+                : `Fields: ${fields.map(inWords).join(', ')}`}
             </Text>
           )}
         </ListRow>

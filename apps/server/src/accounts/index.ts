@@ -1,6 +1,5 @@
 // Organizations, users and signing in.
 import { found, OperatorError, type Organization, type Platform } from '@fleet/server/platform';
-import { keepAuditLog } from './audit-log';
 import { serveAuth } from './auth-routes';
 import { createLinks } from './links';
 import { serveLiveConnections } from './live-connections';
@@ -20,7 +19,6 @@ export function createAccounts({ platform }: { platform: Platform }) {
   serveOrgs(platform, sessions);
   serveUsers(platform, sessions, links);
   serveLiveConnections(platform, sessions);
-  keepAuditLog(platform);
 
   const selectOrgs = () => database.unscoped.selectFrom('orgs').selectAll();
   return {

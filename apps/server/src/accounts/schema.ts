@@ -1,5 +1,5 @@
-// Tables of organizations and their users. All but the audit log are global: signing in comes
-// before any organization is known.
+// Tables of organizations and their users. All are global: signing in comes before any
+// organization is known.
 import type { DistanceUnit, Role, Severity } from '@fleet/core/common';
 import type { Generated } from 'kysely';
 
@@ -27,16 +27,6 @@ declare module '@fleet/server/platform' {
     sessions: { id: Generated<string>; tokenHash: Buffer; userId: string; expiresAt: string };
     accountLinks: { userId: string; tokenHash: Buffer; expiresAt: string };
     signInAttempts: { source: Buffer; attempts: number; expiresAt: string };
-    auditLog: {
-      orgId: Generated<number>;
-      id: Generated<number>;
-      at: string;
-      userId: string;
-      action: string;
-      collection: string;
-      targetId: string | null;
-      fields: string[];
-    };
   }
   interface Effects {
     userRemoved: { orgId: number; userId: string };
@@ -85,16 +75,5 @@ export const accountsMigrations = {
       source bytea primary key,
       attempts integer not null,
       expires_at timestamptz not null
-    );
-    create table audit_log (
-      org_id integer not null,
-      id bigserial,
-      at timestamptz not null,
-      user_id uuid not null,
-      action text not null,
-      collection text not null,
-      target_id text,
-      fields text[] not null,
-      primary key (org_id, id)
     );`,
 };

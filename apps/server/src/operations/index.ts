@@ -1,4 +1,5 @@
-// Running the product: monitoring, backups, retention and drivers' personal data.
+// Running the product: monitoring, the audit log, backups, retention and drivers' personal data.
+import { keepAuditLog } from './audit-log';
 import type { OperationsDeps } from './deps';
 import { serveMonitoring } from './monitoring';
 import { servePersonalData } from './personal-data';
@@ -11,6 +12,7 @@ export { operationsMigrations } from './schema';
 
 export function createOperations(deps: OperationsDeps): void {
   serveMonitoring(deps.platform);
+  keepAuditLog(deps.platform);
   keepRetention(deps);
   servePersonalData(deps);
 }

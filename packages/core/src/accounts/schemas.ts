@@ -96,6 +96,10 @@ export const auditEntrySchema = z.object({
   /** The first part of the route's path, such as `vehicles`: where `targetId` is found. */
   collection: z.string(),
   targetId: z.string().nullable(),
+  /** What that record is called now, if it has a name and still exists. */
+  targetName: z.string().nullable(),
   /** Names of the fields sent; their values may be personal, so they are not kept. */
   fields: z.array(z.string()),
+  /** The role that an invite or a role change gave. */
+  role: roleSchema.nullable(),
 });
