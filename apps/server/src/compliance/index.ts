@@ -2,12 +2,12 @@
 import { serveAuditPack } from './audit/pack';
 import { importDueDates, type DueDateRow } from './items/due-dates';
 import { serveItems } from './items/routes';
-import { serveConsent } from './records/consent';
+import { noteEditedConsents, serveConsent } from './records/consent';
 import { serveDocuments } from './records/documents';
 import { serveHistory } from './records/history';
 import { eraseDriver, exportDriver } from './records/personal-data';
 import { serveRules } from './rules/routes';
-import { scopeOf, takeTurn, type Actor, type Parts } from './scope';
+import { scopeOf, takeTurn, type Actor, type Parts, type Scope } from './scope';
 import { reconcile } from './standing/reconcile';
 import { serveViews } from './views/routes';
 import { keepRounds } from './watch/rounds';
@@ -31,12 +31,16 @@ export function createCompliance({ platform, accounts, notices, fleet, tracking 
   serveHistory(platform);
   keepRounds(parts);
 
-  for (const saved of ['vehicleSaved', 'driverSaved'] as const) {
-    effects.on(saved, async ({ orgId, ids }) => {
-      await reconcile(await scopeFor(orgId), ids);
-      live.changed(orgId, ['compliance']);
-    });
+  async function followSaved(scope: Scope, ids: string[]) {
+    await reconcile(scope, ids);
+    live.changed(scope.org.id, ['compliance']);
   }
+  effects.on('vehicleSaved', async ({ orgId, ids }) => followSaved(await scopeFor(orgId), ids));
+  effects.on('driverSaved', async ({ orgId, ids, edit }) => {
+    const scope = { ...(await scopeFor(orgId)), user: edit?.by };
+    await followSaved(scope, ids);
+    if (edit) await noteEditedConsents(scope, edit.changedConsents);
+  });
   effects.on('tripsStarted', async ({ orgId, trips }) =>
     noteUnfitTrips(await scopeFor(orgId), trips),
   );

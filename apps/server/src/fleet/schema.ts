@@ -1,4 +1,5 @@
 // Tables of vehicles, devices and drivers. Higher features may read them, and write through the service.
+import type { User } from '@fleet/core/accounts';
 import type { Camera, DeviceCommand } from '@fleet/core/devices';
 import type {
   AlarmDialect,
@@ -15,6 +16,8 @@ interface Tenant {
 interface Entity extends Tenant {
   id: Generated<string>;
 }
+
+export type Editor = Pick<User, 'name' | 'role'>;
 
 declare module '@fleet/server/platform' {
   interface Tables {
@@ -103,7 +106,12 @@ declare module '@fleet/server/platform' {
     /** Added, changed or archived. */
     vehicleSaved: { orgId: number; ids: string[] };
     /** Added, changed or archived, or their consent changed. */
-    driverSaved: { orgId: number; ids: string[] };
+    driverSaved: {
+      orgId: number;
+      ids: string[];
+      /** Present when a user edited the records themselves, in the form or by import. */
+      edit?: { by: Editor; changedConsents: { id: string; consentAt?: string | null }[] };
+    };
     /** Who drove these vehicles may have changed from `from` until `to` (null: ever since). */
     assignmentsChanged: {
       orgId: number;

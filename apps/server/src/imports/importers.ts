@@ -74,7 +74,7 @@ export function createImporters({ fleet, compliance }: { fleet: Fleet; complianc
     drivers: async (member, source) =>
       planOf(
         planDrivers(source, await driversOf(member), await vehiclesOf(member)),
-        savedBy((changes) => fleet.drivers.save(member.org.id, changes)),
+        savedBy((changes) => fleet.drivers.save(member.org.id, changes, member.user)),
       ),
     compliance: async (member, source) =>
       planOf(

@@ -41,6 +41,22 @@ async function readConsent({ db, org, fleet, today }: Scope, id: string) {
   };
 }
 
+const aboutConsent = { key: CONSENT_KEY, title: CONSENT_TITLE };
+
+/** For consent dates that were set or cleared on the drivers' own records. */
+export const noteEditedConsents = (
+  scope: Scope,
+  drivers: readonly { id: string; consentAt?: string | null }[],
+) =>
+  appendHistory(
+    scope,
+    drivers.map(({ id: subjectId, consentAt }) =>
+      consentAt
+        ? { ...aboutConsent, subjectId, action: 'consented', day: consentAt }
+        : { ...aboutConsent, subjectId, action: 'edited', note: 'The consent date was cleared' },
+    ),
+  );
+
 type Action = 'consented' | 'attached' | 'withdrawn';
 
 /** `change` gets the day on which the consent now in force began, and says what it did. */
@@ -56,9 +72,7 @@ async function record(
   const { documentIds = [] } = form;
   await keepDocuments(scope, documentIds);
   const action = await change(consentAt);
-  await appendHistory(scope, [
-    { ...form, documentIds, subjectId: id, key: CONSENT_KEY, title: CONSENT_TITLE, action },
-  ]);
+  await appendHistory(scope, [{ ...form, documentIds, subjectId: id, ...aboutConsent, action }]);
   return readConsent(scope, id);
 }
 

@@ -87,6 +87,22 @@ describe('documents', () => {
   });
 });
 
+test("an edit of a driver's record shows in their history under the editor's name", async () => {
+  const { id } = await clerk.addDriver({ consentAt: null });
+  const edit = (body) => clerk.call(driverRoutes.update, { params: { id }, body });
+  await edit({ licenseExpiry: '2031-05-05' });
+  await edit({ consentAt: '2027-03-02' });
+  await edit({ name: 'Renamed', consentAt: '2027-03-02' });
+  await edit({ consentAt: null });
+  const userName = 'Test Admin';
+  expect(await clerk.history(id)).toMatchObject([
+    { userName, action: 'edited', note: 'The consent date was cleared' },
+    { userName, action: 'consented', day: '2027-03-02' },
+    { userName, action: 'rescheduled', dueDate: '2031-05-05' },
+    { userName, action: 'opened' },
+  ]);
+});
+
 test('consent is a gap until it is signed, and again once it is withdrawn', async () => {
   const params = await clerk.addDriver({ name: 'Ζωή Παπαδοπούλου' });
   const change = (route, day, rest) => clerk.attempt(route, { params, body: { day, ...rest } });

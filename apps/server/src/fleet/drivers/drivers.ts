@@ -12,6 +12,7 @@ import {
 } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { assignedAt, vehicleLabelSql } from '../expressions';
+import type { Editor } from '../schema';
 import type { Assignments } from './assignments';
 
 /** A whole form adds a driver; an id with some fields changes one. */
@@ -78,7 +79,7 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
     );
 
   /** Up to 1,000 at a time; gives their ids in order. */
-  async function save(orgId: number, saves: DriverSave[]): Promise<string[]> {
+  async function save(orgId: number, saves: DriverSave[], by?: Editor): Promise<string[]> {
     if (saves.length === 0) return [];
     const db = database.forOrg(orgId);
     return database.transaction(async () => {
@@ -102,12 +103,10 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
         const { licenseExpiry = base.licenseExpiry, consentAt = base.consentAt } = form;
         return { id: base.id, name, licenseNo, licenseExpiry, consentAt, createdAt: clock.iso() };
       });
-      await refuseWithdrawn(
-        db,
-        rows.filter(
-          ({ id, consentAt }) => before.has(id) && consentAt !== before.get(id)?.consentAt,
-        ),
+      const changedConsents = rows.filter(
+        ({ id, consentAt = null }) => consentAt !== (before.get(id)?.consentAt ?? null),
       );
+      await refuseWithdrawn(db, changedConsents);
       await db
         .insertInto('drivers')
         .values(rows)
@@ -132,7 +131,7 @@ export function createDrivers({ database, clock, effects }: Platform, assignment
         else await assignments.endNow(orgId, 'driverId', driverId);
       }
       if (starting.length > 0) await assignments.add(orgId, starting);
-      await effects.emit('driverSaved', { orgId, ids });
+      await effects.emit('driverSaved', { orgId, ids, edit: by && { by, changedConsents } });
       return ids;
     });
   }

@@ -15,12 +15,12 @@ export function serveDrivers({ http }: Platform, drivers: Drivers, assignments: 
     return paginate(listed, query, { 'drivers.name': 'name', 'drivers.id': 'id' });
   });
   http.route(driverRoutes.read, ({ org, params }) => drivers.get(org.id, params.id));
-  http.route(driverRoutes.create, async ({ org, body }) => {
-    const [id = ''] = await drivers.save(org.id, [body]);
+  http.route(driverRoutes.create, async ({ org, user, body }) => {
+    const [id = ''] = await drivers.save(org.id, [body], user);
     return drivers.get(org.id, id);
   });
-  http.route(driverRoutes.update, async ({ org, params: { id }, body }) => {
-    await drivers.save(org.id, [{ ...body, id }]);
+  http.route(driverRoutes.update, async ({ org, user, params: { id }, body }) => {
+    await drivers.save(org.id, [{ ...body, id }], user);
     return drivers.get(org.id, id);
   });
   http.route(driverRoutes.remove, async ({ db, org, params }) => {
