@@ -11,6 +11,9 @@ export const ONE_PLACE_M = 60;
 const SPEED_MEASURES_MS = 20 * SECOND;
 /** A speed signal that disagrees with the route by more than this is broken or in other units. */
 const SPEED_TRUSTED_WITHIN = 0.25;
+/** One that accounts for less of the route's outline than this read 0 for part of the way. */
+const SPEED_COMPLETE_FROM = 0.92;
+const OUTLINE_EVERY_MS = 30 * SECOND;
 /** A device that reports standing all the while is drifting, unless it gets this far. */
 const DRIFT_LIMIT_M = 1000;
 const STANDING_KMH = 2;
@@ -42,6 +45,8 @@ export interface Drive {
   halt: Moment;
   /** It was still rolling at `halt`. */
   rolling: boolean;
+  /** The route in long chords, which scattered fixes hardly lengthen. */
+  outline?: { end: Moment; meters: number };
   untilHalt: Tally[];
   /** Becomes part of the trip only if the vehicle drives on. */
   sinceHalt: Tally[];
@@ -63,7 +68,19 @@ export function startDrive(start: Moment, periodAt: PeriodAt): Drive {
   };
 }
 
+const outlineOf = ({ outline, halt, untilHalt }: Drive) =>
+  outline ?? { end: halt, meters: sumOf(untilHalt, 'meters') };
+
+function outlineTo(drive: Drive, point: Point) {
+  const { end, meters } = outlineOf(drive);
+  return meters + metersBetween(end, point);
+}
+
 export function haltAt(drive: Drive, moment: Moment, rolling: boolean) {
+  drive.outline = outlineOf(drive);
+  if (moment.ts - drive.outline.end.ts >= OUTLINE_EVERY_MS) {
+    drive.outline = { end: moment, meters: outlineTo(drive, moment) };
+  }
   addTallies(drive.untilHalt, drive.sinceHalt);
   drive.sinceHalt = [];
   drive.halt = moment;
@@ -89,7 +106,7 @@ export function extendDrive(drive: Drive, step: Step, periodAt: PeriodAt) {
   const { to, meters, speedKmh, fromSpeedKmh } = step;
   const from = Math.max(step.from.ts, drive.start.ts);
   const ms = to.ts - from;
-  const bySpeed = step.speedsReported && ms > 0 && ms <= SPEED_MEASURES_MS;
+  const bySpeed = step.speedsReported && from === step.from.ts && ms <= SPEED_MEASURES_MS;
   const metersBySpeed = bySpeed ? ((fromSpeedKmh + speedKmh) / 2 / 3600) * ms : meters;
   const moving = speedKmh > MOVING_ABOVE_KMH;
   const driving = moving || meters > CRAWL_M_PER_MS * Math.max(ms, SPEED_MEASURES_MS / 2);
@@ -114,12 +131,19 @@ export const isFar = (drive: Drive, point: Point) =>
   metersBetween(drive.start, point) >= (drive.mayBeDrift ? DRIFT_LIMIT_M : TRIP_STARTS_AT_M);
 
 /** The drive's tallies up to its halt, with the better of its two measures of distance. */
-export function settledTallies({ untilHalt }: Drive): Tally[] {
-  const ratio = sumOf(untilHalt, 'metersBySpeed') / sumOf(untilHalt, 'meters');
-  const bySpeed = Math.abs(ratio - 1) <= SPEED_TRUSTED_WITHIN;
+export function settledTallies(drive: Drive): Tally[] {
+  const { untilHalt, halt } = drive;
+  const lengths = [sumOf(untilHalt, 'meters'), outlineTo(drive, halt)];
+  const metersBySpeed = sumOf(untilHalt, 'metersBySpeed');
+  const bySpeed = lengths.some(
+    (length) => Math.abs(metersBySpeed / length - 1) <= SPEED_TRUSTED_WITHIN,
+  );
+  const least = Math.min(...lengths);
+  const droppedOut = metersBySpeed < (least - ONE_PLACE_M) * SPEED_COMPLETE_FROM;
+  const stretch = droppedOut ? least / metersBySpeed : 1;
   return untilHalt.map((tally) => ({
     ...tally,
-    meters: bySpeed ? tally.metersBySpeed : tally.meters,
+    meters: bySpeed ? tally.metersBySpeed * stretch : tally.meters,
     metersBySpeed: 0,
   }));
 }

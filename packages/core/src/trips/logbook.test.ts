@@ -111,6 +111,24 @@ describe('a trip', () => {
     expect(day.km).toBeCloseTo(10, 1);
   });
 
+  test('keeps its length when the speed reads 0 for part of the way', () => {
+    const { reports } = new Journey(START).drive(30);
+    for (const fix of reports) if (fix.ts > START + 25 * MINUTE) fix.speedKmh = 0;
+    expect(derive(reports).km).toBeCloseTo(30, 1);
+  });
+
+  test('is measured by its speed when scattered fixes lengthen the route', () => {
+    const { reports } = new Journey(START, { everyS: 1 }).drive(30, 20);
+    const scattered = reports.map((fix, i) => ({ ...fix, ...displace(fix, 0, 20 * Math.sin(i)) }));
+    expect(derive(scattered).km).toBeCloseTo(10, 1);
+  });
+
+  test('gains nothing from fixes that share a time', () => {
+    const { reports } = new Journey(START, { everyS: 1 }).drive(40, 15);
+    for (const fix of reports) if (fix.ts < START + 10 * MINUTE) fix.ts -= fix.ts % 2000;
+    expect(derive(reports).km).toBeCloseTo(10, 1);
+  });
+
   test('is the same when the ignition is sent only as it changes', () => {
     const { reports } = new Journey(START).idle(4).drive(10).idle(8).park(10).drive(5).park(1);
     const sparing = reports.map((report, index) =>
