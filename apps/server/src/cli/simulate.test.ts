@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { deviceProtocols, vehicleRoutes } from '@fleet/core/fleet';
 import { metersBetween, positionRoutes } from '@fleet/core/tracking';
-import { startTestServer, TEST_PASSWORD } from '@fleet/server/testing';
+import { freePorts, startTestServer, TEST_PASSWORD } from '@fleet/server/testing';
 import { TOWN_CENTER } from '@fleet/simulator';
 import { afterAll, expect, it, vi } from 'vitest';
 import { simulateCommand } from './simulate';
@@ -55,6 +55,9 @@ it.each([
 it('says what is wrong or missing', async () => {
   await expect(simulate()).rejects.toThrow('Pass --key for one device');
   await expect(simulate('--serial', '1', '--port', '1')).rejects.toThrow('pass --protocol');
+  const dashcamAt = (port) => simulate('--protocol', 'jt808', '--serial', '1', '--port', `${port}`);
+  await expect(dashcamAt(server.platform.config.jt808Port)).rejects.toThrow('no JT/T 808 device 1');
+  await expect(dashcamAt(await freePorts())).rejects.toThrow('Cannot reach the device port');
   await expect(simulate('--key', 'wrong')).rejects.toThrow('401');
   await expect(simulate('--email', 'a@example.com', '--password', 'no')).rejects.toThrow('Sign in');
   await expect(simulate(join(folder, 'none.gpx'))).rejects.toThrow('Cannot replay');

@@ -7,7 +7,13 @@ import { type DeviceProtocol, deviceProtocols, type VehicleForm } from '@fleet/c
 import { OperatorError } from '@fleet/server/platform';
 import { readTrack, shiftTrack, simulatedFleet } from '@fleet/simulator';
 import { openDashcam } from '@fleet/simulator/dashcam';
-import { type DeviceLink, type LinkOptions, openLink, RefusedError } from '@fleet/simulator/links';
+import {
+  type DeviceLink,
+  dial,
+  type LinkOptions,
+  openLink,
+  RefusedError,
+} from '@fleet/simulator/links';
 import { liveReports, reportOnTime, signIn } from '@fleet/simulator/running';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
@@ -43,6 +49,11 @@ const wholeNumber = (least: number, most: number) => (text: string) => {
   if (/^\d+$/.test(text) && +text >= least && +text <= most) return +text;
   throw new InvalidArgumentError(`Use a whole number from ${least} to ${most}.`);
 };
+
+function digits(text: string) {
+  if (/^\d{1,20}$/.test(text)) return text;
+  throw new InvalidArgumentError('Use up to 20 digits.');
+}
 
 async function replayOf(file: string, { instant }: Options): Promise<Run> {
   const track = await readFile(file)
@@ -107,6 +118,15 @@ async function enrolDevices(options: Options, runs: Run[], inTown: boolean) {
   return devices;
 }
 
+/** A tracker retries in silence forever, which would hide a wrong port. */
+async function checkPort(device: LinkOptions) {
+  const { socket, connected } = dial(device);
+  await connected.catch((error: Error) => {
+    throw new OperatorError(`Cannot reach the device port ${device.port}. ${error.message}`);
+  });
+  socket.destroy();
+}
+
 async function simulate(file: string | undefined, options: Options) {
   const { url, protocol, email, duration } = options;
   const runs = file ? [await replayOf(file, options)] : drivesOf(options);
@@ -116,6 +136,7 @@ async function simulate(file: string | undefined, options: Options) {
   );
   if (!isUp) throw new OperatorError(`No server answers at ${url}. Start one, or pass --url.`);
   const devices = email ? await enrolDevices(options, runs, !file) : ownDevice(options, runs);
+  if (usesPort(protocol)) await checkPort(devices[0]!);
 
   const stopper = new AbortController();
   const stop = () => stopper.abort();
@@ -156,7 +177,7 @@ export const simulateCommand = () =>
     .option('--email <address>', 'sign in as this admin or manager, and add the vehicles')
     .addOption(new Option('--password <text>', 'their password').env('FLEET_SIMULATE_PASSWORD'))
     .option('--key <key>', 'or report as one device of yours, over http or osmand')
-    .option('--serial <digits>', 'or as one device of yours, over jt808 or teltonika')
+    .option('--serial <digits>', 'or as one device of yours, over jt808 or teltonika', digits)
     .option('--port <number>', "that protocol's port", wholeNumber(1, 65_535))
     .option('--tls', 'that port takes TLS')
     .addOption(

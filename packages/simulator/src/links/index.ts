@@ -7,6 +7,7 @@ import { openOsmandLink } from './osmand';
 import { openTeltonikaLink } from './teltonika';
 
 export * from './link';
+export { dial } from './socket';
 
 const openers = {
   http: openHttpLink,

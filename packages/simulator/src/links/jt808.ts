@@ -57,7 +57,9 @@ export function openJt808Link(options: LinkOptions): DeviceLink {
     });
     if ((await Promise.all(answers)).some((result) => result !== jt808.replyResults.ok)) {
       throw new RefusedError(
-        `The server refused message 0x${messageId.toString(16)} from ${serial}`,
+        messageId === messageIds.authenticate
+          ? `The server has no JT/T 808 device ${serial}, or another unit has registered as it`
+          : `The server refused message 0x${messageId.toString(16)} from ${serial}`,
       );
     }
   }

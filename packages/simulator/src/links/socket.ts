@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { connect as connectTls } from 'node:tls';
-import type { LinkOptions } from './link';
+import { type LinkOptions, RefusedError } from './link';
 import { untilAcknowledged } from './retry';
 
 const answerWithinMs = 30_000;
@@ -41,26 +41,32 @@ export class Wire<Answer> {
   }
 }
 
+export function dial({ url, port, tls }: LinkOptions, signal?: AbortSignal) {
+  if (port === undefined) throw new RefusedError('The server has no port open for this protocol');
+  const address = { host: new URL(url).hostname.replace(/^\[|\]$/g, ''), port };
+  const socket = tls ? connectTls(address) : connect(address);
+  return { socket, connected: once(socket, tls ? 'secureConnect' : 'connect', { signal }) };
+}
+
 /** `introduce` runs on each new connection before anything else is sent on it. */
 export function reconnecting<Answer>(
-  { url, port, tls }: LinkOptions,
+  options: LinkOptions,
   introduce: (wire: Wire<Answer>) => Promise<void>,
 ) {
-  if (port === undefined) throw new Error('The server has no port open for this protocol');
-  const address = { host: new URL(url).hostname.replace(/^\[|\]$/g, ''), port };
   const life = new AbortController();
   let wire: Wire<Answer> | undefined;
   let turn: Promise<unknown> = Promise.resolve();
 
   async function open() {
-    const fresh = new Wire<Answer>(tls ? connectTls(address) : connect(address));
+    const { socket, connected } = dial(options, life.signal);
+    const fresh = new Wire<Answer>(socket);
     wire = fresh;
     try {
-      await once(fresh.socket, tls ? 'secureConnect' : 'connect', { signal: life.signal });
+      await connected;
       await introduce(fresh);
       return fresh;
     } catch (error) {
-      fresh.socket.destroy();
+      socket.destroy();
       throw error;
     }
   }
