@@ -99,6 +99,7 @@ test("a dashcam's skew names a zone only when a zone explains it", () => {
     clockTrouble({ clockSkewS, protocol, utcOffsetMin: 480 });
   expect(trouble(-20)).toBeNull();
   expect(trouble(-9003).likelyOffsetMin).toBe(330);
+  expect(trouble(-8103).likelyOffsetMin).toBe(345);
   expect(trouble(-600).likelyOffsetMin).toBeUndefined();
   expect(trouble(-3 * 86_400).likelyOffsetMin).toBeUndefined();
   expect(trouble(3600, 'teltonika')).toEqual({ text: expect.stringContaining('1 h ahead') });

@@ -3,6 +3,7 @@ import { cameraLabels, cameras } from '@fleet/core/devices';
 import {
   alarmDialects,
   defaultChannels,
+  defaultUtcOffsetMin,
   deviceForm,
   deviceProtocols,
   deviceRoutes,
@@ -26,7 +27,7 @@ import {
 } from '@/components/ui';
 import { useApiMutation } from '@/lib/api';
 import { keepFreshKey } from '@/lib/devices/freshKeys';
-import { formatUtcOffset } from '@/lib/devices/health';
+import { formatUtcOffset, utcOffsets } from '@/lib/devices/health';
 import { protocolWords } from '@/lib/devices/protocols';
 import { editedOf, useZodForm } from '@/lib/form';
 import { useDevice } from '@/lib/hooks/devices';
@@ -49,28 +50,21 @@ const speedUnitOptions = [
   { value: 'kmh', label: 'Kilometers per hour' },
 ];
 
-/** Every half hour from UTC−12 to UTC+14, and the two zones on a quarter. */
-const offsetOptions = [...Array.from({ length: 53 }, (_, step) => step * 30 - 720), 345, 765]
-  .sort((a, b) => a - b)
-  .map((value) => ({ value, label: formatUtcOffset(value) }));
-
-const JT808_USUAL_OFFSET_MIN = 480;
+const offsetOptions = utcOffsets.map((value) => ({ value, label: formatUtcOffset(value) }));
 
 export function DeviceFormScreen({ device }: { device?: Device }) {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const create = useApiMutation(deviceRoutes.create);
   const update = useApiMutation(deviceRoutes.update);
-  const form = useZodForm(
-    deviceForm,
-    device ?? {
-      serial: '',
-      protocol: 'http',
-      vehicleId,
-      cameras: [],
-      channels: defaultChannels,
-      utcOffsetMin: JT808_USUAL_OFFSET_MIN,
-    },
-  );
+  const form = useZodForm(deviceForm, {
+    serial: '',
+    protocol: 'http',
+    vehicleId,
+    cameras: [],
+    channels: defaultChannels,
+    ...device,
+    ...(device?.protocol !== 'jt808' && { utcOffsetMin: defaultUtcOffsetMin('jt808') }),
+  });
   const [protocol = 'http', fitted = []] = useWatch({
     control: form.control,
     name: ['protocol', 'cameras'],

@@ -18,6 +18,13 @@ export function deviceHealth({ lastSeenAt, connectedAt }: Device, now: number): 
   };
 }
 
+/** Every half hour from UTC−12 to UTC+14, and the two zones on a quarter. */
+export const utcOffsets = [
+  ...Array.from({ length: 53 }, (_, step) => step * 30 - 720),
+  345,
+  765,
+].sort((a, b) => a - b);
+
 export function formatUtcOffset(minutes: number) {
   const whole = Math.abs(minutes);
   const clock = `${Math.floor(whole / 60)}${whole % 60 ? `:${String(whole % 60).padStart(2, '0')}` : ''}`;
@@ -29,14 +36,10 @@ export function clockTrouble({ clockSkewS, protocol, utcOffsetMin }: Device) {
   const skewMs = (clockSkewS ?? 0) * SECOND;
   if (Math.abs(skewMs) < SKEW_WORTH_SAYING_MS) return null;
   const finding = `Its newest report was dated ${formatDuration(Math.abs(skewMs))} ${skewMs > 0 ? 'ahead of' : 'behind'} this server's clock.`;
-  const zoneShiftMin = Math.round(skewMs / (30 * MINUTE)) * 30;
-  const likelyOffsetMin = utcOffsetMin + zoneShiftMin;
-  const isWrongZone =
-    protocol === 'jt808' &&
-    Math.abs(skewMs - zoneShiftMin * MINUTE) < SKEW_WORTH_SAYING_MS &&
-    likelyOffsetMin >= -720 &&
-    likelyOffsetMin <= 840;
-  if (isWrongZone) {
+  const likelyOffsetMin = utcOffsets.find(
+    (offset) => Math.abs(skewMs - (offset - utcOffsetMin) * MINUTE) < SKEW_WORTH_SAYING_MS,
+  );
+  if (protocol === 'jt808' && likelyOffsetMin !== undefined) {
     return {
       text: `${finding} Its clock seems to run on ${formatUtcOffset(likelyOffsetMin)}, not ${formatUtcOffset(utcOffsetMin)}.`,
       likelyOffsetMin,

@@ -159,6 +159,39 @@ describe('devices', () => {
     expect(owners).toEqual([first.id, first.id, undefined, second.id]);
   });
 
+  test('one that becomes a JT/T 808 device gets the standard clock, unless another is given', async () => {
+    const org = await server.newOrg();
+    const offsetAfter = async (device, body) =>
+      (await org.admin.call(deviceRoutes.update, { ...of(device), body })).utcOffsetMin;
+    const [plain, set] = [await org.addDevice(), await org.addDevice()];
+    expect(await offsetAfter(plain, { protocol: 'jt808' })).toBe(480);
+    expect(await offsetAfter(set, { protocol: 'jt808', utcOffsetMin: 0 })).toBe(0);
+    expect(await offsetAfter(set, { protocol: 'jt808', cameras: ['road'] })).toBe(0);
+  });
+
+  test('a trouble shows until its remedy is applied, or a day of reports has followed', async () => {
+    const org = await server.newOrg();
+    const device = await org.addDevice();
+    const known = await fleet.devices.byKey(device.key);
+    const trouble = async () => (await org.admin.call(deviceRoutes.read, of(device))).trouble;
+    async function after(step) {
+      fleet.devices.noteTrouble(known, 'Refused.');
+      expect(await trouble()).toBe('Refused.');
+      await step();
+      return trouble();
+    }
+    const edit = (body) => () => org.admin.call(deviceRoutes.update, { ...of(device), body });
+    const heardIn = (hours) => () => {
+      clock.advance(hours * HOUR);
+      fleet.devices.seen(known);
+    };
+    expect(await after(edit({ cameras: ['road'] }))).toBe('Refused.');
+    expect(await after(heardIn(23))).toBe('Refused.');
+    expect(await after(heardIn(25))).toBeNull();
+    expect(await after(edit({ protocol: 'jt808' }))).toBeNull();
+    expect(await after(() => org.admin.call(deviceRoutes.rotateKey, of(device)))).toBeNull();
+  });
+
   test('a new key ends the old one and lets the device register again', async () => {
     const org = await server.newOrg();
     const device = await org.addDevice({ protocol: 'jt808' });
@@ -234,6 +267,24 @@ describe('drivers', () => {
       { driverId: earlier.id, to: items[0].from },
     ]);
   });
+
+  test.each(['vehicle', 'driver'])(
+    'an archived %s has its past corrected, but is not assigned again',
+    async (kind) => {
+      const org = await server.newOrg();
+      const [vehicle, driver] = [await org.addVehicle(), await org.addDriver()];
+      const assignment = await org.admin.call(assignmentRoutes.create, {
+        body: { driverId: driver.id, vehicleId: vehicle.id, from: clock.iso(-HOUR) },
+      });
+      if (kind === 'vehicle') await org.admin.call(vehicleRoutes.remove, of(vehicle));
+      else await org.admin.call(driverRoutes.remove, of(driver));
+      const correct = (body) =>
+        org.admin.attempt(assignmentRoutes.update, { ...of(assignment), body });
+      expect((await correct({ from: clock.iso(-2 * HOUR) })).status).toBe(200);
+      for (const to of [null, clock.iso(HOUR)])
+        expect(await fieldsOf(correct({ to }))).toEqual(['to']);
+    },
+  );
 
   test('a consent covers the days from its grant to the eve of its withdrawal', async () => {
     const org = await server.newOrg();

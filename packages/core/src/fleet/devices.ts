@@ -19,6 +19,9 @@ export type DeviceProtocol = z.infer<typeof deviceProtocolSchema>;
 export const alarmDialects = ['jiangsu', 'guangdong', 'sichuan', 'hunan'] as const;
 export type AlarmDialect = (typeof alarmDialects)[number];
 
+/** Only JT/T 808 sends its times without a zone. Its standard says UTC+8. */
+export const defaultUtcOffsetMin = (protocol: DeviceProtocol) => (protocol === 'jt808' ? 480 : 0);
+
 /** OsmAnd senders disagree on the unit of speed. */
 export const speedUnits = ['knots', 'mps', 'kmh'] as const;
 
@@ -54,7 +57,7 @@ const deviceSchema = z.object({
   connectedAt: z.string().nullable(),
   /** Device time minus arrival time of its newest report, in seconds. */
   clockSkewS: z.number().nullable(),
-  /** What last went wrong, in plain words. */
+  /** What last went wrong, in plain words, until it is mended or a day of reports has followed. */
   trouble: z.string().nullable(),
   troubleAt: z.string().nullable(),
   unknownAlarmCodes: z.array(z.string()),

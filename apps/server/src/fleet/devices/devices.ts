@@ -1,7 +1,13 @@
 // Adding, changing and pairing devices.
 import { MINUTE } from '@fleet/core/common';
 import { cameras as allCameras } from '@fleet/core/devices';
-import { defaultChannels, serialKey, type Device, type DeviceForm } from '@fleet/core/fleet';
+import {
+  defaultChannels,
+  defaultUtcOffsetMin,
+  serialKey,
+  type Device,
+  type DeviceForm,
+} from '@fleet/core/fleet';
 import {
   found,
   hashToken,
@@ -16,7 +22,6 @@ import { requireListed, vehicleLabelSql } from '../expressions';
 import type { KnownDevice } from './directory';
 import { printable } from './presence';
 
-const JT808_UTC_OFFSET_MIN = 480;
 /** A killed server leaves its connections marked open, so long silence counts as closed. */
 const SILENT_CONNECTION_MS = 11 * MINUTE;
 
@@ -69,6 +74,14 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
       'Device',
     );
 
+  /** After a change that may have mended them. Those that remain are noted again. */
+  const forgetTroubles = (db: Db, deviceId: string) =>
+    db
+      .updateTable('deviceStatus')
+      .set({ clockSkewS: null, trouble: null, troubleAt: null })
+      .where('deviceId', '=', deviceId)
+      .execute();
+
   async function pair(
     orgId: number,
     { id: deviceId, key: deviceKey }: { id: string; key: number },
@@ -110,9 +123,13 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
       const key = serialKey(form.serial ?? before.serial);
       // Another serial is another unit, which has yet to register.
       const reset = key !== serialKey(before.serial) && unregistered;
+      const { protocol = before.protocol } = form;
+      const isOtherKind = protocol !== before.protocol;
+      const { utcOffsetMin = isOtherKind ? defaultUtcOffsetMin(protocol) : before.utcOffsetMin } =
+        form;
       await db
         .updateTable('devices')
-        .set({ ...form, cameras, channels, ...reset })
+        .set({ ...form, cameras, channels, utcOffsetMin, ...reset })
         .where('id', '=', id)
         .execute();
       await db
@@ -121,13 +138,8 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
         .where('deviceId', '=', id)
         .execute()
         .catch(serialTaken);
-      if ((form.utcOffsetMin ?? before.utcOffsetMin) !== before.utcOffsetMin) {
-        await db
-          .updateTable('deviceStatus')
-          .set({ clockSkewS: null })
-          .where('deviceId', '=', id)
-          .execute();
-      }
+      if (reset || isOtherKind || utcOffsetMin !== before.utcOffsetMin)
+        await forgetTroubles(db, id);
       if (vehicleId !== undefined && vehicleId !== before.vehicleId)
         await pair(orgId, before, vehicleId);
       bus.publish('deviceChanged', { deviceId: id });
@@ -159,7 +171,7 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
       database.transaction(async () => {
         const db = database.forOrg(orgId);
         const { serial, protocol = 'http', firmware = '', dialect, speedUnit, vehicleId } = form;
-        const { utcOffsetMin = protocol === 'jt808' ? JT808_UTC_OFFSET_MIN : 0 } = form;
+        const { utcOffsetMin = defaultUtcOffsetMin(protocol) } = form;
         const cameras = allCameras.filter((camera) => form.cameras?.includes(camera));
         const channels = { ...defaultChannels, ...form.channels };
         checkChannels({ cameras, channels });
@@ -197,6 +209,7 @@ export function createDevices({ database, clock, bus, effects }: Platform) {
         .set({ keyHash: hashToken(key) })
         .where('deviceId', '=', id)
         .execute();
+      await forgetTroubles(db, id);
       bus.publish('deviceChanged', { deviceId: id });
       return { ...(await get(orgId, id)), key };
     },

@@ -6,6 +6,7 @@ const ROUTINE_FLUSH_MS = 30 * SECOND;
 const PROMPT_FLUSH_MS = 100;
 const MAX_UNKNOWN_CODES = 50;
 const DEVICES_AT_ONCE = 500;
+const troubleIsPast = `"seenAt" > trouble_at + interval '1 day'`;
 
 interface DeviceRef {
   id: string;
@@ -54,8 +55,8 @@ export function createPresence({ database, clock, lifecycle, live, log }: Platfo
          last_seen_at = greatest(last_seen_at, "seenAt"),
          clock_skew_s = coalesce(round("skewMs" / 1000), clock_skew_s),
          connected_at = nullif(coalesce("connectedAt", connected_at), closed),
-         trouble = coalesce(news.trouble, status.trouble),
-         trouble_at = coalesce("troubleAt", trouble_at),
+         trouble = coalesce(news.trouble, case when ${troubleIsPast} then null else status.trouble end),
+         trouble_at = coalesce("troubleAt", case when ${troubleIsPast} then null else trouble_at end),
          unknown_alarm_codes = case when codes is null then unknown_alarm_codes else
            array(select distinct unnest(unknown_alarm_codes || codes) order by 1 limit ${MAX_UNKNOWN_CODES}) end
        from json_to_recordset($1) as news ("orgId" int, id uuid, "seenAt" timestamptz, "skewMs" float8,

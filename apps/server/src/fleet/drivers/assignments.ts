@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@fleet/core/common';
 import type { AssignmentForm, Span } from '@fleet/core/fleet';
-import { found, isAnyOf, type Db, type Platform } from '@fleet/server/platform';
+import { found, invalid, isAnyOf, type Db, type Platform } from '@fleet/server/platform';
 import { assignedAt, checkSpan, overlaps, requireListed, vehicleLabelSql } from '../expressions';
 import { fitIn, isSamePair, outside, type Stint } from './stints';
 
@@ -14,6 +14,24 @@ const stintOf = ({ driverId, vehicleId, from, to = null }: AssignmentForm, id: s
   from,
   to,
 });
+
+/** The past of an archived vehicle or driver can be corrected, but not run on into the present. */
+async function checkEndsBeforeArchiving(db: Db, { vehicleId, driverId, to }: Stint) {
+  for (const [table, kind, id] of [
+    ['vehicles', 'Vehicle', vehicleId],
+    ['drivers', 'Driver', driverId],
+  ] as const) {
+    const row = await db
+      .selectFrom(table)
+      .select('archivedAt')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const { archivedAt } = found(row, kind);
+    if (archivedAt && (!to || to > archivedAt)) {
+      throw invalid({ to: `End it no later than when the ${kind.toLowerCase()} was archived` });
+    }
+  }
+}
 
 export function createAssignments({ database, clock, effects }: Platform) {
   const select = (db: Db) =>
@@ -116,6 +134,7 @@ export function createAssignments({ database, clock, effects }: Platform) {
       exclusively(orgId, async (db) => {
         const before = await take(orgId, db, id);
         const after = stintOf({ ...before, ...form }, before.id);
+        await checkEndsBeforeArchiving(db, after);
         await place(orgId, db, [after]);
         if (!isSamePair(before, after))
           await effects.emit('assignmentRemoved', { ...before, orgId });

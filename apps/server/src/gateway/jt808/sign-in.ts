@@ -7,8 +7,7 @@ import type { Outbox } from './outbox';
 
 const { messageIds, registerResults, replyResults } = jt808;
 
-const resetAdvice =
-  "If the unit was reset or replaced, replace the device's key to let it register anew.";
+const resetAdvice = 'If the unit was reset or replaced, use Reset registration.';
 
 export interface SignedIn {
   device: KnownDevice;
