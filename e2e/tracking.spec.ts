@@ -154,6 +154,39 @@ test('route history shows totals, stops and a replay, and exports the day', asyn
   );
 });
 
+test('a stop spent idling is one row, and the chart names the top speed of its trips', async ({
+  page,
+  server,
+  org,
+  open,
+}) => {
+  const { vehicle, device } = await org.addPairedVehicle();
+  const fixes = morningRound().map((fix, step) => ({ ...fix, ignition: step < 210 }));
+  fixes[30].speedKmh = 38;
+  await report(device, ...fixes);
+  await server.tracking.catchUp();
+  await open(`/vehicles/${vehicle.id}/history?day=${yesterday()}`);
+  const stop = button(page, /Stop 1 20 min .* Idling throughout$/);
+  await stop.click();
+  await expect(stop).toHaveAttribute('aria-current', 'true');
+  await expect(button(page, /^Idling/)).toHaveCount(0);
+  await expect(page.getByRole('slider')).toContainText('Top 38 km/h');
+});
+
+test('a place says who is still there, and for how long', async ({ page, server, org, open }) => {
+  const { device } = await org.addPairedVehicle({ name: 'Unit 7' });
+  await report(device, { ...HOME, ts: Date.now() - 150 * MINUTE, ignition: false });
+  await server.tracking.catchUp();
+  const shape = { kind: 'circle', ...HOME, radiusM: 100 };
+  const place = await org.admin.call(placeRoutes.create, { body: { name: 'Yard', shape } });
+  await open(`/places/${place.id}`);
+  await expect(button(page, /^Unit 7 Arrived .* Still there 2 h 3\d min$/)).toBeVisible();
+  const scale = page.locator('.leaflet-control-scale');
+  const before = await scale.textContent();
+  await button(page, 'Zoom out').click();
+  await expect(scale).not.toHaveText(before);
+});
+
 test('a route across longitude 180 is drawn in one piece', async ({ page, org, open }) => {
   const { vehicle, device } = await org.addPairedVehicle();
   await report(device, ...morningRound({ lat: -16.8, lon: 179.93 }));

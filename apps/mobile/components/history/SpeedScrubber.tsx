@@ -46,6 +46,13 @@ function peakSpeeds(route: readonly RoutePoint[], { from, to }: Span, count: num
   return peaks;
 }
 
+/** The route is thinned for the screen, and may have lost a trip's very fastest fix. */
+const tripTopSpeeds = (history: DayHistory, span: Span) =>
+  history.timeline
+    .filter((entry) => Date.parse(entry.from) >= span.from)
+    .filter((entry) => (entry.to ? Date.parse(entry.to) : spanOf(entry, history).to) <= span.to)
+    .map(({ maxSpeedKmh }) => maxSpeedKmh);
+
 const Chart = memo(function Chart({ history, events, span, width, height }: ChartProps) {
   const format = useFormat();
   const x = (ts: number) => ((ts - span.from) / (span.to - span.from)) * width;
@@ -99,7 +106,7 @@ const Chart = memo(function Chart({ history, events, span, width, height }: Char
         fontFamily={fontFamily}
         fontSize={typeScale.pill.fontSize}
       >
-        {`Top ${format.speed(Math.max(...peaks))}`}
+        {`Top ${format.speed(Math.max(...peaks, ...tripTopSpeeds(history, span)))}`}
       </SvgText>
     </Svg>
   );

@@ -2,7 +2,7 @@
 import { MINUTE } from '@fleet/core/common';
 import { eventTypeLabels, type SafetyEvent } from '@fleet/core/safety';
 import type { DayHistory, TimelineEntry } from '@fleet/core/tracking';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner, Column, Icon, Row, Separator, Text, Touchable } from '@/components/ui';
 import { colors, radius, severityLooks, size, space } from '@/constants';
@@ -31,14 +31,30 @@ function Marker({ entry }: { entry: TimelineEntry }) {
   );
 }
 
+const isAbout = (a: string | null, b: string | null) =>
+  a && b ? Math.abs(Date.parse(a) - Date.parse(b)) < MINUTE : a === b;
+
+/** Each spell of idling that fills a stop, with that stop: the two share a row. */
+function stopsByIdling(timeline: readonly TimelineEntry[]) {
+  const stops = timeline.filter(({ kind }) => kind === 'stop');
+  const filled = new Map<TimelineEntry, TimelineEntry>();
+  for (const idling of timeline.filter(({ kind }) => kind === 'idle')) {
+    const stop = stops.find(({ from, to }) => isAbout(from, idling.from) && isAbout(to, idling.to));
+    if (stop) filled.set(idling, stop);
+  }
+  return filled;
+}
+
 interface RowProps {
   entry: TimelineEntry;
+  idledThroughout: boolean;
   day: string;
   isCurrent: boolean;
   onOpen: (entry: TimelineEntry) => void;
 }
 
-const EntryRow = memo(function EntryRow({ entry, day, isCurrent, onOpen }: RowProps) {
+const EntryRow = memo(function EntryRow(props: RowProps) {
+  const { entry, idledThroughout, day, isCurrent, onOpen } = props;
   const format = useFormat();
   const { kind, from, to, distanceKm, maxSpeedKmh, idleMin, driverName } = entry;
   const moment = (at: string) => (format.dayOf(at) === day ? format.time(at) : format.dateTime(at));
@@ -49,7 +65,7 @@ const EntryRow = memo(function EntryRow({ entry, day, isCurrent, onOpen }: RowPr
       driverName,
     ],
     gap: [distanceKm >= 0.1 && `Next seen ${format.distance(distanceKm)} away`],
-    stop: [],
+    stop: [idledThroughout && 'Idling throughout'],
     idle: [],
   }[kind].filter(Boolean);
   return (
@@ -110,15 +126,20 @@ interface Props extends Pick<RowProps, 'onOpen'> {
 export const Timeline = memo(function Timeline({ history, events, current, onOpen }: Props) {
   const format = useFormat();
   const { totals, day } = history;
-  const { scroller, track, place } = useKeptInView(current && current.kind + current.from);
+  const filled = useMemo(() => stopsByIdling(history.timeline), [history.timeline]);
+  const idledStops = new Set(filled.values());
+  const marked = current && (filled.get(current) ?? current);
+  const entries = history.timeline.filter((entry) => !filled.has(entry));
+  const { scroller, track, place } = useKeptInView(marked && marked.kind + marked.from);
   const rows = [
-    ...history.timeline.map((entry) => ({
+    ...entries.map((entry) => ({
       at: entry.from,
       row: (
         <EntryRow
           key={entry.kind + entry.from}
           {...{ entry, day, onOpen }}
-          isCurrent={entry === current}
+          idledThroughout={idledStops.has(entry)}
+          isCurrent={entry === marked}
         />
       ),
     })),

@@ -1,26 +1,35 @@
 // One place, with its arrivals and departures.
 import { type Place, shapeBox } from '@fleet/core/tracking';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { QueryState, Screen, EditAction } from '@/components/ui';
 import { usePlace, usePlaceVisits } from '@/lib/hooks/places';
 import { useCan } from '@/lib/session';
+import { MapButtons } from '../map/MapButtons';
 import { MapLayout } from '../map/MapLayout';
 import { fitBox } from '../map/surface/camera';
 import { MapSurface } from '../map/surface/MapSurface';
+import type { CameraMove } from '../map/surface/scene';
 import { SpanChoice, useSpanChoice } from './SpanChoice';
 import { VisitList } from './VisitList';
 
-function PlaceVisits({ place: { id, name, shape } }: { place: Place }) {
-  const choice = useSpanChoice(7);
-  const visits = usePlaceVisits(id, choice.span);
-  const scene = useMemo(
-    () => ({ areas: [{ shape, selected: true }], camera: fitBox(shapeBox(shape)) }),
-    [shape],
-  );
+function PlaceMap({ name, shape }: Place) {
+  const [camera, setCamera] = useState<CameraMove>(() => fitBox(shapeBox(shape)));
+  const areas = useMemo(() => [{ shape, selected: true }], [shape]);
   return (
-    <MapLayout map={<MapSurface label={name} {...scene} />}>
-      <VisitList query={visits}>
+    <>
+      <MapSurface label={name} {...{ areas, camera }} />
+      <MapButtons onMove={setCamera} />
+    </>
+  );
+}
+
+function PlaceVisits({ place }: { place: Place }) {
+  const choice = useSpanChoice(7);
+  const visits = usePlaceVisits(place.id, choice.span);
+  return (
+    <MapLayout map={<PlaceMap key={JSON.stringify(place.shape)} {...place} />}>
+      <VisitList query={visits} endsNow={!choice.span.to}>
         <SpanChoice {...choice} />
       </VisitList>
     </MapLayout>

@@ -5,21 +5,23 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Column, type EmptyProps, ListRow, PagedList, Text } from '@/components/ui';
 import { space } from '@/constants';
+import { useNow } from '@/lib/clock';
 import { countOf, formatDuration, formatNumber, useFormat } from '@/lib/format';
 import { momentText } from '../map/wording';
 
-function VisitRow({ visit }: { visit: Visit }) {
+function VisitRow({ visit, now }: { visit: Visit; now?: number }) {
   const format = useFormat();
   const { arrivedAt, leftAt, stopped, wasThere } = visit;
   const came = wasThere ? 'Already there at' : stopped || !leftAt ? 'Arrived' : 'Passed';
-  const went = leftAt ? `Left ${momentText(leftAt, format)}` : 'Had not left';
+  const went = leftAt ? `Left ${momentText(leftAt, format)}` : now ? 'Still there' : 'Had not left';
+  const until = leftAt ? Date.parse(leftAt) : now;
   return (
     <ListRow
       icon={stopped ? 'stop' : 'navigate'}
       color={stopped ? 'info' : 'good'}
       title={[visit.vehicleLabel, visit.driverName].filter(Boolean).join(' · ')}
       subtitle={`${came} ${momentText(arrivedAt, format)}${came === 'Passed' ? '' : `\n${went}`}`}
-      value={stopped && leftAt ? formatDuration(Date.parse(leftAt) - Date.parse(arrivedAt)) : null}
+      value={stopped && until ? formatDuration(Math.max(0, until - Date.parse(arrivedAt))) : null}
       href={`/vehicles/${visit.vehicleId}/history?at=${arrivedAt}`}
     />
   );
@@ -27,13 +29,16 @@ function VisitRow({ visit }: { visit: Visit }) {
 
 interface Props {
   query: UseQueryResult<RouteOutput<typeof placeRoutes.visits>>;
+  /** The span searched runs up to the present. */
+  endsNow: boolean;
   /** Shown in place of the list while there is nothing to ask. */
   prompt?: EmptyProps;
   /** The choices, which scroll with the list. */
   children: ReactNode;
 }
 
-export function VisitList({ query, prompt, children }: Props) {
+export function VisitList({ query, endsNow, prompt, children }: Props) {
+  const now = useNow();
   const { items = prompt && [], truncated } = query.data ?? {};
   const vehicles = new Set(items?.map(({ vehicleId }) => vehicleId)).size;
   return (
@@ -41,7 +46,7 @@ export function VisitList({ query, prompt, children }: Props) {
       flush
       query={{ ...query, items }}
       keyOf={(visit) => visit.vehicleId + visit.arrivedAt}
-      renderItem={(visit) => <VisitRow visit={visit} />}
+      renderItem={(visit) => <VisitRow visit={visit} now={endsNow ? now : undefined} />}
       empty={
         prompt ?? {
           icon: 'footsteps-outline',

@@ -36,7 +36,7 @@ export function WhoWasHereScreen() {
           />
         }
       >
-        <VisitList query={visits} prompt={circle ? undefined : prompt}>
+        <VisitList query={visits} endsNow={!choice.span.to} prompt={circle ? undefined : prompt}>
           <SpanChoice {...choice} />
           {circle && (
             <FieldFrame
