@@ -62,7 +62,9 @@ test('a vehicle is added in miles, refused as a twin, sent to the workshop and a
   await expect(page).toHaveURL('/vehicles');
   await expect(shown(page, 'CD-34')).toHaveCount(0);
   await button(page, 'Archived').click();
-  await expect(shown(page, 'CD-34')).toBeVisible();
+  await shown(page, 'CD-34').click();
+  await expect(shown(page, 'No assignments yet')).toBeVisible();
+  await expect(button(page, /^(Assign|Add downtime)$/)).toHaveCount(0);
 });
 
 test("a new device's command really connects it, until its key is replaced", async ({

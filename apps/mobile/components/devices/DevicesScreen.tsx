@@ -1,6 +1,7 @@
 // Every device, and whether it is reporting.
 import type { Device } from '@fleet/core/fleet';
 import { useState } from 'react';
+import { DeskCells } from '@/components/fleet/DeskCells';
 import {
   Badge,
   Button,
@@ -24,6 +25,10 @@ import { useDebounced } from '@/lib/useDebounced';
 function DeviceRow({ device, now }: { device: Device; now: number }) {
   const { label, icon } = protocolWords[device.protocol];
   const isDesk = useIsDesk();
+  const facts = [
+    device.vehicleLabel ?? 'Not paired',
+    device.lastSeenAt && `Heard ${formatAgo(device.lastSeenAt, now)}`,
+  ];
   const badges = (
     <Row wrap gap="xs" style={!isDesk && { marginTop: space.xxs }}>
       {clockTrouble(device) && <Badge label="Check clock" color="warning" icon="time" />}
@@ -35,14 +40,8 @@ function DeviceRow({ device, now }: { device: Device; now: number }) {
       href={`/devices/${device.id}`}
       icon={icon}
       title={device.serial}
-      subtitle={[
-        label,
-        device.vehicleLabel ?? 'Not paired',
-        device.lastSeenAt && formatAgo(device.lastSeenAt, now),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
-      trailing={isDesk && badges}
+      subtitle={isDesk ? label : [label, ...facts].filter(Boolean).join(' · ')}
+      trailing={isDesk && <DeskCells texts={facts} badges={badges} />}
     >
       {!isDesk && badges}
     </ListRow>

@@ -6,7 +6,8 @@ import { Button, Card, IconButton, ListRow, QueryState, Rows, SkeletonRows } fro
 import { useApiMutation } from '@/lib/api';
 import { serverNow, useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
-import { useAssignments } from '@/lib/hooks/drivers';
+import { useAssignments, useDriver } from '@/lib/hooks/drivers';
+import { useVehicle } from '@/lib/hooks/vehicles';
 import { useCan } from '@/lib/session';
 import { AssignmentSheet, type AssignmentSubject } from './AssignmentSheet';
 
@@ -20,6 +21,8 @@ export function AssignmentsCard(subject: AssignmentSubject) {
   const now = useNow();
   const [editing, setEditing] = useState<Assignment | 'new'>();
   const ofDriver = Boolean(subject.driverId);
+  const [vehicle, driver] = [useVehicle(subject.vehicleId), useDriver(subject.driverId)];
+  const isArchived = Boolean((vehicle.data ?? driver.data)?.archivedAt);
 
   function row(assignment: Assignment) {
     const { id, from, to } = assignment;
@@ -68,7 +71,8 @@ export function AssignmentsCard(subject: AssignmentSubject) {
       icon="swap-horizontal"
       title={ofDriver ? 'Vehicles driven' : 'Drivers'}
       action={
-        canEdit && (
+        canEdit &&
+        !isArchived && (
           <Button kind="plain" icon="add" label="Assign" onPress={() => setEditing('new')} />
         )
       }

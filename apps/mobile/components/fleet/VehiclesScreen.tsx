@@ -28,6 +28,7 @@ import { useVehicleGroups, useVehicles } from '@/lib/hooks/vehicles';
 import { useIsDesk } from '@/lib/layout';
 import { useCan } from '@/lib/session';
 import { useDebounced } from '@/lib/useDebounced';
+import { DeskCells } from './DeskCells';
 import { vehicleStatusOptions, vehicleTypeOptions } from './vehicleOptions';
 
 function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
@@ -36,6 +37,8 @@ function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
   const format = useFormat();
   const isDesk = useIsDesk();
   const label = vehicleLabel(vehicle);
+  const kind = vehicleTypeLooks[type].label;
+  const about = isDesk ? [kind] : [!driverName && kind, group, driverName];
   const badges = !archivedAt && (status !== 'active' || !deviceId) && (
     <Row wrap gap="xs" style={!isDesk && { marginTop: space.xxs }}>
       {status !== 'active' && (
@@ -53,16 +56,15 @@ function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
       href={`/vehicles/${id}`}
       icon={vehicleTypeLooks[type].icon}
       title={label}
-      subtitle={[
-        name && plate,
-        (isDesk || !driverName) && vehicleTypeLooks[type].label,
-        group,
-        driverName,
-        isDesk && format.distance(vehicle.odometerKm),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
-      trailing={isDesk && badges}
+      subtitle={[name && plate, ...about].filter(Boolean).join(' · ')}
+      trailing={
+        isDesk && (
+          <DeskCells
+            texts={[group, driverName, format.distance(vehicle.odometerKm)]}
+            badges={badges}
+          />
+        )
+      }
       action={
         canEdit && (
           <IconButton icon="create-outline" label={`Edit ${label}`} href={`/vehicles/${id}/edit`} />

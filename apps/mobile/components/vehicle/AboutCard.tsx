@@ -12,6 +12,7 @@ export function AboutCard({ vehicle }: { vehicle: Vehicle }) {
   const device = useDevice(vehicle.deviceId).data;
   const mayPair = useCan('manageFleet') && !vehicle.archivedAt;
   const { label, icon } = vehicleTypeLooks[vehicle.type];
+  const cameras = device?.cameras.map((camera) => cameraLabels[camera]).join(', ');
   return (
     <Card flush title="Vehicle" icon={icon}>
       <Column gap="md" style={{ padding: space.lg }}>
@@ -23,9 +24,7 @@ export function AboutCard({ vehicle }: { vehicle: Vehicle }) {
         </Fact>
         <Fact label="Odometer">{format.distance(vehicle.odometerKm)}</Fact>
         <Fact label="Engine hours">{`${formatNumber(vehicle.engineHours, 1)} h`}</Fact>
-        <Fact label="Cameras">
-          {device?.cameras.map((camera) => cameraLabels[camera]).join(', ') || 'None'}
-        </Fact>
+        <Fact label="Cameras">{vehicle.deviceId && !device ? '–' : cameras || 'None'}</Fact>
       </Column>
       <Separator />
       {vehicle.deviceId ? (

@@ -1,6 +1,6 @@
 // A vehicle's downtime, and the sheet that enters or corrects it.
 import { toIso } from '@fleet/core/common';
-import { type Downtime, downtimeForm, downtimeRoutes } from '@fleet/core/fleet';
+import { type Downtime, downtimeForm, downtimeRoutes, type Vehicle } from '@fleet/core/fleet';
 import { useState } from 'react';
 import {
   Button,
@@ -77,7 +77,7 @@ function DowntimeSheet({
   );
 }
 
-export function DowntimeCard({ vehicleId }: { vehicleId: string }) {
+export function DowntimeCard({ vehicle: { id: vehicleId, archivedAt } }: { vehicle: Vehicle }) {
   const format = useFormat();
   const now = useNow();
   const mayEdit = useCan('manageFleet');
@@ -89,7 +89,8 @@ export function DowntimeCard({ vehicleId }: { vehicleId: string }) {
       title="Downtime"
       icon="build-outline"
       action={
-        mayEdit && (
+        mayEdit &&
+        !archivedAt && (
           <Button
             kind="plain"
             label="Add"

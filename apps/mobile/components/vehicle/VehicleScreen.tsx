@@ -129,7 +129,7 @@ export function VehicleScreen() {
                 <CameraBlockCard vehicleId={id} />
                 <AssignmentsCard vehicleId={id} />
                 <ComplianceCard subjectId={id} />
-                <DowntimeCard vehicleId={id} />
+                <DowntimeCard vehicle={vehicle} />
               </Column>
             </Grid>
           </>
