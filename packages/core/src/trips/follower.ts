@@ -19,6 +19,8 @@ const ZERO_WITHIN_M = 50_000;
 const STRIDE_M = 20;
 const STRIDE_MS = 15 * SECOND;
 const SHORTEST_TIMING_MS = 3 * SECOND;
+/** One fix may be off, so a worked-out speed rises by at most this much a second, and a stride. */
+const GAIN_KMH = { second: 4.5, stride: 50 };
 
 /** Only numbers, so that it is cheap to store. `ts` to `heading` are the last believed fix. */
 export class Follower {
@@ -68,6 +70,16 @@ function startStride(follower: Follower, fix: Fix) {
   follower.strideLon = fix.lon;
 }
 
+/** In m/s. A hop out of a standstill may be a frozen position catching up. */
+function credibleSpeed({ ts, strideTs, speedKmh }: Follower, fix: Fix, meters: number) {
+  if (speedKmh === 0) {
+    const frozenMs = fix.ts - Math.max(strideTs, ts - LONGEST_FREEZE_MS);
+    return Math.max(GAIN_KMH.stride / 3.6, (meters * SECOND) / frozenMs);
+  }
+  const seconds = Math.max(fix.ts - ts, SHORTEST_TIMING_MS) / SECOND;
+  return (speedKmh + Math.min(GAIN_KMH.second * seconds, GAIN_KMH.stride)) / 3.6;
+}
+
 function stride(follower: Follower, fix: Fix, repeated: boolean) {
   const start = { lat: follower.strideLat, lon: follower.strideLon };
   const meters = metersBetween(start, fix);
@@ -76,7 +88,8 @@ function stride(follower: Follower, fix: Fix, repeated: boolean) {
   const awaitsRefresh = repeated && fix.ts - follower.ts < SHORTEST_TIMING_MS && ms < STRIDE_MS;
   if (ms > 0 && (whole || (ms >= SHORTEST_TIMING_MS && !awaitsRefresh))) {
     const speed = repeated || (!whole && ms >= STRIDE_MS) ? 0 : (meters * SECOND) / ms;
-    follower.speedKmh = Math.round(Math.min(speed, TOP_SPEED_MS) * 36) / 10;
+    const most = Math.min(credibleSpeed(follower, fix, meters), TOP_SPEED_MS);
+    follower.speedKmh = Math.round(Math.min(speed, most) * 36) / 10;
   }
   if (!whole) return;
   follower.strideM = meters;

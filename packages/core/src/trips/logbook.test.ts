@@ -129,6 +129,25 @@ describe('a trip', () => {
     expect(derive(reports).km).toBeCloseTo(10, 1);
   });
 
+  test.each([1, 10, 30])(
+    'gets no wild top speed from a frozen or stray position, with no speeds every %i s',
+    (everyS) => {
+      const topSpeed = (spoil) => {
+        const reports = new Journey(START, { everyS }).drive(20, 40).without('speedKmh');
+        spoil(reports, 600 / everyS);
+        return derive(reports).trips[0].maxSpeedKmh;
+      };
+      const freeze = (reports, at) => {
+        for (const fix of reports.slice(at, at + 150 / everyS)) fix.lon = reports[at].lon;
+      };
+      const stray = (reports, at) => {
+        for (const fix of reports.slice(at)) Object.assign(fix, displace(fix, 90 + 40 * everyS, 0));
+      };
+      expect(topSpeed(freeze)).toBeLessThanOrEqual(50);
+      expect(topSpeed(stray)).toBeLessThanOrEqual(everyS === 1 ? 55 : 90);
+    },
+  );
+
   test('is the same when the ignition is sent only as it changes', () => {
     const { reports } = new Journey(START).idle(4).drive(10).idle(8).park(10).drive(5).park(1);
     const sparing = reports.map((report, index) =>
