@@ -99,6 +99,20 @@ describe('a trip', () => {
     expect(across(12).km).toBeCloseTo(10, 1);
   });
 
+  test('that a tracker joins late leaves the night before it a stop', () => {
+    const morning = (meters) => new Journey(START).drive(10).park(1).silence(600, meters);
+    const day = derive(morning(1250).drive(10).reports);
+    expect(day.kinds).toEqual(['trip', 'stop', 'gap', 'trip', 'stop']);
+    expect(spans(day.segments.slice(1, 3))).toEqual([
+      [10, 608],
+      [608, 611],
+    ]);
+    for (const untracked of [morning(20_000).drive(10), morning(1250).park(10)]) {
+      const gaps = derive(untracked.reports).segments.filter(({ kind }) => kind === 'gap');
+      expect(spans(gaps)).toEqual([[11, 611]]);
+    }
+  });
+
   test.each([1, 30, 120, 300])('measures the same with a fix every %i s', (everyS) => {
     const day = derive(new Journey(START, { everyS }).park(10).drive(30).park(10).reports);
     expect(spans(day.trips)).toEqual([[10, 40]]);

@@ -25,6 +25,8 @@ export const SILENCE_MS = OFFLINE_AFTER_MS;
 const IDLE_SHOWN_AFTER_MS = 3 * MINUTE;
 /** A receiver that wakes up is often under way before its first fix. */
 const SAME_STOP_M = 500;
+/** After a cold start, or a phone's sleep, it can be this far on. */
+const LATE_FIRST_FIX_M = 3000;
 const FALSE_START_MS = 30 * SECOND;
 const BACKDATE_MS = MINUTE;
 const TOWN_M_PER_MS = 25 / 3600;
@@ -101,15 +103,25 @@ export function endIdling(book: Logbook, to: number, closed: Segment[]) {
   book.idleFrom = null;
 }
 
+/** When an untracked step began: at its start, unless it shows a vehicle just setting off. */
+function setOffAt({ from, to, speedKmh }: Step): number {
+  const meters = metersBetween(from, to);
+  const ts = to.ts - Math.round(meters / TOWN_M_PER_MS);
+  const settingOff = speedKmh > MOVING_ABOVE_KMH && meters <= LATE_FIRST_FIX_M;
+  return settingOff && ts - from.ts > SILENCE_MS ? ts : from.ts;
+}
+
 /** The vehicle is at `to`, and did not get there on a trip that we saw. */
-function turnUp(book: Logbook, stop: Stop, { from, to }: Step, closed: Segment[]) {
+function turnUp(book: Logbook, stop: Stop, step: Step, closed: Segment[]) {
+  const { from, to } = step;
+  const leftAt = setOffAt(step);
   if (metersBetween(stop.start, to) <= SAME_STOP_M) {
     if (to.ts - from.ts > SILENCE_MS) stop.spot = pointOf(to);
-  } else if (stop.lostAt && from.ts - stop.start.ts < STOP_AFTER_MS) {
+  } else if (stop.lostAt && leftAt - stop.start.ts < STOP_AFTER_MS) {
     book.stop = stopAt(to, stop.lostAt);
   } else {
-    closed.push(...stopSegments(stop, from.ts));
-    book.stop = stopAt(to, { ...from, ts: Math.max(from.ts, stop.start.ts) });
+    closed.push(...stopSegments(stop, leftAt));
+    book.stop = stopAt(to, { ...from, ts: Math.max(leftAt, stop.start.ts) });
   }
 }
 
