@@ -3,7 +3,7 @@ import type { PositionReport } from '../devices';
 import { OFFLINE_AFTER_MS } from '../tracking';
 
 /** Faster than a parked receiver's phantom speed. */
-const CLEARLY_DRIVING_KMH = 20;
+export const CLEARLY_DRIVING_KMH = 20;
 
 /** Null when unknown. It lapses in a silence, and "off" also once the vehicle plainly drives. */
 export function ignitionAt(

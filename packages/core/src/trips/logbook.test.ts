@@ -86,31 +86,45 @@ describe('a trip', () => {
     expect(derive(reports, { now: ts + 9 * MINUTE }).trips).toMatchObject([{ lasts: true }]);
     expect(derive(reports, { now: ts + 11 * MINUTE }).segments).toMatchObject([
       { kind: 'trip', lasts: false, to: START + 10 * MINUTE },
-      { kind: 'stop', lasts: true },
+      { kind: 'gap', lasts: true },
     ]);
   });
 
   test('bridges a short silence, and leaves a gap for a long one', () => {
     const across = (minutes) =>
       derive(new Journey(START).drive(5).silence(minutes, 8000).drive(5).reports);
-    expect(across(8).kinds).toEqual(['trip', 'stop']);
+    expect(across(8).kinds).toEqual(['trip', 'gap']);
     expect(across(8).km).toBeCloseTo(18, 1);
-    expect(across(12).kinds).toEqual(['trip', 'gap', 'trip', 'stop']);
+    expect(across(12).kinds).toEqual(['trip', 'gap', 'trip', 'gap']);
     expect(across(12).km).toBeCloseTo(10, 1);
   });
 
   test('that a tracker joins late leaves the night before it a stop', () => {
     const morning = (meters) => new Journey(START).drive(10).park(1).silence(600, meters);
-    const day = derive(morning(1250).drive(10).reports);
+    const day = derive(morning(1250).drive(10).park(1).reports);
     expect(day.kinds).toEqual(['trip', 'stop', 'gap', 'trip', 'stop']);
     expect(spans(day.segments.slice(1, 3))).toEqual([
       [10, 608],
       [608, 611],
     ]);
-    for (const untracked of [morning(20_000).drive(10), morning(1250).park(10)]) {
+    for (const untracked of [morning(20_000).drive(10).park(1), morning(1250).park(10)]) {
       const gaps = derive(untracked.reports).segments.filter(({ kind }) => kind === 'gap');
       expect(spans(gaps)).toEqual([[11, 611]]);
     }
+  });
+
+  test('whose fixes end at speed is followed by a gap, unless the ignition then goes off', () => {
+    const { reports } = new Journey(START).drive(10);
+    const blind = (minutes, ignition) => ({
+      ...reports[0],
+      ...{ ts: START + minutes * MINUTE, lat: null, lon: null, ignition },
+    });
+    expect(derive(reports).kinds).toEqual(['trip', 'gap']);
+    expect(derive([...reports, blind(18, true), blind(26, true)]).kinds).toEqual(['trip', 'gap']);
+    expect(derive([...reports, blind(11, false)]).kinds).toEqual(['trip', 'stop']);
+    expect(derive(new Journey(START).drive(10, 15).reports).kinds).toEqual(['trip', 'stop']);
+    const tunnel = new Journey(START).drive(10).silence(30, 2000).drive(10).park(1);
+    expect(derive(tunnel.reports).kinds).toEqual(['trip', 'gap', 'trip', 'stop']);
   });
 
   test.each([1, 30, 120, 300])('measures the same with a fix every %i s', (everyS) => {
@@ -232,7 +246,7 @@ describe('bad fixes', () => {
         .silence(9 * 60)
         .drive(10).reports,
     );
-    expect(day.kinds).toEqual(['trip', 'stop', 'trip', 'stop']);
+    expect(day.kinds).toEqual(['trip', 'stop', 'trip', 'gap']);
     expect(day.engineMin).toBeCloseTo(20, 1);
   });
 

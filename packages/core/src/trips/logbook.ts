@@ -17,7 +17,7 @@ import {
   STOP_AFTER_MS,
 } from './drive';
 import { follow, Follower, hasFix, NEVER } from './follower';
-import { ignitionAt } from './ignition';
+import { CLEARLY_DRIVING_KMH, ignitionAt } from './ignition';
 import { type Segment, segmentAt, tripSegment } from './segments';
 import { addTallies, type PeriodAt, spread, type Tally, tallyFor } from './tally';
 
@@ -103,12 +103,12 @@ export function endIdling(book: Logbook, to: number, closed: Segment[]) {
   book.idleFrom = null;
 }
 
-/** When an untracked step began: at its start, unless it shows a vehicle just setting off. */
-function setOffAt({ from, to, speedKmh }: Step): number {
+/** When an untracked step began: at its start, unless a parked vehicle is just setting off. */
+function setOffAt({ from, to, fromSpeedKmh, speedKmh }: Step): number {
+  if (fromSpeedKmh > CLEARLY_DRIVING_KMH || speedKmh <= MOVING_ABOVE_KMH) return from.ts;
   const meters = metersBetween(from, to);
   const ts = to.ts - Math.round(meters / TOWN_M_PER_MS);
-  const settingOff = speedKmh > MOVING_ABOVE_KMH && meters <= LATE_FIRST_FIX_M;
-  return settingOff && ts - from.ts > SILENCE_MS ? ts : from.ts;
+  return meters <= LATE_FIRST_FIX_M && ts - from.ts > SILENCE_MS ? ts : from.ts;
 }
 
 /** The vehicle is at `to`, and did not get there on a trip that we saw. */

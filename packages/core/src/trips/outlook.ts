@@ -1,4 +1,5 @@
 // What a logbook says so far: the segments still open, and the totals that count until more comes.
+import { CLEARLY_DRIVING_KMH } from './ignition';
 import { endDriveInSilence, endIdling, type Logbook, SILENCE_MS, stopSegments } from './logbook';
 import type { Segment } from './segments';
 import type { Tally } from './tally';
@@ -23,16 +24,26 @@ function silenced(book: Logbook) {
 
 export const talliesSoFar = (book: Logbook) => silenced(book).copy.tallies;
 
+/** Its fixes ended at speed, with no sign that it then parked. */
+const isLost = ({ follower, ignition, stop }: Logbook) =>
+  follower.speedKmh > CLEARLY_DRIVING_KMH && ignition !== false && stop?.start.ts === follower.ts;
+
 export function openSegments(book: Logbook, now: number): OpenSegment[] {
   const { copy, closed } = silenced(book);
   const heard = now - book.ts <= SILENCE_MS;
-  const underWay =
-    now - book.follower.ts <= SILENCE_MS && closed.some((segment) => segment.kind === 'trip');
+  const seen = now - book.follower.ts <= SILENCE_MS;
+  const onTrip = closed.some((segment) => segment.kind === 'trip');
+  const underWay = seen && onTrip;
+  const lost = !seen && (onTrip || book.ts > book.follower.ts) && isLost(copy);
   const lasts = { trip: underWay, idle: heard, stop: false, gap: false };
   const last = copy.stop && !underWay ? stopSegments(copy.stop, Math.max(now, book.ts + 1)) : [];
   return [
     ...closed.map((segment) => ({ ...segment, lasts: lasts[segment.kind] })),
-    ...last.map((segment) => ({ ...segment, lasts: segment.kind === 'stop' })),
+    ...last.map((segment) => ({
+      ...segment,
+      kind: lost ? 'gap' : segment.kind,
+      lasts: segment.kind === 'stop',
+    })),
   ];
 }
 
