@@ -26,6 +26,14 @@ const kmOn = async (day, vehicle = van) =>
 const addPlace = (name, shape) => org.admin.call(placeRoutes.create, { body: { name, shape } });
 const circle = (point, radiusM = 200) => ({ kind: 'circle', ...point, radiusM });
 
+test("an archived vehicle's last stop ends with its archiving", async () => {
+  await van.post(delivery().reports);
+  await org.admin.call(vehicleRoutes.remove, { params: van.params });
+  const { archivedAt } = await van.vehicle();
+  const last = (await van.history(MONDAY)).timeline.at(-1);
+  expect(last).toMatchObject({ kind: 'stop', to: archivedAt });
+});
+
 describe('a day', () => {
   test('has its trips, timeline, totals and route', async () => {
     await addPlace('Depot', circle(HOME));

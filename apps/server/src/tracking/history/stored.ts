@@ -2,7 +2,13 @@
 import { MINUTE } from '@fleet/core/common';
 import type { Span } from '@fleet/core/fleet';
 import type { Box } from '@fleet/core/tracking';
-import { believedRoute, type OpenSegment, openSegments, type PathPoint } from '@fleet/core/trips';
+import {
+  believedRoute,
+  type Logbook,
+  type OpenSegment,
+  openSegments,
+  type PathPoint,
+} from '@fleet/core/trips';
 import { type Database, type Db, found } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import type { TrackId } from '../schema';
@@ -21,7 +27,7 @@ export type Stretch = Omit<TrackSegment, 'meters' | 'idleMs' | 'maxSpeedKmh'>;
 export async function trackOf(db: Db, vehicleId: string) {
   const vehicle = await db
     .selectFrom('vehicles')
-    .select(['orgId', 'key as track', 'id as vehicleId', 'plate', 'name'])
+    .select(['orgId', 'key as track', 'id as vehicleId', 'plate', 'name', 'archivedAt'])
     .where('id', '=', vehicleId)
     .executeTakeFirst();
   return { ...found(vehicle, 'Vehicle'), sealedBefore: await sealedBefore(db) };
@@ -51,8 +57,15 @@ export const selectSegments = (db: Db) =>
 const touches = (segment: Span, { from, to }: Span) =>
   segment.from < to && (segment.to > from || segment.from === from);
 
+/** Nothing lasts beyond a vehicle's archiving. */
+export function openSegmentsOf(logbook: Logbook, archivedAt: string | null, now: number) {
+  if (!archivedAt) return openSegments(logbook, now);
+  return openSegments(logbook, Date.parse(archivedAt)).map((open) => ({ ...open, lasts: false }));
+}
+
 /** The segments that touch a span, closed and open, oldest first. */
-export async function readSegments(db: Db, { orgId, track }: TrackId, span: Span, now: number) {
+export async function readSegments(db: Db, vehicle: VehicleTrack, span: Span, now: number) {
+  const { orgId, track, archivedAt } = vehicle;
   const progress = await db
     .selectFrom('trackProgress')
     .select('logbook')
@@ -67,7 +80,7 @@ export async function readSegments(db: Db, { orgId, track }: TrackId, span: Span
     .where('closedTs', '<=', progress.logbook.ts)
     .where('fromTs', '<', span.to)
     .execute();
-  const open = openSegments(progress.logbook, now).map((segment): TrackSegment => ({
+  const open = openSegmentsOf(progress.logbook, archivedAt, now).map((segment): TrackSegment => ({
     ...segment,
     orgId,
     track,

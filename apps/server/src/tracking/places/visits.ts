@@ -9,12 +9,18 @@ import {
   shapeContains,
   type Visit,
 } from '@fleet/core/tracking';
-import { joinStays, openSegments, type Stay, staysAlong } from '@fleet/core/trips';
+import { joinStays, type Stay, staysAlong } from '@fleet/core/trips';
 import { vehicleLabelSql } from '@fleet/server/fleet';
 import { allRows, type Db, isAnyOf, paginate, type Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
 import { driverNamer } from '../history/naming';
-import { fleetSize, readPaths, selectSegments, type Stretch } from '../history/stored';
+import {
+  fleetSize,
+  openSegmentsOf,
+  readPaths,
+  selectSegments,
+  type Stretch,
+} from '../history/stored';
 import { cellsTouchedBy } from '../store/footprint';
 
 const SEGMENTS_PER_PAGE = 1000;
@@ -41,15 +47,9 @@ async function openSegmentsIn(db: Db, box: Box, span: Span, now: number) {
     return {
       next,
       items: items.flatMap(({ orgId, track, logbook, archivedAt }) =>
-        openSegments(logbook, archivedAt ? Date.parse(archivedAt) : now)
+        openSegmentsOf(logbook, archivedAt, now)
           .filter((segment) => segment.from < span.to && boxesMeet(segment, box))
-          .map((segment): Stretch => ({
-            ...segment,
-            orgId,
-            track,
-            path: null,
-            lasts: segment.lasts && !archivedAt,
-          }))
+          .map((segment): Stretch => ({ ...segment, orgId, track, path: null }))
           .filter((segment) => segment.lasts || segment.to >= span.from),
       ),
     };
