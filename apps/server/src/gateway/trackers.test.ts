@@ -100,6 +100,16 @@ describe('Teltonika', () => {
     );
     expect(await tracker.positions()).toMatchObject([0, 3].map(storedAt));
   });
+
+  test('a record that marks "no fix" in its latitude still switches the ignition off', async () => {
+    const { vehicle, serial } = await addTracker(server, org, { protocol: 'teltonika' });
+    const off = { ...recordAt(1), lat: 214.7483647, speedKmh: 0, elements: new Map([[239, 0]]) };
+    await converse(serial, [teltonika.encodePacket(teltonika.codecs.codec8, [recordAt(0), off])]);
+    expect(await server.tracking.latest(org.orgId, vehicle.id)).toMatchObject({
+      lat: 48,
+      ignition: false,
+    });
+  });
 });
 
 describe('OsmAnd', () => {

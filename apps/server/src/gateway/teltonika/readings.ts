@@ -8,7 +8,9 @@ import { alarmAt, type Readings } from '../intake/readings';
 const { elementIds } = teltonika;
 
 function reportOf(record: teltonika.AvlRecord): PositionReport {
-  const hasFix = record.satellites > 0 && (record.lat !== 0 || record.lon !== 0);
+  // Some models count satellites in view, and mark "no fix" with a latitude of 0x7FFFFFFF.
+  const isOnEarth = Math.abs(record.lat) <= 90 && Math.abs(record.lon) <= 180;
+  const hasFix = record.satellites > 0 && isOnEarth && (record.lat !== 0 || record.lon !== 0);
   const ignition = record.elements.get(elementIds.ignition);
   return {
     ts: record.ts,
