@@ -52,6 +52,18 @@ it.each([
   expect([last - first, first >= began, last <= Date.now()]).toEqual([1000, true, true]);
 });
 
+it('gives each replay its own vehicle, named after the file', async () => {
+  const org = await server.newOrg();
+  const file = join(folder, 'milk run.csv');
+  await writeFile(file, 'ts,lat,lon\n2020-03-25T16:00:00Z,50,8\n2020-03-25T16:01:00Z,50.01,8\n');
+  for (const protocol of ['http', 'teltonika'])
+    await simulate(file, ...signInAs(org), '--instant', '--protocol', protocol);
+  const { items: vehicles } = await org.admin.call(vehicleRoutes.list);
+  expect(vehicles.map(({ name }) => name)).toEqual(['milk run', 'milk run']);
+  for (const vehicle of vehicles)
+    expect((await org.admin.call(positionRoutes.list, { params: vehicle })).items).toHaveLength(2);
+});
+
 it('says what is wrong or missing', async () => {
   await expect(simulate()).rejects.toThrow('Pass --key for one device');
   await expect(simulate('--serial', '1', '--port', '1')).rejects.toThrow('pass --protocol');

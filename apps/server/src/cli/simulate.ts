@@ -1,6 +1,8 @@
 // `fleet simulate`: drives seeded vehicles, or replays a track, through the real device protocols.
+import { randomInt } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import { parse } from 'node:path';
 import { SECOND } from '@fleet/core/common';
 import { cameras, type PositionReport } from '@fleet/core/devices';
 import { type DeviceProtocol, deviceProtocols, type VehicleForm } from '@fleet/core/fleet';
@@ -63,9 +65,11 @@ async function replayOf(file: string, { instant }: Options): Promise<Run> {
     });
   const minutes = Math.round((track.at(-1)!.ts - track[0]!.ts) / (60 * SECOND));
   console.log(`The track holds ${track.length} positions over ${minutes} min.`);
+  // Each replay gets its own vehicle, or its fixes would mix with those of the last one.
+  const number = randomInt(1_000_000, 10_000_000);
   return {
-    number: 0,
-    vehicle: { plate: 'REPLAY', name: 'Replayed track', type: 'car' },
+    number,
+    vehicle: { plate: `TRACK-${number}`, name: parse(file).name.slice(0, 100), type: 'car' },
     reports: (now) => shiftTrack(track, instant ? 'end' : 'start', now),
   };
 }
