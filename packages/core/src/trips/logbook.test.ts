@@ -349,3 +349,10 @@ test('a thinned route stays within its tolerance at every moment, and within its
   expect(thin.length).toBeGreaterThan(100);
   expect(thin.length).toBeLessThanOrEqual(200);
 });
+
+test.each([10, 125, 300])('only a missed fix is a gap in a route with one every %i s', (everyS) => {
+  const { reports } = new Journey(START, { everyS }).drive(30).silence(8, 8000).drive(30);
+  const route = believedRoute(reports);
+  const gaps = route.flatMap((end, i) => (end.afterGap ? (end.ts - route[i - 1].ts) / MINUTE : []));
+  expect(gaps).toEqual([expect.closeTo(8)]);
+});

@@ -1,26 +1,50 @@
 // The believed way of a vehicle, and a thinned copy of it that keeps shape, timing and speed.
-import { MINUTE } from '../common';
+import { groupBy, MINUTE, SECOND } from '../common';
 import type { PositionReport } from '../devices';
-import { METERS_PER_DEGREE, metersBetween, type RoutePoint, wrapLon } from '../tracking';
+import {
+  METERS_PER_DEGREE,
+  metersBetween,
+  OFFLINE_AFTER_MS,
+  type RoutePoint,
+  wrapLon,
+} from '../tracking';
 import { TRIP_STARTS_AT_M } from './drive';
 import { follow, Follower, hasFix } from './follower';
 
 const GAP_AFTER_MS = 2 * MINUTE;
+/** Silences of one length, to about this much and this often, are the tracker's own interval. */
+const RHYTHM = { ms: 10 * SECOND, times: 3 };
+
+type Silence = { end: RoutePoint; ms: number };
+
+function markGaps(silences: readonly Silence[]) {
+  const slotOf = ({ ms }: Silence) => Math.round(ms / RHYTHM.ms);
+  const bySlot = groupBy(silences, slotOf);
+  for (const silence of silences) {
+    const alike = [-1, 0, 1].reduce(
+      (sum, offset) => sum + (bySlot.get(slotOf(silence) + offset)?.length ?? 0),
+      0,
+    );
+    silence.end.afterGap ||= silence.ms > OFFLINE_AFTER_MS || alike < RHYTHM.times;
+  }
+}
 
 export function believedRoute(reports: readonly PositionReport[]): RoutePoint[] {
   const follower = new Follower();
   const route: RoutePoint[] = [];
+  const silences: Silence[] = [];
   for (const report of reports) {
     const verdict = hasFix(report) ? follow(follower, report) : 'doubted';
     if (verdict === 'doubted') continue;
     const { ts, lat, lon, speedKmh, heading } = follower;
     const last = route.at(-1);
-    const afterGap =
-      last !== undefined &&
-      (verdict === 'leap' ||
-        (ts - last.ts > GAP_AFTER_MS && metersBetween(last, follower) > TRIP_STARTS_AT_M));
-    route.push({ ts, lat, lon, speedKmh, heading, afterGap });
+    const end = { ts, lat, lon, speedKmh, heading, afterGap: !!last && verdict === 'leap' };
+    route.push(end);
+    if (last && ts - last.ts > GAP_AFTER_MS && metersBetween(last, end) > TRIP_STARTS_AT_M) {
+      silences.push({ end, ms: ts - last.ts });
+    }
   }
+  markGaps(silences);
   return route;
 }
 
