@@ -67,6 +67,12 @@ test('a vehicle is added in miles, refused as a twin, sent to the workshop and a
   await expect(button(page, /^(Assign|Add downtime)$/)).toHaveCount(0);
 });
 
+test('a vehicle with no device offers to add one, already paired', async ({ page, org, open }) => {
+  await open(`/vehicles/${(await org.addVehicle({ plate: 'HF 2' })).id}`);
+  await button(page, 'Add device').click();
+  await expect(button(page, 'Vehicle: HF 2')).toBeVisible();
+});
+
 test("a new device's command really connects it, until its key is replaced", async ({
   page,
   org,

@@ -1,4 +1,5 @@
 // Where a vehicle is now, on a small map that follows it.
+import type { Vehicle } from '@fleet/core/fleet';
 import { placeFinder } from '@fleet/core/tracking';
 import { Badge, Button, Card, Column, EmptyState, QueryState, Row, Text } from '@/components/ui';
 import { space, vehicleStateLooks } from '@/constants';
@@ -8,12 +9,44 @@ import { useTrail } from '@/lib/hooks/history';
 import { usePlaces } from '@/lib/hooks/places';
 import { isLocated, useLatestPositions } from '@/lib/hooks/positions';
 import { useIsDesk } from '@/lib/layout';
-
+import { useCan } from '@/lib/session';
 import { PositionFacts } from '../map/PositionFacts';
 import { RouteMap } from '../map/RouteMap';
 import { coordinatesText, parkedText } from '../map/wording';
 
-export function PositionCard({ vehicleId }: { vehicleId: string }) {
+function NoPosition({ vehicle: { id, status, archivedAt, deviceId } }: { vehicle: Vehicle }) {
+  const mayPair = useCan('manageFleet');
+  const look = { icon: 'radio-outline', color: 'neutral' } as const;
+  if (archivedAt || status === 'retired') {
+    const text = 'Retired and archived vehicles are not tracked.';
+    return <EmptyState {...look} title="Not on the map" text={text} />;
+  }
+  return (
+    <EmptyState
+      {...look}
+      title="No position yet"
+      text={
+        deviceId
+          ? 'It appears when its device first reports.'
+          : 'It needs a tracker, a dashcam or a phone.'
+      }
+      action={
+        !deviceId &&
+        mayPair && (
+          <Button
+            kind="secondary"
+            icon="add"
+            label="Add device"
+            href={`/devices/new?vehicleId=${id}`}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function PositionCard({ vehicle }: { vehicle: Vehicle }) {
+  const vehicleId = vehicle.id;
   const format = useFormat();
   const { query, positions } = useLatestPositions();
   const position = positions?.find((latest) => latest.vehicleId === vehicleId);
@@ -61,16 +94,7 @@ export function PositionCard({ vehicleId }: { vehicleId: string }) {
               </Column>
             </>
           ) : (
-            <EmptyState
-              icon="radio-outline"
-              color="neutral"
-              title={position ? 'No position yet' : 'Not on the map'}
-              text={
-                position
-                  ? 'It appears when its device first reports.'
-                  : 'Retired and archived vehicles are not tracked.'
-              }
-            />
+            <NoPosition vehicle={vehicle} />
           )
         }
       </QueryState>

@@ -121,7 +121,7 @@ export function VehicleScreen() {
             <Overview vehicle={vehicle} />
             <Grid>
               <Column>
-                <PositionCard vehicleId={id} />
+                <PositionCard vehicle={vehicle} />
                 <TripsCard vehicleId={id} />
               </Column>
               <Column>
