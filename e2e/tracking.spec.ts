@@ -223,6 +223,10 @@ test('a drawn place lists its visits, and "Who was here?" finds who passed', asy
   ]) {
     await map.click({ position: { x: width / 2 + x, y: height / 2 + y } });
   }
+  await page.getByRole('radio', { name: 'Circle' }).click();
+  await expect(marker(page, 'Corner 4')).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Polygon' }).click();
+  await expect(marker(page, 'Corner 4')).toBeVisible();
   await photograph(page, 'place-drawing');
   await expectAccessible(page);
   await button(page, 'Save').click();

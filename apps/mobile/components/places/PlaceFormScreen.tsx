@@ -7,6 +7,7 @@ import {
   placeShapeSchema,
 } from '@fleet/core/tracking';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { z } from 'zod';
@@ -55,6 +56,14 @@ function PlaceEditor({ place }: { place?: Place }) {
   const update = useApiMutation(placeRoutes.update);
   useDiscardGuard(form);
 
+  // Kept, so that a slip onto the other kind of shape loses no drawing.
+  const [otherShape, setOtherShape] = useState<PlaceForm['shape']>();
+  function drawAs(kind: PlaceForm['shape']['kind']) {
+    if (kind === (shape?.kind ?? 'circle')) return;
+    setOtherShape(shape);
+    field.onChange(otherShape ?? (kind === 'polygon' ? { kind, points: [] } : null));
+  }
+
   async function save(body: PlaceForm) {
     if (!place) return router.replace(`/places/${(await create.mutateAsync({ body })).id}`);
     await update.mutateAsync({ params: { id: place.id }, body });
@@ -85,10 +94,7 @@ function PlaceEditor({ place }: { place?: Place }) {
               label="Shape"
               options={kinds}
               value={shape?.kind ?? 'circle'}
-              onChange={(kind) => {
-                if (kind !== shape?.kind)
-                  field.onChange(kind === 'polygon' ? { kind, points: [] } : null);
-              }}
+              onChange={drawAs}
             />
           </FieldFrame>
           {shape?.kind === 'circle' && (
