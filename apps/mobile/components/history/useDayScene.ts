@@ -40,15 +40,16 @@ export function useDayScene(
       else spots.push([stop]);
     }
     const stopPins = spots.map((stops): MapPin => {
-      const [first, ...later] = stops as [TimelineEntry, ...TimelineEntry[]];
-      const again = later.length > 0 && `also ${later.map((stop) => stop.stopNumber).join(', ')}`;
-      const caption = [first.placeName, again].filter(Boolean).join(', ');
+      const first = stops[0]!;
+      const numbers = stops.map((stop) => stop.stopNumber).join(', ');
+      // The numbers come first, since a long caption is cut at its end.
+      const caption = [stops.length > 1 && numbers, first.placeName].filter(Boolean).join(' · ');
       return {
         id: `stop ${first.from}`,
         lat: first.lat,
         lon: first.lon,
         look: { kind: 'stop', number: first.stopNumber ?? 0 },
-        label: [`Stop ${first.stopNumber}`, caption].filter(Boolean).join(', '),
+        label: [`Stop ${numbers}`, first.placeName].filter(Boolean).join(', '),
         caption: caption || undefined,
         onPress: () => onOpen(first),
       };
