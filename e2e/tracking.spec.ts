@@ -1,4 +1,5 @@
 import { DAY, dayOf, HOUR, MINUTE, SECOND, toIso } from '@fleet/core/common';
+import { Journey } from '@fleet/core/testing';
 import { displace, placeRoutes } from '@fleet/core/tracking';
 import {
   button,
@@ -171,6 +172,22 @@ test('a stop spent idling is one row, and the chart names the top speed of its t
   await expect(stop).toHaveAttribute('aria-current', 'true');
   await expect(button(page, /^Idling/)).toHaveCount(0);
   await expect(page.getByRole('slider')).toContainText('Top 38 km/h');
+});
+
+test('stops on one spot share a pin that shows their numbers', async ({
+  page,
+  server,
+  org,
+  open,
+}) => {
+  const { vehicle, device } = await org.addPairedVehicle();
+  const round = new Journey(`${yesterday()}T09:00:00Z`, { at: HOME });
+  await report(device, ...round.park(6).drive(5).park(6).drive(5, 60, 270).park(6).reports);
+  await server.tracking.catchUp();
+  const shape = { kind: 'circle', ...HOME, radiusM: 100 };
+  await org.admin.call(placeRoutes.create, { body: { name: 'Yard', shape } });
+  await open(`/vehicles/${vehicle.id}/history?day=${yesterday()}`);
+  await expect(marker(page, 'Stop 1, 3, Yard')).toContainText('1, 3 · Yard');
 });
 
 test('a place says who is still there, and for how long', async ({ page, server, org, open }) => {
