@@ -3,14 +3,14 @@ import { SECOND } from '@fleet/core/common';
 import { cameraLabels } from '@fleet/core/devices';
 import { clipFileName, clipRoutes, type Clip } from '@fleet/core/video';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, ListRow, ProgressBar } from '@/components/ui';
+import { IconButton, ListRow, ProgressBar, Row } from '@/components/ui';
 import { space } from '@/constants';
 import { blockedLook, clipStatusLooks } from '@/constants/clips';
 import { useApiMutation } from '@/lib/api';
 import { saveFile } from '@/lib/files';
 import { formatBytes, formatDuration } from '@/lib/format';
 import { toast } from '@/lib/toast';
-import { progressOf } from './clipText';
+import { progressOf, shortfallOf } from './clipText';
 import { DownloadButton } from './DownloadButton';
 
 export function ClipFileRow({ clip }: { clip: Clip }) {
@@ -22,16 +22,16 @@ export function ClipFileRow({ clip }: { clip: Clip }) {
   if (clip.blocked) {
     return <ListRow {...blockedLook} title={title} subtitle="Blocked for lack of consent" />;
   }
+  const askAgain = (
+    <IconButton
+      icon="refresh"
+      label={`Ask again for the ${name}`}
+      disabled={retry.isPending}
+      onPress={() => retry.mutate({ params }, { onSuccess: () => toast('Asked again') })}
+    />
+  );
   if (!file) {
-    const askAgain = () => retry.mutate({ params }, { onSuccess: () => toast('Asked again') });
-    const action = clip.status !== 'uploading' && (
-      <IconButton
-        icon="refresh"
-        label={`Ask again for the ${name}`}
-        disabled={retry.isPending}
-        onPress={askAgain}
-      />
-    );
+    const action = clip.status !== 'uploading' && askAgain;
     return (
       <ListRow {...clipStatusLooks[clip.status]} {...{ title, action }} subtitle={progressOf(clip)}>
         {clip.status === 'uploading' && (
@@ -49,18 +49,21 @@ export function ClipFileRow({ clip }: { clip: Clip }) {
       icon="film-outline"
       color="muted"
       title={title}
-      subtitle={clip.problem ?? `${file.width}×${file.height} · ${formatBytes(file.bytes)}`}
+      subtitle={shortfallOf(clip) ?? `${file.width}×${file.height} · ${formatBytes(file.bytes)}`}
       action={
-        <DownloadButton
-          title="Download clip"
-          silentText="An MP4 that plays anywhere."
-          originalText={`The device's own file${file.hasAudio ? ', with its sound' : ''}. SHA-256 ${file.sha256.slice(0, 16)}…`}
-          save={save}
-        >
-          {(button) => (
-            <IconButton icon="download-outline" label={`Download the ${name}`} {...button} />
-          )}
-        </DownloadButton>
+        <Row gap="xxs">
+          {clip.problem !== null && !clip.held && askAgain}
+          <DownloadButton
+            title="Download clip"
+            silentText="An MP4 that plays anywhere."
+            originalText={`The device's own file${file.hasAudio ? ', with its sound' : ''}. SHA-256 ${file.sha256.slice(0, 16)}…`}
+            save={save}
+          >
+            {(button) => (
+              <IconButton icon="download-outline" label={`Download the ${name}`} {...button} />
+            )}
+          </DownloadButton>
+        </Row>
       }
     />
   );

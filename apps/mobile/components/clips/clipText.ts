@@ -17,3 +17,7 @@ export function progressOf(clip: Clip): string {
   if (clip.status === 'uploading') return `Uploading, ${percent}`;
   return clip.problem ? `${clip.problem}. Waiting for another try.` : 'The vehicle has been asked.';
 }
+
+/** What a ready clip lacks, if anything. */
+export const shortfallOf = ({ problem, fetchingAgain }: Clip) =>
+  fetchingAgain ? `${problem}. Waiting for the rest.` : problem;

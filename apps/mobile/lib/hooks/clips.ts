@@ -47,7 +47,8 @@ function takeLink(clip: LinkedClip): LinkedClip | undefined {
 export function useClipLink(clip: LinkedClip) {
   const input = { params: { id: clip.id } };
   const link = useQuery({
-    queryKey: queryKeyOf(clipRoutes.read, input),
+    // An address plays one file, and a longer one can replace a short clip's.
+    queryKey: [...queryKeyOf(clipRoutes.read, input), clip.file?.sha256],
     queryFn: ({ signal }) => callApi(clipRoutes.read, input, { signal }),
     initialData: () => takeLink(clip),
     staleTime: Infinity,

@@ -23,6 +23,7 @@ import { createVault } from './vault';
 export type { StoredClip } from './clips/catalog';
 export { requireOriginals } from './clips/routes';
 export { trackDuring } from './clips/track';
+export { askedSpan } from './requests/shortfall';
 export { videoMigrations, type ClipRow } from './schema';
 export type { PartialFile } from './uploads/intake';
 

@@ -1,5 +1,6 @@
 // Tables of recorded video. Higher features may read them, and write through the service.
 import type { Camera, EventType } from '@fleet/core/devices';
+import type { Span } from '@fleet/core/fleet';
 import type { Clip, ClipKind, ViewAction } from '@fleet/core/video';
 import type { Tables } from '@fleet/server/platform';
 import type { Generated, Selectable } from 'kysely';
@@ -35,6 +36,8 @@ declare module '@fleet/server/platform' {
       upload: { size: number; sha256?: string; startTs?: string } | null;
       progress: Generated<number>;
       problem: string | null;
+      /** Set while a ready clip holds less than was asked for. */
+      shortfall: { asked: Span; triesLeft: number } | null;
       receivedAt: string | null;
       file: Clip['file'];
       storageKey: string | null;
@@ -169,4 +172,5 @@ export const videoMigrations = {
     );
     create index view_log_time on view_log (org_id, at, id);
     create index view_log_vehicle on view_log (org_id, vehicle_id, action, at);`,
+  '0014_video_shortfall': 'alter table clips add column shortfall jsonb',
 };

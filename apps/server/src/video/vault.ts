@@ -2,9 +2,13 @@
 // row lets go, so a crash between the two steps never leaves footage behind that nothing lists.
 import { DAY, MINUTE } from '@fleet/core/common';
 import { excluded, isAnyOf, type FileContent, type Platform } from '@fleet/server/platform';
+import type { ClipRow } from './schema';
 
 const JOB = 'clip-trash';
 const BATCH = 200;
+
+export const fileKeysOf = (clip: Pick<ClipRow, 'storageKey' | 'playKey' | 'posterKey'>) =>
+  [clip.storageKey, clip.playKey, clip.posterKey].filter((key) => key !== null);
 
 export function createVault({ database, files, clock, jobs, lifecycle }: Platform) {
   const list = (orgId: number, keys: string[], dueAt: string) =>

@@ -96,7 +96,7 @@ export const clipRoutes = {
     status: 201,
     changes: ['clips'],
   }),
-  retry: clipAction('retry', 'Ask the vehicle again for a clip that has not arrived'),
+  retry: clipAction('retry', 'Ask the vehicle again for a clip that has not arrived or is short'),
   hold: clipAction('hold', 'Exempt a clip from purging'),
   release: clipAction('release', "Release a clip's hold"),
   download: defineRoute({

@@ -55,8 +55,10 @@ export const clipSchema = z.object({
   progress: z.number(),
   /** The clip has not arrived and its device is out of reach. */
   waitingForVehicle: z.boolean(),
-  /** Why the last upload was refused, in plain words. */
+  /** In plain words, why the last upload was refused or, once ready, how short the clip is. */
   problem: z.string().nullable(),
+  /** The clip is ready but short, and its device is being asked for the whole. */
+  fetchingAgain: z.boolean(),
   /** Under the consent block: listed, but neither played nor downloaded. */
   blocked: z.boolean(),
   /** Exempt from purging, by its own hold or its incident's. */

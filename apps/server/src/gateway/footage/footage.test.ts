@@ -6,6 +6,7 @@ import { HOUR, MINUTE, toIso } from '@fleet/core/common';
 import type { Camera, DeviceCommand } from '@fleet/core/devices';
 import { clipRoutes } from '@fleet/core/video';
 import { encodeChunk, encodeFileList } from '@fleet/protocols/attachments';
+import { MediaPacketWriter } from '@fleet/protocols/jt1078';
 import { encodeFrame, terminalOf } from '@fleet/protocols/jt808';
 import { startTestServer, type TestServer } from '@fleet/server/testing';
 import {
@@ -17,7 +18,7 @@ import {
 import { footageFrames, footageMp4 } from '@fleet/simulator/footage';
 import { openLink, RefusedError } from '@fleet/simulator/links';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { addCameraVehicle, sha256 } from '../../video/testing/dashcam';
+import { addCameraVehicle, bytesOf, sha256, storedKeys } from '../../video/testing/dashcam';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer({ devicePorts: true })));
@@ -191,6 +192,105 @@ test('requests wait for the vehicle, then play back one at a time on each channe
     durationS: expect.closeTo(4, 1),
     problem: null,
   });
+});
+
+/** A request for 30 s, whose playback broke off after 6. */
+async function interrupted() {
+  const van = await setUp();
+  const from = anHourAgo();
+  await van.switchOn(false);
+  const { id } = (await van.request(['road'], from, 30))[0]!;
+  const clips = server.platform.database.forOrg(van.org.orgId).selectFrom('clips');
+  const row = () => clips.selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const turn = async () => (await row()).turn;
+  let asks = 0;
+
+  async function asked() {
+    asks++;
+    await expect.poll(() => van.commands).toHaveLength(asks);
+    expect(van.commands.at(-1)).toMatchObject({ from: toIso(from), to: toIso(from + 30_000) });
+  }
+  async function answer(seconds: number) {
+    await asked();
+    await van.play(1, 'road', seconds);
+    await expect.poll(turn).toBeNull();
+    return van.clip(id);
+  }
+  async function wait(minutes: number) {
+    server.clock.advance(minutes * MINUTE);
+    await server.platform.jobs.runNow('clip-requests');
+  }
+  const act = (action: 'retry' | 'hold' | 'release') =>
+    van.org.admin.call(clipRoutes[action], { params: { id } });
+  return { ...van, row, turn, asked, answer, wait, act, short: await answer(6) };
+}
+
+const lasting = (seconds: number) => ({ status: 'ready', durationS: expect.closeTo(seconds, 1) });
+
+test('an interrupted playback is kept, then replaced by longer ones until it is whole', async () => {
+  const van = await interrupted();
+  expect(van.short).toMatchObject({ ...lasting(6), fetchingAgain: true });
+  expect(sha256(await bytesOf(await fetch(van.short.url!)))).toBe(van.short.file?.sha256);
+  await van.wait(5);
+  expect(await van.answer(2)).toMatchObject({ file: van.short.file, problem: van.short.problem });
+  await van.wait(20);
+  expect(await van.answer(26)).toMatchObject({ ...lasting(26), fetchingAgain: true });
+  await van.wait(80);
+  const whole = await van.answer(30);
+  expect(whole).toMatchObject({ ...lasting(30), problem: null, fetchingAgain: false });
+  expect(sha256(await bytesOf(await fetch(whole.url!)))).toBe(whole.file?.sha256);
+  const { storageKey, posterKey, askAt } = await van.row();
+  expect((await storedKeys(server, van.org)).sort()).toEqual([storageKey, posterKey].sort());
+  expect(askAt).toBeNull();
+  await expect(van.act('retry')).rejects.toThrow('arrived already');
+});
+
+test.each([
+  ['ends on the same frame twice', [6]],
+  ['breaks off three more times', [3, 4, 5]],
+])('a playback that %s is asked for again only by a person', async (_, lengths) => {
+  const van = await interrupted();
+  for (const seconds of lengths) {
+    await van.wait(80);
+    await van.answer(seconds);
+  }
+  expect((await van.row()).askAt).toBeNull();
+  const { url, ...settled } = await van.clip(van.short.id);
+  expect(settled).toMatchObject({ file: van.short.file, fetchingAgain: false });
+  expect(await van.act('retry')).toMatchObject({ problem: van.short.problem, fetchingAgain: true });
+  expect(await van.answer(30)).toMatchObject(lasting(30));
+  expect((await fetch(url!)).status).toBe(404);
+});
+
+test('a short clip on hold is neither replaced nor asked for until it is released', async () => {
+  const van = await interrupted();
+  await van.wait(5);
+  await van.act('hold');
+  expect(await van.answer(30)).toMatchObject({ file: van.short.file, fetchingAgain: false });
+  await expect(van.act('retry')).rejects.toThrow('on hold');
+  await van.wait(20);
+  expect(await van.turn()).toBeNull();
+  await van.act('release');
+  await van.wait(80);
+  expect(await van.answer(30)).toMatchObject(lasting(30));
+});
+
+test('a short clip keeps its channel while it is played back again', async () => {
+  const van = await interrupted();
+  await van.wait(5);
+  await van.asked();
+  const writer = new MediaPacketWriter({ sim: terminalOf(van.device.serial).phone, channel: 1 });
+  const packets = Array.from(footageFrames('road', { durationS: 30 }), (each) =>
+    writer.write(each),
+  );
+  const twoMinutesOn = toIso(server.clock.now() + 2 * MINUTE);
+  const socket = dial(3).resume();
+  socket.write(Buffer.concat(packets.slice(0, 10)));
+  await expect.poll(async () => (await van.row()).askAt! > twoMinutesOn).toBe(true);
+  await van.wait(2);
+  expect(await van.row()).toMatchObject({ turn: 'playing', progress: 1 });
+  socket.end(Buffer.concat(packets.slice(10)));
+  await expect.poll(() => van.clip(van.short.id)).toMatchObject(lasting(30));
 });
 
 test('other bytes are hung up on', async () => {

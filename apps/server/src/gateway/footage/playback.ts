@@ -13,7 +13,7 @@ import {
 } from '@fleet/protocols/jt1078';
 import type { KnownDevice } from '@fleet/server/fleet';
 import { ApiError } from '@fleet/server/platform';
-import type { ClipRow } from '@fleet/server/video';
+import { askedSpan, type ClipRow } from '@fleet/server/video';
 import type { GatewayFeatures } from '../features';
 import type { DeviceConnection, Session } from '../tcp';
 import { deviceOfPhone } from './sender';
@@ -86,7 +86,8 @@ export class PlaybackSession implements Session {
 
   async #read(claim: Claim, chunk: Buffer): Promise<void> {
     if (!this.#frames.writable) return;
-    const askedMs = claim.clip.durationS * SECOND;
+    const { from, to } = askedSpan(claim.clip);
+    const askedMs = to - from;
     try {
       for (const packet of claim.reader.push(chunk)) {
         const frame = packet.channel === claim.channel && this.#assembler.push(packet);

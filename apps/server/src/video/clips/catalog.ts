@@ -17,6 +17,7 @@ import { vehicleLabelSql } from '@fleet/server/fleet';
 import { found, isAnyOf, type Platform } from '@fleet/server/platform';
 import { sql, type InferResult } from 'kysely';
 import type { Blocks, Zoned } from '../privacy/blocks';
+import { hasTriesLeft } from '../requests/shortfall';
 
 export const POSTER_PURPOSE = 'clip-poster';
 /** A poster's address stays the same this long, so that it can be cached. */
@@ -70,6 +71,7 @@ export function createCatalog({ database, clock, signer, publicUrl }: Platform, 
       held: row.onHold,
       blocked: blocked.has(row),
       waitingForVehicle: row.status !== 'ready' && !row.inReach,
+      fetchingAgain: hasTriesLeft(row) && row.askAt !== null && !row.onHold,
       posterUrl: row.posterKey && posterUrl(org.id, row.id),
     }));
   }

@@ -10,6 +10,16 @@ export function createHolds({ database }: Platform) {
 
   return {
     locked,
+    async isHeld({ orgId, id }: { orgId: number; id: string }): Promise<boolean> {
+      const clip = await database
+        .forOrg(orgId)
+        .selectFrom('clips')
+        .leftJoin('heldEvents', 'heldEvents.eventId', 'clips.eventId')
+        .select(['held', 'heldEvents.eventId'])
+        .where('clips.id', '=', id)
+        .executeTakeFirst();
+      return Boolean(clip?.held || clip?.eventId);
+    },
     async setClip(orgId: number, id: string, held: boolean) {
       await (await locked(orgId)).updateTable('clips').set({ held }).where('id', '=', id).execute();
     },

@@ -18,6 +18,8 @@ interface Link {
   sessionId: string;
   linkId: string;
   until: number;
+  /** A longer recording can replace a short one, and a player must not mix their bytes. */
+  playKey: string;
 }
 
 export function createLinks(platform: Platform, blocks: Blocks, viewLog: ViewLog) {
@@ -57,12 +59,14 @@ export function createLinks(platform: Platform, blocks: Blocks, viewLog: ViewLog
     const link = claimsOf<Link>(PURPOSE, context.query.token, context.params.id);
     if (clock.now() >= link.until) found(await renewalOf(link), 'Clip');
     const [clip, viewer] = await Promise.all([clipAt(link), viewerOf(link)]);
+    if (clip.playKey !== link.playKey) throw notFound('Clip');
     const { userId, timeZone } = found(viewer, 'Clip');
     const org = { id: link.orgId, timeZone };
     await blocks.assertVisible(org, clip.vehicleId, clip.camera, clipSpan(clip));
     await viewLog.record(org.id, { id: link.linkId, action: 'play', userId, ...aboutClip(clip) });
-    const key = found(clip.playKey, 'Clip');
-    return { content: await rangedContent(files, key, context, clip.playBytes ?? undefined) };
+    return {
+      content: await rangedContent(files, link.playKey, context, clip.playBytes ?? undefined),
+    };
   });
 
   http.route(clipRoutes.poster, async (context) => {
@@ -92,11 +96,10 @@ export function createLinks(platform: Platform, blocks: Blocks, viewLog: ViewLog
   return {
     /** Costs nothing until the address is opened. */
     withLink({ org, sessionId }: Member, clip: StoredClip) {
-      const { id } = clip;
-      if (!clip.playKey || clip.blocked)
-        return { ...clip, url: null, linkId: null, expiresAt: null };
+      const { id, playKey } = clip;
+      if (!playKey || clip.blocked) return { ...clip, url: null, linkId: null, expiresAt: null };
       const [linkId, until] = [randomUUID(), clock.now() + CLIP_LINK_LIFETIME];
-      const link: Link = { orgId: org.id, id, sessionId, linkId, until };
+      const link: Link = { orgId: org.id, id, sessionId, linkId, until, playKey };
       const token = signer.sign(PURPOSE, link, clock.now() + LONGEST_LIFE_MS);
       const path = routeUrl(clipRoutes.media, { params: { id }, query: { token } });
       return { ...clip, url: platform.publicUrl() + path, linkId, expiresAt: toIso(until) };

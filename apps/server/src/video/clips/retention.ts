@@ -3,7 +3,7 @@ import type { Fleet } from '@fleet/server/fleet';
 import { isAnyOf, type Platform, type Tables } from '@fleet/server/platform';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Parts } from '../uploads/parts';
-import type { Vault } from '../vault';
+import { fileKeysOf, type Vault } from '../vault';
 import type { Holds } from './holds';
 
 type Choice = (is: ExpressionBuilder<Tables, 'clips'>) => Expression<SqlBool>;
@@ -73,11 +73,7 @@ export function createRetention({
     }
     await parts.drop(orgId, ids);
     await db.deleteFrom('clips').where(isAnyOf('id', ids)).execute();
-    const keys = clips.flatMap((clip) => [clip.storageKey, clip.playKey, clip.posterKey]);
-    await vault.discard(
-      orgId,
-      keys.filter((key) => key !== null),
-    );
+    await vault.discard(orgId, clips.flatMap(fileKeysOf));
     return ids.length;
   }
 

@@ -76,7 +76,10 @@ export function serveClips(deps: Deps): void {
 
   http.route(clipRoutes.retry, async (member) => {
     const clip = await visibleClip(member, member.params.id);
-    if (clip.receivedAt) throw conflict('This clip has arrived already');
+    if (clip.receivedAt && !clip.shortfall) throw conflict('This clip has arrived already');
+    if (clip.receivedAt && clip.held) {
+      throw conflict('A clip on hold cannot change. Request the footage as a new clip.');
+    }
     await requests.again(clip);
     return catalog.get(member.org, clip.id);
   });

@@ -1,14 +1,16 @@
 // Sends the commands that ask devices for clips, and asks again, ever more rarely, for a week.
 // A JT/T 1078 packet names its channel but not its request, so each channel plays one clip at a time.
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@fleet/core/common';
-import { clipSpan, isInward } from '@fleet/core/video';
+import { isInward } from '@fleet/core/video';
 import type { Accounts } from '@fleet/server/accounts';
 import type { Fleet, KnownDevice } from '@fleet/server/fleet';
 import type { Platform } from '@fleet/server/platform';
 import { sql } from 'kysely';
+import type { Holds } from '../clips/holds';
 import type { Blocks } from '../privacy/blocks';
 import type { ClipRow } from '../schema';
 import type { Parts } from '../uploads/parts';
+import { askedSpan, hasTriesLeft } from './shortfall';
 
 export const ASK_FOR_MS = 7 * DAY;
 export const FIRST_REMINDER_MS = 5 * MINUTE;
@@ -26,10 +28,11 @@ interface Deps {
   accounts: Accounts;
   fleet: Fleet;
   blocks: Blocks;
+  holds: Holds;
   parts: Parts;
 }
 
-export function createDispatcher({ platform, accounts, fleet, blocks, parts }: Deps) {
+export function createDispatcher({ platform, accounts, fleet, blocks, holds, parts }: Deps) {
   const { database, clock, jobs, lifecycle } = platform;
   const reminderAfter = (asks: number) => clock.iso(FIRST_REMINDER_MS * 4 ** Math.min(asks, 4));
   const timeLeft = (clip: ClipRow) => Date.parse(clip.requestedAt) + ASK_FOR_MS - clock.now();
@@ -88,11 +91,12 @@ export function createDispatcher({ platform, accounts, fleet, blocks, parts }: D
 
   async function ask(device: KnownDevice, clip: ClipRow): Promise<Step> {
     const { id: clipId, camera } = clip;
-    const span = clipSpan(clip);
+    const span = askedSpan(clip);
     const later = { turn: null, askAt: reminderAfter(clip.asks), asks: clip.asks + 1 };
     await fleet.commands.cancel(device, { clipId });
     const org = isInward(camera) && (await accounts.org(device.orgId));
     if (org && (await blocks.blockOf(org, clip.vehicleId, span))) return later;
+    if (clip.receivedAt && (await holds.isHeld(clip))) return later;
     const [from, to] = [toIso(span.from), toIso(span.to)];
     await fleet.commands.send(
       device,
@@ -112,7 +116,7 @@ export function createDispatcher({ platform, accounts, fleet, blocks, parts }: D
       const isDue = (clip: ClipRow) => clip.askAt !== null && clip.askAt <= clock.iso();
 
       for (const clip of clips) {
-        const arrived = clip.receivedAt && !holdsChannel(clip);
+        const arrived = clip.receivedAt && !holdsChannel(clip) && !hasTriesLeft(clip);
         const expired = timeLeft(clip) <= 0 && (isDue(clip) || clip.turn === 'waiting');
         if (!device || arrived || expired) {
           await apply(clip, await giveUp({ id, orgId }, clip));

@@ -19,6 +19,7 @@ import type { Catalog } from '../clips/catalog';
 import type { Blocks, Zoned } from '../privacy/blocks';
 import type { ClipRow } from '../schema';
 import { ANSWER_WITHIN_MS, ASK_FOR_MS, FIRST_REMINDER_MS, type Dispatcher } from './dispatcher';
+import { FURTHER_TRIES } from './shortfall';
 
 const MAX_WAITING_REQUESTS = 60;
 
@@ -98,8 +99,8 @@ export function createRequests({ platform, accounts, fleet, blocks, catalog, dis
     return { created, batchId: shared.batchId };
   }
 
-  /** Makes a clip that has not arrived as good as newly requested. */
-  async function again(clip: Pick<ClipRow, 'id' | 'orgId' | 'deviceId'>) {
+  /** Makes a clip that has not arrived, or is short, as good as newly requested. */
+  async function again(clip: Pick<ClipRow, 'id' | 'orgId' | 'deviceId' | 'shortfall'>) {
     const device = await fleet.devices.byId(clip.deviceId);
     if (!device) throw conflict('The device that recorded it has been removed');
     await database.lock(`clip-requests:${device.id}`);
@@ -109,7 +110,8 @@ export function createRequests({ platform, accounts, fleet, blocks, catalog, dis
       .set({
         requestedAt: clock.iso(),
         asks: 0,
-        problem: null,
+        ...(!clip.shortfall && { problem: null }),
+        shortfall: sql`shortfall || ${{ triesLeft: FURTHER_TRIES }}::jsonb`,
         // One that holds a channel keeps its turn: its footage may be on the way.
         askAt: sql`case when turn in ('queued', 'sent', 'playing') then ask_at else ${clock.iso()} end`,
       })

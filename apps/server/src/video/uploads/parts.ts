@@ -48,9 +48,17 @@ export function createParts({ database, files, clock, live }: Platform, vault: V
   const uploadOf = async (clip: ClipRef) =>
     (await update(clip).set({ problem: null }).returning('upload').executeTakeFirst())?.upload;
 
+  /** A short clip that is being played back again keeps its channel, and stays ready. */
   async function noteProgress(clip: ClipRef, progress: number) {
-    await update(clip)
-      .set({ progress, askAt: sql`greatest(ask_at, ${clock.iso(PATIENCE_MS)})` })
+    await database
+      .forOrg(clip.orgId)
+      .updateTable('clips')
+      .set({
+        progress: sql`case when received_at is null then ${progress} else progress end`,
+        askAt: sql`greatest(ask_at, ${clock.iso(PATIENCE_MS)})`,
+      })
+      .where('id', '=', clip.id)
+      .where((is) => is('receivedAt', 'is', null).or('turn', '=', 'playing'))
       .execute();
     live.changed(clip.orgId, ['clips']);
   }

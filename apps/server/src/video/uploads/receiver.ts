@@ -3,20 +3,23 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND, toIso } from '@fleet/core/common';
+import type { Span } from '@fleet/core/fleet';
 import { clipSpan } from '@fleet/core/video';
 import type { VideoFrame } from '@fleet/protocols/h26x';
 import type { Accounts } from '@fleet/server/accounts';
 import type { Fleet } from '@fleet/server/fleet';
 import { ApiError, invalid, type Platform } from '@fleet/server/platform';
 import type { Catalog } from '../clips/catalog';
+import type { Holds } from '../clips/holds';
 import { liveBatchOf } from '../clips/live-batch';
 import { FrameRecorder } from '../media/frame-recorder';
 import { NotVideoError } from '../media/not-video';
 import { makePlayable, type Playable } from '../media/playable';
 import type { Blocks } from '../privacy/blocks';
 import type { Dispatcher } from '../requests/dispatcher';
+import { NO_SHORTFALL, shortfallAfter, supersedes } from '../requests/shortfall';
 import type { ClipRow } from '../schema';
-import type { Vault } from '../vault';
+import { fileKeysOf, type Vault } from '../vault';
 import type { Parts, Upload } from './parts';
 import { sha256Of, type Original, type Shelf } from './shelf';
 
@@ -33,6 +36,7 @@ interface Deps {
   fleet: Fleet;
   blocks: Blocks;
   catalog: Catalog;
+  holds: Holds;
   vault: Vault;
   parts: Parts;
   shelf: Shelf;
@@ -41,7 +45,7 @@ interface Deps {
 
 /** Call all of these outside a transaction. */
 export function createReceiver(deps: Deps) {
-  const { accounts, fleet, blocks, catalog, vault, parts, shelf, dispatcher } = deps;
+  const { accounts, fleet, blocks, catalog, holds, vault, parts, shelf, dispatcher } = deps;
   const { database, clock, live } = deps.platform;
 
   const assertFetchable = async (
@@ -65,25 +69,49 @@ export function createReceiver(deps: Deps) {
     }
   }
 
+  /** A ready clip gives way only to more of the same footage, and never while it is held. */
+  async function accepts(clip: ClipRow, got: Span): Promise<boolean> {
+    if (!clip.receivedAt) return true;
+    if (!clip.shortfall || !supersedes(got, clipSpan(clip))) return false;
+    await holds.locked(clip.orgId);
+    return !(await holds.isHeld(clip));
+  }
+
   async function commit(
     clip: ClipRow,
     original: Original,
     playable: Playable,
-    facts: Pick<ClipRow, 'startTs' | 'problem'>,
+    { startTs, isWhole }: { startTs: string; isWhole: boolean },
   ) {
-    await assertFetchable({ ...clip, ...facts, durationS: playable.durationS });
+    const footage = { startTs, durationS: playable.durationS };
+    await assertFetchable({ ...clip, ...footage });
     const { columns, keys } = await shelf.put(clip, original, playable);
+    const db = database.forOrg(clip.orgId);
+    const update = db.updateTable('clips').where('id', '=', clip.id).returning('id');
+    const got = clipSpan(footage);
+
+    /** False if the row keeps the files that it has. */
+    async function offerTo(before: ClipRow): Promise<boolean> {
+      if (await accepts(before, got)) {
+        const lack = isWhole ? NO_SHORTFALL : shortfallAfter(before, got, got);
+        return Boolean(await update.set({ ...columns, startTs, ...lack }).executeTakeFirst());
+      }
+      if (before.shortfall)
+        await update.set(shortfallAfter(before, got, clipSpan(before))).execute();
+      return false;
+    }
+
     await database.transaction(async () => {
       await database.lock(`clip-requests:${clip.deviceId}`);
-      const isFirst = await database
-        .forOrg(clip.orgId)
-        .updateTable('clips')
-        .set({ ...columns, ...facts })
+      const before = await db
+        .selectFrom('clips')
+        .selectAll()
         .where('id', '=', clip.id)
-        .where('receivedAt', 'is', null)
-        .returning('id')
         .executeTakeFirst();
-      await (isFirst ? vault.keep : vault.discard)(clip.orgId, keys);
+      if (before && (await offerTo(before))) {
+        await vault.keep(clip.orgId, keys);
+        await vault.discard(clip.orgId, fileKeysOf(before));
+      } else await vault.discard(clip.orgId, keys);
       await parts.drop(clip.orgId, [clip.id]);
       await dispatcher.advance({ id: clip.deviceId, orgId: clip.orgId });
       live.changed(clip.orgId, ['clips', 'cameras']);
@@ -136,19 +164,16 @@ export function createReceiver(deps: Deps) {
           ? Date.parse(claims.startTs)
           : Date.parse(clip.startTs) + (claims.centered ? shortMs / 2 : 0);
         const startTs = toIso(Math.round(fileStartMs + skippedMs));
-        await commit(clip, { path, sha256 }, playable, { startTs, problem: null });
+        await commit(clip, { path, sha256 }, playable, { startTs, isWhole: true });
       }),
 
-    /** Playback has no end marker, so whatever came is the clip, with a note if it is short. */
+    /** Playback has no end marker, so whatever came is kept, and marked if it is short. */
     fromPlayback: (clip: ClipRow, frames: AsyncIterable<VideoFrame>) =>
       refusing(clip, async (folder) => {
         const { original, playable, skippedMs } = await record(folder, frames);
         // The command's times are whole seconds.
         const startTs = toIso(Math.floor(Date.parse(clip.startTs) / SECOND) * SECOND + skippedMs);
-        const [got, asked] = [Math.round(playable.durationS), Math.round(clip.durationS)];
-        const problem =
-          got < 0.8 * asked ? `The device sent ${got} s of the ${asked} s asked for` : null;
-        await commit(clip, original, playable, { startTs, problem });
+        await commit(clip, original, playable, { startTs, isWhole: false });
       }),
 
     /** Stores frames from a live view as a clip of their own. */
