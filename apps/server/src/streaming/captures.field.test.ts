@@ -2,7 +2,12 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { FrameAssembler, headerSize, MediaPacketReader } from '@fleet/protocols/jt1078';
+import {
+  FrameAssembler,
+  headerSize,
+  MediaPacketReader,
+  MediaPacketWriter,
+} from '@fleet/protocols/jt1078';
 import { startTestServer, type TestServer } from '@fleet/server/testing';
 import { paced } from '@fleet/simulator/footage';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -97,5 +102,33 @@ test.each(captures)(
       tracks: ['video'],
       errors: '',
     });
+  },
+);
+
+test.each([
+  { stamps: 'all 0', serial: '012345678001', stampAt: () => 0 },
+  { stamps: 'whole seconds', serial: '012345678002', stampAt: (ms) => ms - (ms % 1000) },
+])(
+  'a capture whose timestamps are made $stamps plays at about its true speed',
+  { timeout: 120_000 },
+  async ({ serial, stampAt }) => {
+    const frames = readCapture(captures[0]).frames.slice(0, 135);
+    const spanMs = frames.at(-1).timeMs - frames[0].timeMs;
+    const van = await onlineVehicle(await server.newOrg(), { protocol: 'jt808', serial });
+    const [stream, play] = await Promise.all([van.watch(), player.prepare()]);
+    const inBrowser = play(stream.url, spanMs + 500);
+    const writer = new MediaPacketWriter({ sim: serial, channel: 1 });
+    const { socket } = await dialLivePort(server);
+    for await (const frame of paced(frames)) {
+      socket.write(writer.write({ ...frame, timeMs: stampAt(frame.timeMs) }));
+    }
+    socket.end();
+
+    const { frames: shown, errors } = await inBrowser;
+    expect(errors).toEqual([]);
+    expect(shown.length).toBeGreaterThan(0.6 * frames.length);
+    const decoded = await decodeFrames(stream.url, frames.length - 2);
+    expect(decoded.errors).toBe('');
+    expect(decoded.timesMs.at(-1) / spanMs).toBeCloseTo(1, 0.6);
   },
 );

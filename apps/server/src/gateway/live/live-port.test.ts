@@ -61,6 +61,15 @@ test('faults 16 to 18: H.265 that opens mid-group, with audio, is served from it
   expect(holds).toEqual([true, true, false, false]);
 });
 
+test('video whose timestamps are all 0 is served', async () => {
+  const van = await onlineVehicle(org, { protocol: 'jt808' });
+  const stream = await van.watch();
+  const frames = testFrames(126).map((frame) => ({ ...frame, timeMs: 0 }));
+  (await dialLivePort(server)).socket.write(Buffer.concat(packets(van.device.serial, 1, frames)));
+  expect((await playlistAt(stream.plainUrl)).segments[0].duration).toBeGreaterThan(0.7);
+  expect((await videoAt(stream)).includes('frame at 960;')).toBe(true);
+});
+
 test('one connection carries two cameras, and loses only the one that is stopped', async () => {
   const van = await onlineVehicle(org, { protocol: 'jt808' });
   const [road, cabin] = [await van.watch('road'), await van.watch('cabin')];

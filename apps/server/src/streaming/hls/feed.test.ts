@@ -101,6 +101,47 @@ test('a clock that leaps or steps back does not disturb the timeline, and B fram
   expect(await shownAt(second)).toEqual([0, 120, 40, 80, 160]);
 });
 
+const stuckStamps = {
+  'are always 0': () => 0,
+  'move in whole seconds': (ms) => START + Math.floor((ms + 300) / 1000) * 1000,
+  'count seconds': (ms) => Math.floor(ms / 1000),
+  'stop moving': (ms) => Math.min(ms, 5000),
+};
+
+test.each(Object.entries(stuckStamps))(
+  'frames whose stamps %s play evenly at the pace of their arrival, even in bursts',
+  async (_, stampAt) => {
+    for (const stepMs of [33, 40, 100]) {
+      for (const burstMs of [1, 500]) {
+        let now = START;
+        const feed = newFeed([], { now: () => now });
+        const frames = testFrames(Math.round(30_000 / stepMs), { stepMs });
+        for (const frame of frames) {
+          now = START + Math.ceil(frame.timeMs / burstMs) * burstMs;
+          feed.push({ ...frame, timeMs: stampAt(frame.timeMs) });
+        }
+        feed.interrupt();
+        checkPlaylist(textOf(feed));
+        const times = await shownAt(feed);
+        const steps = times.slice(1).map((time, at) => time - times[at]);
+        expect(times).toHaveLength(frames.length);
+        expect(Math.abs(feed.window.totalMs - 30_000)).toBeLessThan(1500);
+        expect(Math.min(...steps)).toBeGreaterThanOrEqual(0);
+        for (const step of steps.slice(-100)) expect(Math.abs(step / stepMs - 1)).toBeLessThan(0.4);
+      }
+    }
+  },
+);
+
+test('good stamps time the frames however they arrive, even if one is repeated', async () => {
+  const stamps = [0, 40, 80, 120, 120, 200, 500, 540];
+  let now = START;
+  const frames = stamps.map((time, at) => testFrame(time, { key: at === 0 }));
+  const feed = newFeed(frames, { now: () => (now += 700) });
+  feed.interrupt();
+  expect(await shownAt(feed)).toEqual(stamps);
+});
+
 test('a new connection continues the playlist at the true time, and a new format is marked', () => {
   let now = START;
   const feed = newFeed(testFrames(25), { now: () => now });

@@ -1,13 +1,12 @@
 // Puts frames on one timeline that only runs forward, whatever the camera's own clock does.
 import type { VideoFrame } from '@fleet/protocols/h26x';
-
-/** A longer step, either way, is a dropout or a clock change, not the spacing of frames. */
-const LONGEST_STEP_MS = 2000;
+import { LONGEST_STEP_MS, StuckClockRepair, USUAL_STEP_MS } from './stuck-clock';
 
 export class FrameClock {
   /** Added to the camera's times; null until a frame ties the two together. */
   private offset: number | null = null;
-  private stepMs = 40;
+  private repair = new StuckClockRepair();
+  private stepMs = USUAL_STEP_MS;
   private lastMs: number;
   /** Added to a time on the timeline, it gives epoch milliseconds. */
   epochOffset = -Infinity;
@@ -24,7 +23,10 @@ export class FrameClock {
     return this.lastMs + this.stepMs;
   }
 
-  place({ timeMs, decodeMs = timeMs }: VideoFrame): { timeMs: number; decodeMs: number } {
+  place(frame: VideoFrame): { timeMs: number; decodeMs: number } {
+    const stampMs = frame.decodeMs ?? frame.timeMs;
+    const shiftMs = this.repair.shiftOf(stampMs, this.now());
+    const [timeMs, decodeMs] = [frame.timeMs + shiftMs, stampMs + shiftMs];
     if (this.offset === null || Math.abs(decodeMs + this.offset - this.lastMs) > LONGEST_STEP_MS) {
       // Viewers have already waited through the gap, so it is closed rather than played.
       this.offset = this.nextMs - decodeMs;
@@ -41,5 +43,6 @@ export class FrameClock {
   /** The next frame comes from a new connection, whose clock has an origin of its own. */
   restart(): void {
     this.offset = null;
+    this.repair = new StuckClockRepair();
   }
 }
