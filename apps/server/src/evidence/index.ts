@@ -1,4 +1,5 @@
 // Incidents as evidence: joins a safety event to its footage, and exports the two together.
+import { Readable } from 'node:stream';
 import { evidenceFileName, evidenceRoutes } from '@fleet/core/evidence';
 import type { SafetyEvent } from '@fleet/core/safety';
 import type { ViewAction } from '@fleet/core/video';
@@ -65,6 +66,9 @@ export function createEvidence(deps: EvidenceDeps): void {
     const { originals = false } = context.query;
     const event = await safety.events.read(org.id, params.id);
     if (originals) requireOriginals(user.role);
+    const filename = evidenceFileName(event);
+    // A stream, so that no length is stated.
+    if (context.request.method === 'HEAD') return { content: Readable.from([]), filename };
     const incident = {
       ...(await gatherEvidence(deps, org, event)),
       ...{ org, event, originals },
@@ -74,6 +78,6 @@ export function createEvidence(deps: EvidenceDeps): void {
       exportedAt: clock.iso(),
     };
     await logged(context, originals ? 'export_originals' : 'export', event);
-    return { content: packIncident(files, incident), filename: evidenceFileName(event) };
+    return { content: packIncident(files, incident), filename };
   });
 }

@@ -62,7 +62,13 @@ function sendDownload(reply: FastifyReply, type: string, file: Download) {
   if (file.filename) {
     reply.header('content-disposition', contentDisposition(file.filename.replace(/[\\/]/g, '-')));
   }
-  return reply.type(file.contentType ?? type).send(file.content);
+  reply.type(file.contentType ?? type);
+  if (reply.request.method !== 'HEAD' || !(file.content instanceof Readable)) {
+    return reply.send(file.content);
+  }
+  // Fastify would read the stream to its end, only to throw it away.
+  file.content.destroy();
+  return reply.send(Readable.from([]));
 }
 
 export function createRouter(parts: {
@@ -103,7 +109,8 @@ export function createRouter(parts: {
       const isPreview = (query as { dryRun?: unknown }).dryRun === true;
       if (changes && !isPreview && orgId !== undefined)
         bus.publish('changed', { orgId, resources: changes });
-      if ((method !== 'GET' || download) && !isPreview && caller.org && caller.db) {
+      const isDownload = download && request.method !== 'HEAD';
+      if ((method !== 'GET' || isDownload) && !isPreview && caller.org && caller.db) {
         const change = { route: definition, member: caller as Member, request, answer };
         for (const listener of changeListeners) await listener(change);
       }

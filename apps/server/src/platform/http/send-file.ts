@@ -1,4 +1,5 @@
 // Answers a download route from the file store, honouring Range.
+import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 import { ApiError, found } from '../errors';
@@ -18,7 +19,7 @@ export async function rangedContent(
     throw new ApiError(416, 'bad_range', 'The range lies outside the file');
   }
   const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
-  const content = await files.get(key, range);
+  const content = request.method === 'HEAD' ? Readable.from([]) : await files.get(key, range);
   // Compressing would change what the byte offsets mean.
   request.headers['x-no-compression'] = 'true';
   reply.header('accept-ranges', 'bytes');

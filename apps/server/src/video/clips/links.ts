@@ -63,7 +63,9 @@ export function createLinks(platform: Platform, blocks: Blocks, viewLog: ViewLog
     const { userId, timeZone } = found(viewer, 'Clip');
     const org = { id: link.orgId, timeZone };
     await blocks.assertVisible(org, clip.vehicleId, clip.camera, clipSpan(clip));
-    await viewLog.record(org.id, { id: link.linkId, action: 'play', userId, ...aboutClip(clip) });
+    if (context.request.method !== 'HEAD') {
+      await viewLog.record(org.id, { id: link.linkId, action: 'play', userId, ...aboutClip(clip) });
+    }
     return {
       content: await rangedContent(files, link.playKey, context, clip.playBytes ?? undefined),
     };

@@ -101,8 +101,10 @@ export function serveClips(deps: Deps): void {
     if (original) requireOriginals(user.role);
     const key = original ? clip.storageKey : clip.playKey;
     if (!key) throw conflict('This clip has not arrived');
-    const action = original ? 'download_original' : 'download';
-    await viewLog.record(org.id, { action, userId: user.id, ...aboutClip(clip) });
+    if (context.request.method !== 'HEAD') {
+      const action = original ? 'download_original' : 'download';
+      await viewLog.record(org.id, { action, userId: user.id, ...aboutClip(clip) });
+    }
     return {
       content: await rangedContent(files, key, context),
       filename: clipFileName(clip, original),
