@@ -87,6 +87,13 @@ describe('storing', () => {
     expect(await trouble()).toContain('rollover');
   });
 
+  test('says on the device page when it drives with the ignition off', async () => {
+    await van.post([ago(20, { ignition: false, speedKmh: 14 }), ago(10, { speedKmh: 80 })]);
+    expect(await trouble()).toBeNull();
+    await van.post([ago(0, { ignition: false, speedKmh: 80 })]);
+    expect(await trouble()).toContain('ignition wire');
+  });
+
   test('gives a position to the vehicle of its own time', async () => {
     const other = await org.addVehicle();
     const params = { id: van.device.id };

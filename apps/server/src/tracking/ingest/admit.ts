@@ -9,10 +9,23 @@ const ROLLOVER_BACKLOG_MS = 7 * DAY;
 const FUTURE_LIMIT_MS = DAY;
 /** Devices send values above this, and negative ones, to say "unknown". */
 const TOP_SPEED_KMH = 500;
+/** Well above any parked receiver's phantom speed. */
+const ROAD_SPEED_KMH = 50;
 
-export function hasRolledOver(ts: number, now: number): boolean {
+function hasRolledOver(ts: number, now: number): boolean {
   const ahead = ts + WEEK_ROLLOVER_MS - now;
   return ahead >= -ROLLOVER_BACKLOG_MS && ahead <= FUTURE_LIMIT_MS;
+}
+
+/** A sentence for the device's page, if its reports show a fault that an installer can mend. */
+export function troubleIn(reports: readonly PositionReport[], now: number): string | undefined {
+  for (const { ts, ignition, speedKmh } of reports) {
+    if (hasRolledOver(ts, now))
+      return 'Its dates are 1,024 weeks behind (GPS week rollover). They are corrected on arrival; a firmware update would cure it.';
+    if (ignition === false && speedKmh && speedKmh > ROAD_SPEED_KMH && speedKmh <= TOP_SPEED_KMH)
+      return 'It reported road speed with the ignition off, which counts as no trip. Unless the vehicle was towed or ferried, check its ignition wire.';
+  }
+  return undefined;
 }
 
 // Adding 0 turns -0 into 0.

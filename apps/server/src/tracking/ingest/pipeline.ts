@@ -8,7 +8,7 @@ import type { Platform } from '@fleet/server/platform';
 import { Counter, Gauge } from 'prom-client';
 import type { TrackId } from '../schema';
 import type { StoredReport } from '../store/packing';
-import { admit, hasRolledOver } from './admit';
+import { admit, troubleIn } from './admit';
 import type { Delivery } from './changes';
 import { createCommitter } from './commit';
 import { FairQueue, type Parcel } from './queue';
@@ -121,12 +121,8 @@ export function createPipeline(platform: Platform, fleet: Fleet) {
     }
     const isFew = reports.length <= LIVE.reports;
     fleet.devices.seen(device, isFew && Number.isFinite(newest) ? newest : undefined);
-    if (reports.some(({ ts }) => hasRolledOver(ts, arrivedAt))) {
-      fleet.devices.noteTrouble(
-        device,
-        'Its dates are 1,024 weeks behind (GPS week rollover). They are corrected on arrival; a firmware update would cure it.',
-      );
-    }
+    const trouble = troubleIn(reports, arrivedAt);
+    if (trouble) fleet.devices.noteTrouble(device, trouble);
     if (deliveries.length === 0) return Promise.resolve(resultOf(reports.length, []));
     const lane = isFew && newest >= arrivedAt - LIVE.ageMs ? live : backlog;
     return submit(lane, { orgId, deviceId: device.id, size: reports.length, deliveries });
