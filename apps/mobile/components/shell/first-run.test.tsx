@@ -164,7 +164,7 @@ test('every admin screen opens with its data', async () => {
     [`/vehicles/${vehicle.id}/edit`, 'Archive vehicle'],
     ['/users', 'Test Admin (you)'],
     ['/organization', 'Distance unit'],
-    ['/audit-log', 'Add a vehicle'],
+    ['/audit-log', 'Add a vehicle: HF 7'],
   ]) {
     act(() => router.push(path));
     expect(await screen.findByText(text)).toBeOnTheScreen();
