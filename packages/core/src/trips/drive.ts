@@ -46,7 +46,7 @@ export interface Drive {
   /** It was still rolling at `halt`. */
   rolling: boolean;
   /** The route in long chords, which scattered fixes hardly lengthen. */
-  outline?: { end: Moment; meters: number };
+  outline: { end: Moment; meters: number };
   untilHalt: Tally[];
   /** Becomes part of the trip only if the vehicle drives on. */
   sinceHalt: Tally[];
@@ -63,21 +63,16 @@ export function startDrive(start: Moment, periodAt: PeriodAt): Drive {
     box,
     halt: start,
     rolling: true,
+    outline: { end: start, meters: 0 },
     untilHalt,
     sinceHalt: [],
   };
 }
 
-const outlineOf = ({ outline, halt, untilHalt }: Drive) =>
-  outline ?? { end: halt, meters: sumOf(untilHalt, 'meters') };
-
-function outlineTo(drive: Drive, point: Point) {
-  const { end, meters } = outlineOf(drive);
-  return meters + metersBetween(end, point);
-}
+const outlineTo = ({ outline }: Drive, point: Point) =>
+  outline.meters + metersBetween(outline.end, point);
 
 export function haltAt(drive: Drive, moment: Moment, rolling: boolean) {
-  drive.outline = outlineOf(drive);
   if (moment.ts - drive.outline.end.ts >= OUTLINE_EVERY_MS) {
     drive.outline = { end: moment, meters: outlineTo(drive, moment) };
   }
